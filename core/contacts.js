@@ -1,0 +1,76 @@
+import { z } from 'zod';
+import { later } from './dates.js';
+import { editOf, mergeEdit } from './edits.js';
+import { blanks, email, flag, id, instant, line, listQuery, optional, paragraph, phone } from './fields.js';
+import { requireEditor } from './permissions.js';
+import { invalid } from './refusal.js';
+
+export const CONTACT_KINDS = ['buyer', 'seller', 'both'];
+
+const essentialFields = { kind: z.enum(CONTACT_KINDS), name: line(200) };
+
+const detailFields = {
+  email: optional(email),
+  phone: optional(phone),
+  fax: optional(phone),
+  postalAddress: optional(paragraph(300)),
+  notes: optional(paragraph(10_000)),
+};
+
+const contactFields = {
+  ...essentialFields,
+  ...detailFields,
+  consentEmail: z.boolean(),
+  consentSms: z.boolean(),
+  ownerMemberId: id,
+};
+
+export const contactInput = z
+  .object({ id, ...contactFields, lastActivityAt: optional(instant) })
+  .partial()
+  .extend(essentialFields);
+export const contactEdit = editOf(contactFields);
+
+export const contactQuery = listQuery({
+  kind: essentialFields.kind,
+  ownerMemberId: id,
+  mine: flag,
+  inactive: flag,
+  q: optional(line(200)),
+});
+
+export const contactAnswer = z.object({
+  id,
+  agencyId: id,
+  ...contactFields,
+  lastActivityAt: instant,
+  inactive: z.boolean(),
+  createdAt: instant,
+  updatedAt: instant,
+});
+
+export const isBuyer = ({ kind }) => kind !== 'seller';
+
+export function newContact(input, { member, now }) {
+  // A day's grace, since a phone's clock may run ahead of the server's.
+  if (input.lastActivityAt > later(now, 1, 'day')) throw invalid({ lastActivityAt: 'in_the_future' });
+  const contact = {
+    ...blanks(detailFields),
+    agencyId: member.agencyId,
+    ownerMemberId: member.id,
+    consentEmail: false,
+    consentSms: false,
+    ...input,
+    lastActivityAt: input.lastActivityAt && input.lastActivityAt < now ? input.lastActivityAt : now,
+    inactive: false,
+    createdAt: now,
+    updatedAt: now,
+  };
+  requireEditor(member, contact);
+  return contact;
+}
+
+export function editContact(contact, edit, { member }) {
+  requireEditor(member, contact);
+  return mergeEdit(contact, edit);
+}

@@ -1,0 +1,51 @@
+import { parsePhoneNumberFromString } from 'libphonenumber-js';
+import { formatNumber, label, localeOf, say } from './language.js';
+
+const DATE_STYLES = {
+  short: { day: 'numeric', month: 'short' },
+  medium: { day: 'numeric', month: 'short', year: 'numeric' },
+  long: { day: 'numeric', month: 'long', year: 'numeric' },
+  weekday: { weekday: 'long', day: 'numeric', month: 'long' },
+  month: { month: 'long', year: 'numeric' },
+  digits: { day: '2-digit', month: '2-digit', year: 'numeric' },
+};
+const dateFormats = new Map();
+
+/** A `YYYY-MM-DD` date as people write it. */
+export function formatDate(date, language, style = 'medium') {
+  const key = `${language} ${style}`;
+  if (!dateFormats.has(key)) {
+    dateFormats.set(key, new Intl.DateTimeFormat(localeOf(language), { ...DATE_STYLES[style], timeZone: 'UTC' }));
+  }
+  const text = dateFormats.get(key).format(new Date(`${date}T12:00:00Z`));
+  return language === 'fr' ? text.replace(/(^| )1 /, '$11er ') : text;
+}
+
+export const formatMoney = (euros, language) => say(['€{{euros}}', '{{euros}} €'], language, { euros });
+export const formatPercent = (value, language) => say(['{{value}}%', '{{value}} %'], language, { value });
+export const formatSurface = (m2, language) => `${formatNumber(m2, language)}\u00a0m²`;
+
+export const formatRooms = (count, language) =>
+  say(count === 1 ? ['1\u00a0room', '1\u00a0pièce'] : ['{{count}}\u00a0rooms', '{{count}}\u00a0pièces'], language, {
+    count,
+  });
+
+export function formatPrice({ price, transaction }, language) {
+  const amount = formatMoney(price, language);
+  return transaction === 'rent' ? say(['{{amount}} a month', '{{amount}} par mois'], language, { amount }) : amount;
+}
+
+export function formatPhone(e164, { national = e164.startsWith('+33') } = {}) {
+  const number = parsePhoneNumberFromString(e164);
+  return national ? number.formatNational() : number.formatInternational();
+}
+
+/** What a property is called: its own title, or one made from its facts. */
+export function propertyTitle({ title, type, rooms, surfaceM2 }, language) {
+  if (title) return title;
+  const kind = label('propertyType', type, language);
+  return `${rooms > 0 ? `${kind} ${formatRooms(rooms, language)}` : kind}, ${formatSurface(surfaceM2, language)}`;
+}
+
+export const statusLabel = ({ status, transaction }, language) =>
+  label('propertyStatus', status === 'sold' && transaction === 'rent' ? 'let' : status, language);

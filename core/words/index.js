@@ -1,0 +1,19 @@
+import accounts from './accounts.js';
+import common from './common.js';
+import messages from './messages.js';
+import portfolio from './portfolio.js';
+
+export const WORD_LISTS = [common, accounts, portfolio, messages];
+
+const gather = (part) => Object.assign({}, ...WORD_LISTS.map((list) => list[part]));
+
+/**
+ * The catalogue that the server and the app share, in English and French:
+ * `refusals` by code with their HTTP status, `problems` of one field, `fields` by name, and `labels` of stored values.
+ */
+export const WORDS = {
+  refusals: gather('refusals'),
+  problems: gather('problems'),
+  fields: gather('fields'),
+  labels: gather('labels'),
+};
