@@ -1,0 +1,23 @@
+import { addDays, instantAt, localDate } from '@linteau/core/dates.js';
+import { seedAgencies } from './agencies.js';
+import { seedBuyers } from './buyers.js';
+import { seedStock } from './stock.js';
+
+const TIME_ZONE = 'Europe/Paris';
+
+/** In order. Each takes `(world, sample)`, and adds to `sample` what later ones need. */
+const STEPS = [seedAgencies, seedStock, seedBuyers];
+
+/** Two agencies in Nantes, entered through the API over the past weeks. Every person in them is invented. */
+export async function seedSampleNetwork(world) {
+  const now = world.now();
+  const day = (offset) => addDays(localDate(now, TIME_ZONE), offset);
+  const sample = { day, at: (offset, time = '10:00') => instantAt(day(offset), time, TIME_ZONE) };
+  for (const step of STEPS) {
+    await step(world, sample);
+    await world.settle();
+    world.setClock(now);
+  }
+  await world.settle();
+  return sample;
+}

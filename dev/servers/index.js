@@ -1,0 +1,13 @@
+import { startMailbox } from './mailbox.js';
+
+/** Local servers that play the outside world. Each start takes a port, and gives `{close, addPages?}` and more. */
+const STAND_INS = { mailbox: startMailbox };
+
+export async function startStandIns(portAt = () => 0) {
+  const started = {};
+  for (const [index, [name, start]] of Object.entries(STAND_INS).entries())
+    started[name] = await start(await portAt(index));
+  return started;
+}
+
+export const stopStandIns = (standIns) => Promise.all(Object.values(standIns).map((standIn) => standIn.close()));

@@ -1,0 +1,50 @@
+import { INVITE_DAYS, inviteAnswer } from '@linteau/core/accounts.js';
+import { later } from '@linteau/core/dates.js';
+import { invalid, Refusal } from '@linteau/core/refusal.js';
+import { readPage } from '../../platform/paging.js';
+import { randomCode } from '../../platform/secrets.js';
+import { columnsOf, sql, valuesOf } from '../../platform/sql.js';
+import { queueAccountMail } from './mailQueue.js';
+import { addMember } from './members.js';
+
+const COLUMNS = columnsOf(inviteAnswer, 'i');
+const hashOf = ({ secrets }, code) => secrets.digest('invite', code);
+
+export const listInvites = (ctx) =>
+  readPage(ctx, {
+    select: COLUMNS,
+    from: sql`invites i where agency_id = ${ctx.agency.id}`,
+    orderBy: ['i.created_at', 'i.id'],
+    descending: true,
+  });
+
+export async function sendInvite(ctx) {
+  const { db, now, agency, member, body } = ctx;
+  const colleague = await db.one(sql`
+    select m.id from members m join users u on u.id = m.user_id where m.agency_id = ${agency.id} and m.active and u.email = ${body.email}`);
+  if (colleague) throw invalid({ email: 'already_in_team' });
+
+  const code = randomCode();
+  const row = {
+    ...body,
+    agencyId: agency.id,
+    codeHash: hashOf(ctx, code),
+    expiresAt: later(now, INVITE_DAYS, 'day'),
+    createdAt: now,
+  };
+  const invite = await db.one(sql`
+    insert into invites as i ${valuesOf(row)}
+    on conflict (agency_id, email) do update
+      set role = excluded.role, code_hash = excluded.code_hash, expires_at = excluded.expires_at, created_at = excluded.created_at
+    returning ${COLUMNS}`);
+  await queueAccountMail(ctx, body.email, 'invite', { code, agency: agency.name, inviter: member.displayName });
+  return invite;
+}
+
+export async function acceptInvite(ctx) {
+  if (ctx.member) throw new Refusal('already_member');
+  const invite = await ctx.db.one(sql`
+    delete from invites where code_hash = ${hashOf(ctx, ctx.body.code)} and expires_at > ${ctx.now} returning agency_id, role`);
+  if (!invite) throw invalid({ code: 'wrong_code' });
+  return addMember(ctx, invite);
+}

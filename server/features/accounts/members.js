@@ -1,0 +1,29 @@
+import { memberAnswer } from '@linteau/core/accounts.js';
+import { invalid } from '@linteau/core/refusal.js';
+import { readPage } from '../../platform/paging.js';
+import { columnsOf, sql, valuesOf } from '../../platform/sql.js';
+
+const COLUMNS = sql`${columnsOf(memberAnswer, 'm', { except: ['email'] })}, (select email from users where id = m.user_id)`;
+
+export const getMember = ({ db, agency }, id) =>
+  db.one(sql`select ${COLUMNS} from members m where agency_id = ${agency.id} and id = ${id}`);
+
+/** Refuses, under the field's name, a member who is unknown here or has left. */
+export async function requireActiveMember(ctx, field, id) {
+  if (id === undefined || id === ctx.member?.id) return;
+  if (!(await getMember(ctx, id))?.active) throw invalid({ [field]: 'unknown_record' });
+}
+
+export const listMembers = (ctx) =>
+  readPage(ctx, {
+    select: COLUMNS,
+    from: sql`members m where agency_id = ${ctx.agency.id}`,
+    orderBy: ['m.created_at', 'm.id'],
+  });
+
+/** Someone who comes back to an agency gets their old membership, and so their history. */
+export const addMember = ({ db, user, now }, { agencyId, role }) =>
+  db.one(sql`
+    insert into members as m ${valuesOf({ agencyId, userId: user.id, role, displayName: user.displayName, createdAt: now })}
+    on conflict (agency_id, user_id) do update set active = true, role = excluded.role, display_name = excluded.display_name
+    returning ${COLUMNS}`);

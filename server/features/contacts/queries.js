@@ -1,0 +1,37 @@
+import { contactAnswer } from '@linteau/core/contacts.js';
+import { found } from '@linteau/core/refusal.js';
+import { contactSearchText, contactSearchWords } from '@linteau/core/search.js';
+import { fold } from '@linteau/core/text.js';
+import { readPage } from '../../platform/paging.js';
+import { assignmentsOf, columnsOf, containsWords, filtersOf, sql, valuesOf, when } from '../../platform/sql.js';
+
+const COLUMNS = columnsOf(contactAnswer, 'c');
+const searchColumns = (contact) => ({ sortName: fold(contact.name), searchText: contactSearchText(contact) });
+
+export const findContact = ({ db, agency }, id, { lock = false } = {}) =>
+  db.one(
+    sql`select ${COLUMNS} from contacts c where agency_id = ${agency.id} and id = ${id} ${when(lock, sql`for no key update`)}`,
+  );
+
+export const getContact = async (ctx, id, options) => found(await findContact(ctx, id, options));
+
+export function listContacts(ctx) {
+  const { kind, ownerMemberId, mine, inactive, q } = ctx.query;
+  return readPage(ctx, {
+    select: COLUMNS,
+    from: sql`contacts c where c.agency_id = ${ctx.agency.id}
+      ${when(kind, sql`and c.kind in (${kind}, 'both')`)}
+      ${filtersOf('c', { ownerMemberId: mine ? ctx.member.id : ownerMemberId, inactive })}
+      ${containsWords('c.search_text', q && contactSearchWords(q))}`,
+    orderBy: ['c.sort_name', 'c.id'],
+    replan: Boolean(q),
+  });
+}
+
+export const insertContact = ({ db }, contact) =>
+  db.one(sql`insert into contacts as c ${valuesOf({ ...contact, ...searchColumns(contact) })} returning ${COLUMNS}`);
+
+export const writeContact = ({ db, agency, now }, before, changes) =>
+  db.one(sql`
+    update contacts c set ${assignmentsOf({ ...changes, ...searchColumns({ ...before, ...changes }), updatedAt: now })}
+    where agency_id = ${agency.id} and id = ${before.id} returning ${COLUMNS}`);

@@ -1,0 +1,38 @@
+import { mandateAnswer, mandateStatus } from '@linteau/core/mandates.js';
+import { found } from '@linteau/core/refusal.js';
+import { readPage } from '../../../platform/paging.js';
+import { columnsOf, empty, filtersOf, sql } from '../../../platform/sql.js';
+
+const COLUMNS = sql`${columnsOf(mandateAnswer, 'm', { except: ['status', 'ownerMemberId'] })},
+  (select owner_member_id from properties where id = m.property_id)`;
+
+/** The condition that a mandate aliased `m` is active. */
+export const isActiveOn = (today) => sql`m.cancelled_at is null and ${today}::date between m.start_date and m.end_date`;
+
+const STATUS_FILTERS = {
+  active: isActiveOn,
+  upcoming: (today) => sql`m.cancelled_at is null and m.start_date > ${today}`,
+  expired: (today) => sql`m.cancelled_at is null and m.end_date < ${today}`,
+  cancelled: () => sql`m.cancelled_at is not null`,
+};
+
+const withStatus = (row, today) => ({ ...row, status: mandateStatus(row, today) });
+
+export async function getMandate({ db, agency, today }, id) {
+  return withStatus(
+    found(await db.one(sql`select ${COLUMNS} from mandates m where agency_id = ${agency.id} and id = ${id}`)),
+    today,
+  );
+}
+
+export async function listMandates(ctx) {
+  const { propertyId, sellerContactId, status } = ctx.query;
+  const { items, nextCursor } = await readPage(ctx, {
+    select: COLUMNS,
+    from: sql`mandates m where agency_id = ${ctx.agency.id} ${filtersOf('m', { propertyId, sellerContactId })}
+      ${status ? sql`and ${STATUS_FILTERS[status](ctx.today)}` : empty}`,
+    orderBy: ['m.number'],
+    descending: true,
+  });
+  return { items: items.map((row) => withStatus(row, ctx.today)), nextCursor };
+}

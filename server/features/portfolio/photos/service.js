@@ -1,0 +1,40 @@
+import { createHash } from 'node:crypto';
+import { found, invalid } from '@linteau/core/refusal.js';
+import { RawAnswer } from '../../../platform/http/answers.js';
+import { sql, valuesOf } from '../../../platform/sql.js';
+import { renderPhoto } from './images.js';
+
+const fileOf = (key, size) => `${key}-${size}.jpg`;
+
+export const readPhoto = ({ gateways }, key, size) => gateways.media.read(fileOf(key, size));
+
+/** Writes a photo's files. The key comes from the content, so an upload sent twice is one photo. */
+export async function storePhoto({ agency, gateways }, bytes) {
+  const key = createHash('sha256').update(agency.id).update(bytes).digest('hex').slice(0, 32);
+  const { width, height, ...sizes } = await renderPhoto(bytes);
+  await Promise.all(Object.entries(sizes).map(([size, jpeg]) => gateways.media.write(fileOf(key, size), jpeg)));
+  return { key, width, height };
+}
+
+export async function registerPhoto({ db, agency, now }, photo) {
+  await db.run(sql`
+    insert into media ${valuesOf({ ...photo, agencyId: agency.id, createdAt: now })}
+    on conflict (key) do update set created_at = excluded.created_at`);
+  return { key: photo.key };
+}
+
+export async function requireOwnPhotos({ db, agency }, keys, field = 'photoKeys') {
+  const { count } = await db.one(sql`select count(*) from media where agency_id = ${agency.id} and key = any(${keys})`);
+  if (count < keys.length) throw invalid({ [field]: 'unknown_record' });
+}
+
+export async function servePhoto(ctx) {
+  const { key } = found(
+    await ctx.db.one(sql`select key from media where agency_id = ${ctx.agency.id} and key = ${ctx.params.key}`),
+  );
+  return new RawAnswer({
+    type: 'image/jpeg',
+    body: await readPhoto(ctx, key, ctx.query.size),
+    headers: { 'cache-control': 'private, max-age=31536000, immutable', vary: 'authorization' },
+  });
+}

@@ -1,0 +1,48 @@
+import { propertyAnswer } from '@linteau/core/properties/schemas.js';
+import { found } from '@linteau/core/refusal.js';
+import { propertySearchText } from '@linteau/core/search.js';
+import { readPage } from '../../../platform/paging.js';
+import { assignmentsOf, columnsOf, containsWords, filtersOf, objectOf, sql, valuesOf } from '../../../platform/sql.js';
+import { isActiveOn } from '../mandates/queries.js';
+
+const OWN_COLUMNS = columnsOf(propertyAnswer, 'p', { except: ['mandate'] });
+const MANDATE = objectOf(propertyAnswer.shape.mandate.unwrap(), 'm');
+
+/** The select list of a whole property, aliased `p`, with its active mandate. */
+export const propertyColumns = ({ today }) => sql`${OWN_COLUMNS},
+  (select ${MANDATE} from mandates m where m.property_id = p.id and ${isActiveOn(today)} order by m.number desc limit 1) as mandate`;
+
+export async function findProperty(ctx, id, { lock = false } = {}) {
+  const theRow = sql`properties p where p.agency_id = ${ctx.agency.id} and p.id = ${id}`;
+  // Locked apart: a statement that waited for the lock would still see the mandates of before its wait.
+  if (lock) await ctx.db.run(sql`select from ${theRow} for no key update`);
+  return ctx.db.one(sql`select ${propertyColumns(ctx)} from ${theRow}`);
+}
+
+export const getProperty = async (ctx, id, options) => found(await findProperty(ctx, id, options));
+
+export function listProperties(ctx) {
+  const { status, type, transaction, ownerMemberId, mine, q } = ctx.query;
+  return readPage(ctx, {
+    select: propertyColumns(ctx),
+    from: sql`properties p where p.agency_id = ${ctx.agency.id}
+      ${filtersOf('p', { status, type, transaction, ownerMemberId: mine ? ctx.member.id : ownerMemberId })}
+      ${containsWords('p.search_text', q)}`,
+    orderBy: ['p.created_at', 'p.id'],
+    descending: true,
+    replan: Boolean(q),
+  });
+}
+
+export const insertProperty = ({ db }, property) =>
+  db.one(
+    sql`insert into properties as p ${valuesOf({ ...property, searchText: propertySearchText(property) })} returning ${OWN_COLUMNS}, null as mandate`,
+  );
+
+export async function writeProperty({ db, agency, now }, before, changes) {
+  const searchText = propertySearchText({ ...before, ...changes });
+  const row = await db.one(sql`
+    update properties p set ${assignmentsOf({ ...changes, searchText, updatedAt: now })}
+    where agency_id = ${agency.id} and id = ${before.id} returning ${OWN_COLUMNS}`);
+  return { ...before, ...row };
+}

@@ -1,0 +1,10 @@
+import { createMailGateway } from './mail.js';
+import { openMediaStore } from './mediaStore.js';
+
+/** The server's ways to the outside. Features get them as `ctx.gateways`. */
+export async function createGateways(settings) {
+  return {
+    mail: createMailGateway(settings),
+    media: await openMediaStore(settings),
+  };
+}

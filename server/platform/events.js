@@ -1,0 +1,65 @@
+import { later } from '@linteau/core/dates.js';
+import { agencyContext } from './context.js';
+import { nudgeCall } from './queues.js';
+import { sql, valuesOf } from './sql.js';
+
+const MAX_RETRY_SECONDS = 3600;
+
+/**
+ * Records a fact, and in the same statement the reactions that it starts.
+ * `propertyId` and `contactId` name the histories that show it, and `subjectId` any other record that it is about.
+ */
+export function recordEvent(ctx, kind, { subjectId = null, propertyId = null, contactId = null, data = {} }) {
+  const event = {
+    agencyId: ctx.agency.id,
+    kind,
+    subjectId,
+    propertyId,
+    contactId,
+    memberId: ctx.member?.id ?? null,
+    data,
+    at: ctx.now,
+  };
+  const insert = sql`insert into events ${valuesOf(event)}`;
+  const names = ctx.reactions.startedBy(event);
+  if (names.length === 0) return ctx.db.run(insert);
+  return ctx.db.run(sql`
+    with event as (${insert} returning id, at),
+    pending as (insert into pending_reactions (event_id, reaction, due_at) select id, unnest(${names}::text[]), at from event)
+    select ${nudgeCall('reactions')}`);
+}
+
+/** A reaction's `when`: true unless the event is an edit that left all these fields alone. */
+export const touches =
+  (...fields) =>
+  ({ data }) =>
+    !data.changes || fields.some((field) => field in data.changes);
+
+// A reaction commits together with the removal of its row, so it happens exactly once, whatever is killed when.
+const runNextReaction = (services) =>
+  services.db.transaction(async (db) => {
+    const now = services.clock();
+    const pending = await db.one(sql`
+      select r.id as pending_id, r.reaction, r.attempts,
+        e.id, e.agency_id, e.kind, e.subject_id, e.property_id, e.contact_id, e.member_id, e.data, e.at
+      from (select * from pending_reactions where due_at <= ${now} order by due_at, id limit 1 for update skip locked) r
+      join events e on e.id = r.event_id`);
+    if (!pending) return false;
+
+    const { pendingId, reaction, attempts, ...event } = pending;
+    await db.run(sql`savepoint reaction`);
+    try {
+      await services.reactions.named(reaction).run(await agencyContext(services, db, event.agencyId), event);
+      await db.run(sql`delete from pending_reactions where id = ${pendingId}`);
+    } catch (err) {
+      services.log.error({ err, reaction, eventId: event.id }, 'reaction failed');
+      const dueAt = later(now, Math.min(2 ** attempts, MAX_RETRY_SECONDS), 'second');
+      await db.run(sql`rollback to reaction`);
+      await db.run(
+        sql`update pending_reactions set attempts = attempts + 1, due_at = ${dueAt} where id = ${pendingId}`,
+      );
+    }
+    return true;
+  });
+
+export const reactionQueue = { name: 'reactions', lanes: 3, runNext: runNextReaction };
