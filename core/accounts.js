@@ -3,6 +3,7 @@ import { isTimeZone } from './dates.js';
 import { editOf } from './edits.js';
 import { email, id, instant, line, optional, paragraph, phone, webAddress, wholeNumber } from './fields.js';
 import { LANGUAGES } from './language.js';
+import { mediaKey } from './photos.js';
 
 export const ROLES = ['agent', 'manager'];
 export const MIN_PASSWORD_LENGTH = 10;
@@ -47,6 +48,7 @@ const agencyFields = {
   registration: optional(line(120)),
   cardNumber: optional(line(120)),
   guarantor: optional(line(200)),
+  logoKey: optional(mediaKey),
 };
 
 export const agencyInput = z.object(agencyFields).partial().extend({ name: agencyFields.name });
@@ -66,6 +68,7 @@ export const memberAnswer = z.object({
   displayName: z.string(),
   email,
   phone: optional(phone),
+  selfEmployedNumber: optional(line(120)),
   active: z.boolean(),
 });
 

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { consentFields, consentProofs, consentSource, withConsentProofs } from './consent.js';
 import { later } from './dates.js';
 import { editOf, mergeEdit } from './edits.js';
 import { blanks, email, flag, id, instant, line, listQuery, optional, paragraph, phone } from './fields.js';
@@ -20,16 +21,22 @@ const detailFields = {
 const contactFields = {
   ...essentialFields,
   ...detailFields,
-  consentEmail: z.boolean(),
-  consentSms: z.boolean(),
+  ...consentFields,
+  prefersFax: z.boolean(),
   ownerMemberId: id,
 };
 
 export const contactInput = z
-  .object({ id, ...contactFields, lastActivityAt: optional(instant) })
+  .object({ id, ...contactFields, consentSource, lastActivityAt: optional(instant) })
   .partial()
   .extend(essentialFields);
-export const contactEdit = editOf(contactFields);
+export const contactEdit = editOf({ ...contactFields, consentSource });
+
+/** `at` is when the call took place, for one that is logged with no signal. */
+export const callInput = z.object({ note: optional(paragraph(5000)), at: instant.optional() });
+
+const asTyped = optional(line(300));
+export const duplicateQuery = z.object({ name: asTyped, phone: asTyped, email: asTyped });
 
 export const contactQuery = listQuery({
   kind: essentialFields.kind,
@@ -43,6 +50,7 @@ export const contactAnswer = z.object({
   id,
   agencyId: id,
   ...contactFields,
+  consentProofs,
   lastActivityAt: instant,
   inactive: z.boolean(),
   createdAt: instant,
@@ -51,7 +59,7 @@ export const contactAnswer = z.object({
 
 export const isBuyer = ({ kind }) => kind !== 'seller';
 
-export function newContact(input, { member, now }) {
+export function newContact({ consentSource: source, ...input }, { member, now }) {
   // A day's grace, since a phone's clock may run ahead of the server's.
   if (input.lastActivityAt > later(now, 1, 'day')) throw invalid({ lastActivityAt: 'in_the_future' });
   const contact = {
@@ -60,7 +68,10 @@ export function newContact(input, { member, now }) {
     ownerMemberId: member.id,
     consentEmail: false,
     consentSms: false,
-    ...input,
+    consentCalls: false,
+    consentProofs: {},
+    prefersFax: false,
+    ...withConsentProofs({}, input, { source, now }),
     lastActivityAt: input.lastActivityAt && input.lastActivityAt < now ? input.lastActivityAt : now,
     inactive: false,
     createdAt: now,
@@ -70,7 +81,13 @@ export function newContact(input, { member, now }) {
   return contact;
 }
 
-export function editContact(contact, edit, { member }) {
+export function editContact(contact, { consentSource: source, ...edit }, { member, now }) {
   requireEditor(member, contact);
-  return mergeEdit(contact, edit);
+  return withConsentProofs(contact, mergeEdit(contact, edit), { source, now });
+}
+
+/** What a reply, an appointment or a call changes. The date never goes back, nor past now. */
+export function activityChanges({ lastActivityAt }, at, { now }) {
+  const moment = at < now ? at : now;
+  return { lastActivityAt: moment > lastActivityAt ? moment : lastActivityAt, inactive: false };
 }

@@ -1,4 +1,4 @@
-import { parsePhoneNumberFromString } from 'libphonenumber-js';
+import { parsePhoneNumberFromString } from 'libphonenumber-js/max';
 import { formatNumber, label, localeOf, say } from './language.js';
 
 const DATE_STYLES = {

@@ -5,6 +5,7 @@ import { invalid, Refusal } from './refusal.js';
 
 export const MANDATE_KINDS = ['simple', 'exclusive', 'shared'];
 export const MANDATE_STATUSES = ['active', 'upcoming', 'expired', 'cancelled'];
+export const EXPIRY_NOTICE_DAYS = 30;
 export const FEE_PAYERS = ['seller', 'buyer'];
 
 const mandateFields = {

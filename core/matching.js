@@ -1,16 +1,20 @@
 import { z } from 'zod';
 import { ALERT_STATES } from './alerts.js';
 import { radiusCentres } from './criteria.js';
-import { id, instant, listQuery } from './fields.js';
+import { editOf, mergeEdit } from './edits.js';
+import { flag, id, instant, listQuery } from './fields.js';
 import { distanceKm, isInside } from './geo.js';
+import { canEdit } from './permissions.js';
 import { propertySummary } from './properties/schemas.js';
+import { Refusal } from './refusal.js';
 
 export const WEIGHTS = { withinBudget: 40, nearBudget: 20, location: 30, surface: 15, rooms: 15 };
 export const NEAR_BUDGET_PERCENT = 110;
 export const MATCH_THRESHOLD = 60;
 export const RECENT_MATCH_DAYS = 7;
 export const MATCHABLE_STATUSES = ['draft', 'available'];
-export const MATCH_STATES = ['new', 'sent', 'interested', 'rejected'];
+const ANSWERS = ['interested', 'rejected'];
+const MATCH_STATES = ['new', 'sent', ...ANSWERS];
 const MISSES = ['underBudget', 'nearBudget', 'overBudget', 'location', 'surface', 'rooms'];
 
 function budgetMiss(price, { minPrice, maxPrice }) {
@@ -68,7 +72,16 @@ export function nextMatch(stored, result, property) {
   return qualifies && MATCHABLE_STATUSES.includes(property.status) ? { state: 'new', score, misses } : null;
 }
 
-export const matchQuery = listQuery({ propertyId: id, contactId: id, state: z.enum(MATCH_STATES) });
+export const canAnswerMatch = (member, { property, contact }) => canEdit(member, contact) || canEdit(member, property);
+
+/** The changes that an agent's answer makes. The alert leaving meanwhile is no conflict. */
+export function answerMatch(match, { state, base }, { member }) {
+  if (!canAnswerMatch(member, match)) throw new Refusal('not_owner');
+  return mergeEdit(match, { state, base: ANSWERS.includes(match.state) ? base : undefined });
+}
+
+export const matchEdit = editOf({ state: z.enum(ANSWERS) });
+export const matchQuery = listQuery({ propertyId: id, contactId: id, state: z.enum(MATCH_STATES), recent: flag });
 
 export const matchAnswer = z.object({
   id,

@@ -1,4 +1,4 @@
-import { parsePhoneNumberFromString } from 'libphonenumber-js';
+import { parsePhoneNumberFromString } from 'libphonenumber-js/max';
 
 /** Stands for "1.200" in a field that takes decimals, which is 1200 to some and 1.2 to others. */
 export const AMBIGUOUS = Symbol('ambiguous');

@@ -1,3 +1,4 @@
+import formbody from '@fastify/formbody';
 import multipart from '@fastify/multipart';
 import Fastify from 'fastify';
 import { z } from 'zod';
@@ -43,6 +44,8 @@ export function buildApp(services) {
     frameworkErrors: answerError,
   });
   app.register(multipart);
+  // For the forms of public pages. No route trusts a cookie, so another site's form can do nothing in a user's name.
+  app.register(formbody);
   // Many clients label every POST as JSON, with a body or without.
   const parseJson = app.getDefaultJsonParser('error', 'error');
   app.addContentTypeParser('application/json', { parseAs: 'string' }, (request, text, done) =>

@@ -30,6 +30,12 @@ function statusDates({ listedAt }, status, now) {
   };
 }
 
+export const referenceOf = (number) => `LT${String(number).padStart(4, '0')}`;
+
+/** What changes in a property that may have lost its last active mandate. */
+export const withoutMandate = ({ status, mandate }) =>
+  status === 'available' && !mandate ? { status: 'withdrawn', availableSince: null } : {};
+
 /** A whole property from a validated input, before it is placed and given its reference. */
 export function newProperty(input, { member, now }) {
   if (input.status === 'available') throw new Refusal('mandate_required');

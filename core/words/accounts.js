@@ -29,6 +29,8 @@ export default {
     legalName: ['Company name and form', 'Raison sociale et forme'],
     registration: ['Company registration (RCS)', 'Immatriculation (RCS)'],
     cardNumber: ['Professional card', 'Carte professionnelle'],
+    logoKey: ['Logo', 'Logo'],
+    selfEmployedNumber: ['Self-employed agent’s registration (RSAC)', 'Immatriculation d’agent commercial (RSAC)'],
     guarantor: ['Financial guarantor', 'Garant financier'],
   },
   labels: {

@@ -5,7 +5,9 @@ import matching from './matching/index.js';
 import messages from './messages/index.js';
 import places from './places/index.js';
 import portfolio from './portfolio/index.js';
-import today from './today/index.js';
+import todayOf from './today/index.js';
 
 /** Lowest first. A feature calls only those before it, and reaches later ones by recording an event. */
-export const FEATURES = [accounts, places, contacts, portfolio, messages, matching, engagement, today];
+const LAYERS = [accounts, places, contacts, portfolio, messages, matching, engagement];
+
+export const FEATURES = [...LAYERS, todayOf(LAYERS)];

@@ -1,10 +1,12 @@
 import { createMailGateway } from './mail.js';
 import { openMediaStore } from './mediaStore.js';
+import { createPdfGateway } from './pdf.js';
 
 /** The server's ways to the outside. Features get them as `ctx.gateways`. */
 export async function createGateways(settings) {
   return {
     mail: createMailGateway(settings),
+    pdf: createPdfGateway(),
     media: await openMediaStore(settings),
   };
 }

@@ -58,6 +58,7 @@ create table agencies (
   registration text,
   card_number text,
   guarantor text,
+  logo_key text,
   website_feed_token text not null unique,
   created_at timestamptz not null
 );
@@ -69,6 +70,7 @@ create table members (
   role text not null check (role in ('agent', 'manager')),
   display_name text not null,
   phone text,
+  self_employed_number text,
   active boolean not null default true,
   created_at timestamptz not null,
   unique (agency_id, id),

@@ -11,6 +11,9 @@ create table contacts (
   notes text,
   consent_email boolean not null default false,
   consent_sms boolean not null default false,
+  consent_calls boolean not null default false,
+  consent_proofs jsonb not null default '{}',
+  prefers_fax boolean not null default false,
   last_activity_at timestamptz not null,
   inactive boolean not null default false,
   sort_name text collate "C" not null,
@@ -23,6 +26,21 @@ create table contacts (
 create index on contacts (agency_id, sort_name, id);
 create index on contacts (agency_id, id) where kind = 'seller';
 create index on contacts using gin (agency_id, search_text gin_trgm_ops) with (gin_pending_list_limit = 256);
+create index on contacts (agency_id, email) where email is not null;
+create index on contacts (agency_id, phone) where phone is not null;
+
+-- Has no foreign key to the contact, since the proof must outlive an erasure.
+create table consent_log (
+  id bigint generated always as identity primary key,
+  agency_id uuid not null references agencies,
+  contact_id uuid not null,
+  consent text not null,
+  given boolean not null,
+  source text not null,
+  member_id uuid,
+  at timestamptz not null
+);
+create index on consent_log (contact_id);
 
 create table criteria (
   id uuid primary key default gen_random_uuid(),
@@ -54,8 +72,11 @@ create table media (
   agency_id uuid not null references agencies,
   width integer not null,
   height integer not null,
-  created_at timestamptz not null
+  created_at timestamptz not null,
+  unique (agency_id, key)
 );
+alter table agencies
+  add constraint agencies_agency_id_logo_key_fkey foreign key (id, logo_key) references media (agency_id, key);
 
 create table properties (
   id uuid primary key default gen_random_uuid(),

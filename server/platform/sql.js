@@ -36,6 +36,9 @@ export function filtersOf(alias, filters) {
   return conditions.length > 0 ? join(conditions, ' and ', ' and ') : empty;
 }
 
+/** For a figure that reads "99+", and so costs the same however many rows there are. */
+export const countUpTo100 = (from) => sql`(select count(*) from (select from ${from} limit 100) counted)`;
+
 export const when = (condition, fragment) => (condition ? fragment : empty);
 
 /** `and column like …` for each word typed, against a column of folded text. */

@@ -1,11 +1,10 @@
 import { z } from 'zod';
 import { raw, sql } from '../../server/platform/sql.js';
+import { FURNISHINGS } from './furnishedAgency.js';
 
-/** Tables that cannot be told from a path's first word or from a field's name. */
-const TABLES = { assignee: 'members', criteria: 'criteria', media: 'media' };
-
-/** What a generated request needs in order to be valid, where its schema alone does not say. By `METHOD url`. */
-const REQUIRED_VALUES = {};
+const gathered = (key) => Object.assign({}, ...FURNISHINGS.map((furnishing) => furnishing[key]));
+const TABLES = { assignee: 'members', ...gathered('tables') };
+const REQUIRED_VALUES = gathered('requiredValues');
 
 export const nameOf = ({ method, url }) => `${method} ${url}`;
 const jsonSchemaOf = (schema) => z.toJSONSchema(schema, { io: 'input', unrepresentable: 'any' });

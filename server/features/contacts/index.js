@@ -1,12 +1,20 @@
 import { z } from 'zod';
-import { contactAnswer, contactEdit, contactInput, contactQuery } from '@linteau/core/contacts.js';
+import {
+  callInput,
+  contactAnswer,
+  contactEdit,
+  contactInput,
+  contactQuery,
+  duplicateQuery,
+} from '@linteau/core/contacts.js';
 import { criteriaAnswer, criteriaEdit, criteriaInput, criteriaQuery } from '@linteau/core/criteria.js';
 import { id, pageOf } from '@linteau/core/fields.js';
 import { addCriteria, listCriteria, removeCriteria, updateCriteria } from './criteria.js';
-import { getContact, listContacts } from './queries.js';
-import { createContact, updateContact } from './service.js';
+import { findLookalikes, getContact, listContacts } from './queries.js';
+import { createContact, endLapsedCallConsents, logCall, updateContact } from './service.js';
 
 export default {
+  daily: [endLapsedCallConsents],
   routes: [
     {
       method: 'GET',
@@ -39,6 +47,23 @@ export default {
       body: contactEdit,
       answer: contactAnswer,
       handler: (ctx) => updateContact(ctx, ctx.params.id, ctx.body),
+    },
+    {
+      method: 'GET',
+      url: '/contact-duplicates',
+      summary: 'Contacts who already have a name, phone or e-mail',
+      query: duplicateQuery,
+      answer: pageOf(contactAnswer),
+      handler: async (ctx) => ({ items: await findLookalikes(ctx, ctx.query), nextCursor: null }),
+    },
+    {
+      method: 'POST',
+      url: '/contacts/:id/calls',
+      summary: 'Logs a call, and answers the contact',
+      status: 201,
+      body: callInput,
+      answer: contactAnswer,
+      handler: (ctx) => logCall(ctx, ctx.params.id, ctx.body),
     },
     {
       method: 'POST',

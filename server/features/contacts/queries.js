@@ -2,9 +2,11 @@ import { contactAnswer } from '@linteau/core/contacts.js';
 import { found } from '@linteau/core/refusal.js';
 import { contactSearchText, contactSearchWords } from '@linteau/core/search.js';
 import { fold } from '@linteau/core/text.js';
+import { readPhone } from '@linteau/core/typed.js';
 import { readPage } from '../../platform/paging.js';
 import { assignmentsOf, columnsOf, containsWords, filtersOf, sql, valuesOf, when } from '../../platform/sql.js';
 
+const LOOKALIKES_SHOWN = 3;
 const COLUMNS = columnsOf(contactAnswer, 'c');
 const searchColumns = (contact) => ({ sortName: fold(contact.name), searchText: contactSearchText(contact) });
 
@@ -26,6 +28,16 @@ export function listContacts(ctx) {
     orderBy: ['c.sort_name', 'c.id'],
     replan: Boolean(q),
   });
+}
+
+/** Contacts with the same e-mail, phone or name as typed. A name counts with its surname first, too. */
+export function findLookalikes({ db, agency }, { name, phone, email }) {
+  const words = fold(name ?? '').split(' ');
+  const names = words.map((_, cut) => [...words.slice(cut), ...words.slice(0, cut)].join(' ')).filter(Boolean);
+  return db.all(sql`
+    select ${COLUMNS} from contacts c
+    where agency_id = ${agency.id} and (email = ${email?.toLowerCase()} or phone = ${phone && readPhone(phone)} or sort_name = any (${names}))
+    order by created_at limit ${LOOKALIKES_SHOWN}`);
 }
 
 export const insertContact = ({ db }, contact) =>

@@ -1,13 +1,16 @@
-import { editContact, newContact } from '@linteau/core/contacts.js';
-import { describeChanges } from '@linteau/core/edits.js';
+import { withConsentProofs } from '@linteau/core/consent.js';
+import { activityChanges, editContact, newContact } from '@linteau/core/contacts.js';
+import { changedFields, describeChanges } from '@linteau/core/edits.js';
 import { recordEvent } from '../../platform/events.js';
 import { requireActiveMember } from '../accounts/members.js';
+import { lapsedCallConsents, logConsents } from './consent.js';
 import { getContact, insertContact, writeContact } from './queries.js';
 
 export async function createContact(ctx, input) {
   const draft = newContact(input, ctx);
   await requireActiveMember(ctx, 'ownerMemberId', draft.ownerMemberId);
   const contact = await insertContact(ctx, draft);
+  await logConsents(ctx, {}, contact);
   await recordEvent(ctx, 'contact.created', { contactId: contact.id });
   return contact;
 }
@@ -16,9 +19,11 @@ export async function createContact(ctx, input) {
 export async function changeContact(ctx, before, changes) {
   if (Object.keys(changes).length === 0) return before;
   const contact = await writeContact(ctx, before, changes);
+  const { consentProofs, ...shown } = changes;
+  if (consentProofs) await logConsents(ctx, before, contact);
   await recordEvent(ctx, 'contact.changed', {
     contactId: contact.id,
-    data: { changes: describeChanges(before, changes) },
+    data: { changes: describeChanges(before, shown) },
   });
   return contact;
 }
@@ -28,4 +33,30 @@ export async function updateContact(ctx, id, edit) {
   const changes = editContact(before, edit, ctx);
   await requireActiveMember(ctx, 'ownerMemberId', changes.ownerMemberId);
   return changeContact(ctx, before, changes);
+}
+
+/** Gives or withdraws consents on the contact's own behalf, as in `setConsents(ctx, id, { consentSms: false }, 'stop')`. */
+export async function setConsents(ctx, id, consents, source) {
+  const before = await getContact(ctx, id, { lock: true });
+  return changeContact(
+    ctx,
+    before,
+    withConsentProofs(before, changedFields(before, consents), { source, now: ctx.now }),
+  );
+}
+
+export async function endLapsedCallConsents(ctx) {
+  for (const { id } of await lapsedCallConsents(ctx)) await setConsents(ctx, id, { consentCalls: false }, 'expired');
+}
+
+/** For a reply, an appointment or a call. This is no edit, so any member may cause it. */
+export async function noteActivity(ctx, id, at = ctx.now) {
+  const before = await getContact(ctx, id, { lock: true });
+  return writeContact(ctx, before, activityChanges(before, at, ctx));
+}
+
+export async function logCall(ctx, id, { note = null, at = ctx.now }) {
+  const contact = await noteActivity(ctx, id, at);
+  await recordEvent(ctx, 'call.logged', { contactId: id, data: { note, at: at < ctx.now ? at : ctx.now } });
+  return contact;
 }

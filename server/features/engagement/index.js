@@ -6,6 +6,11 @@ export default {
   reactions: [
     { name: 'alertMatches', on: ['matches.recomputed'], run: (ctx, { data }) => reviewAlerts(ctx, data) },
     {
+      name: 'dropAnsweredAlert',
+      on: ['match.answered'],
+      run: (ctx, { contactId }) => reviewAlerts(ctx, { contactId }),
+    },
+    {
       name: 'alertBuyer',
       on: ['contact.changed'],
       when: touches('email', 'consentEmail'),

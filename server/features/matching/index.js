@@ -1,7 +1,9 @@
+import { z } from 'zod';
 import { pageOf } from '@linteau/core/fields.js';
-import { matchAnswer, matchQuery } from '@linteau/core/matching.js';
+import { matchAnswer, matchEdit, matchQuery } from '@linteau/core/matching.js';
 import { touches } from '../../platform/events.js';
-import { listMatches } from './queries.js';
+import { updateMatch } from './answers.js';
+import { listMatches, recentMatches } from './queries.js';
 import { recomputeMatches } from './scoring.js';
 
 export default {
@@ -14,7 +16,16 @@ export default {
       answer: pageOf(matchAnswer),
       handler: listMatches,
     },
+    {
+      method: 'PATCH',
+      url: '/matches/:id',
+      summary: 'Marks a match interested or rejected',
+      body: matchEdit,
+      answer: matchAnswer,
+      handler: (ctx) => updateMatch(ctx, ctx.params.id, ctx.body),
+    },
   ],
+  today: [{ fields: { matches: z.array(matchAnswer), matchCount: z.int() }, read: recentMatches }],
   reactions: [
     {
       name: 'matchProperty',

@@ -1,4 +1,5 @@
 import { cancelMandate, newMandate } from '@linteau/core/mandates.js';
+import { withoutMandate } from '@linteau/core/properties/rules.js';
 import { nextNumber } from '../../../platform/counters.js';
 import { recordEvent } from '../../../platform/events.js';
 import { assignmentsOf, sql, valuesOf } from '../../../platform/sql.js';
@@ -41,8 +42,6 @@ export async function cancel(ctx, id, cancellation) {
   await announce(ctx, 'mandate.cancelled', mandate);
 
   const property = await getProperty(ctx, propertyId);
-  if (property.status === 'available' && !property.mandate) {
-    await changeProperty(ctx, property, { status: 'withdrawn', availableSince: null }, { reason: 'mandateCancelled' });
-  }
+  await changeProperty(ctx, property, withoutMandate(property), { reason: 'mandateCancelled' });
   return getMandate(ctx, id);
 }

@@ -1,5 +1,5 @@
 import { changedFields, describeChanges } from '@linteau/core/edits.js';
-import { editProperty, newProperty, pinOf, positionOf } from '@linteau/core/properties/rules.js';
+import { editProperty, newProperty, pinOf, positionOf, referenceOf } from '@linteau/core/properties/rules.js';
 import { nextNumber } from '../../../platform/counters.js';
 import { recordEvent } from '../../../platform/events.js';
 import { requireActiveMember } from '../../accounts/members.js';
@@ -7,7 +7,7 @@ import { locate } from '../../places/geocoder.js';
 import { requireOwnPhotos } from '../photos/service.js';
 import { getProperty, insertProperty, writeProperty } from './queries.js';
 
-const nextReference = async (ctx) => `LT${String(await nextNumber(ctx, 'property')).padStart(4, '0')}`;
+const nextReference = async (ctx) => referenceOf(await nextNumber(ctx, 'property'));
 
 async function checkLinks(ctx, { ownerMemberId, photoKeys }) {
   await requireActiveMember(ctx, 'ownerMemberId', ownerMemberId);

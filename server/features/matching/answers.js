@@ -1,0 +1,20 @@
+import { answerMatch } from '@linteau/core/matching.js';
+import { takeTurn } from '../../platform/context.js';
+import { recordEvent } from '../../platform/events.js';
+import { sql } from '../../platform/sql.js';
+import { getMatch } from './queries.js';
+
+/** Records what the buyer thinks of a match, whoever reports it. */
+export async function setMatchState(ctx, { id, propertyId, contactId }, state) {
+  await ctx.db.run(sql`update matches set state = ${state} where agency_id = ${ctx.agency.id} and id = ${id}`);
+  await recordEvent(ctx, 'match.answered', { subjectId: id, propertyId, contactId, data: { state } });
+}
+
+export async function updateMatch(ctx, id, edit) {
+  await takeTurn(ctx, 'matches');
+  const match = await getMatch(ctx, id);
+  const { state } = answerMatch(match, edit, ctx);
+  if (!state) return match;
+  await setMatchState(ctx, match, state);
+  return getMatch(ctx, id);
+}
