@@ -1,0 +1,132 @@
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { color, radius, shadow, size, space, tone } from '../constants/theme.js';
+import { Icon } from './Icon.js';
+import { Row } from './Layout.js';
+import { Press } from './Press.js';
+import { Text } from './Text.js';
+
+const styles = StyleSheet.create({
+  target: { minHeight: size.touch, maxWidth: '100%', justifyContent: 'center' },
+  chip: {
+    minHeight: 36,
+    minWidth: size.touch,
+    justifyContent: 'center',
+    paddingHorizontal: space.md,
+    borderRadius: radius.round,
+    borderWidth: 1.5,
+    borderColor: color.divider,
+    backgroundColor: color.card,
+  },
+  chipOn: { borderColor: color.selected, backgroundColor: tone.blue.tint },
+  strip: { flexGrow: 0, flexShrink: 0 },
+  chips: { gap: space.sm, paddingHorizontal: space.lg },
+  track: { flexDirection: 'row', padding: space.hair, borderRadius: radius.field, backgroundColor: color.divider },
+  segment: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: 0,
+    minHeight: size.touch,
+    justifyContent: 'center',
+    paddingHorizontal: space.xs,
+    borderRadius: radius.small,
+  },
+  thumb: { backgroundColor: color.card, boxShadow: shadow.light },
+  tabs: { flexGrow: 1, paddingHorizontal: space.xs, borderBottomWidth: 1, borderColor: color.divider },
+  tab: {
+    minHeight: size.touch,
+    justifyContent: 'center',
+    paddingHorizontal: space.md,
+    borderBottomWidth: 2,
+    borderColor: color.clear,
+  },
+  tabOn: { borderColor: color.selected },
+});
+
+export function Chip({ label, icon, on = false, role = 'radio', onPress }) {
+  const ink = on ? 'blue' : 'text';
+  return (
+    <Press
+      role={role}
+      label={label}
+      aria-checked={role === 'button' ? undefined : on}
+      onPress={() => onPress()}
+      style={styles.target}
+    >
+      <Row gap="xs" style={[styles.chip, on && styles.chipOn]}>
+        {icon ? <Icon name={icon} size={15} ink={ink} /> : null}
+        <Text as="control" ink={ink}>
+          {label}
+        </Text>
+      </Row>
+    </Press>
+  );
+}
+
+/** A line of chips that scrolls sideways, under a header. */
+export function ChipStrip({ children }) {
+  return (
+    <ScrollView
+      horizontal
+      keyboardShouldPersistTaps="handled"
+      showsHorizontalScrollIndicator={false}
+      style={styles.strip}
+      contentContainerStyle={styles.chips}
+    >
+      {children}
+    </ScrollView>
+  );
+}
+
+/** One chip for each `{value, label}`, of which one is on. */
+export function ChipChoices({ options, value, onChange }) {
+  return options.map((option) => (
+    <Chip key={option.label} label={option.label} on={option.value === value} onPress={() => onChange(option.value)} />
+  ));
+}
+
+/** Two to four short choices side by side. */
+export function Segmented({ options, value, label, onChange }) {
+  return (
+    <View role="radiogroup" aria-label={label} style={styles.track}>
+      {options.map((option) => (
+        <Press
+          key={option.label}
+          role="radio"
+          aria-checked={option.value === value}
+          onPress={() => onChange(option.value)}
+          style={[styles.segment, option.value === value && styles.thumb]}
+        >
+          <Text as={option.value === value ? 'control' : 'detail'} ink="brand" align="center">
+            {option.label}
+          </Text>
+        </Press>
+      ))}
+    </View>
+  );
+}
+
+export function Tabs({ options, value, onChange }) {
+  return (
+    <ScrollView
+      horizontal
+      role="tablist"
+      showsHorizontalScrollIndicator={false}
+      style={styles.strip}
+      contentContainerStyle={styles.tabs}
+    >
+      {options.map((option) => (
+        <Press
+          key={option.label}
+          role="tab"
+          aria-selected={option.value === value}
+          onPress={() => onChange(option.value)}
+          style={[styles.tab, option.value === value && styles.tabOn]}
+        >
+          <Text as="control" ink={option.value === value ? 'blue' : 'muted'}>
+            {option.label}
+          </Text>
+        </Press>
+      ))}
+    </ScrollView>
+  );
+}

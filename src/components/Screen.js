@@ -1,0 +1,90 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { useNavigation } from '@react-navigation/native';
+import { useContext, useState } from 'react';
+import { RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { color, shadow, space } from '../constants/theme.js';
+import { useWords } from '../i18n/useWords.js';
+import { useKeyboardHeight } from '../lib/useKeyboardHeight.js';
+import { IconButton } from './Button.js';
+import { Row, Stack } from './Layout.js';
+import { Text } from './Text.js';
+
+const styles = StyleSheet.create({
+  page: { flex: 1, backgroundColor: color.page },
+  top: { backgroundColor: color.card, borderBottomWidth: 1, borderColor: color.recess },
+  bar: { minHeight: 60, paddingHorizontal: space.lg, paddingVertical: space.sm },
+  barWithBack: { paddingLeft: space.md },
+  tools: { paddingBottom: space.xs },
+  footer: { backgroundColor: color.card, boxShadow: shadow.upward, paddingHorizontal: space.lg, paddingTop: space.md },
+  body: { gap: space.xl, padding: space.lg, paddingBottom: space.wide },
+});
+
+/** The frame of a screen: the header with its `actions`, `tools` under it, the content, and a fixed `footer`. */
+export function Screen({ title, subtitle, actions, tools, footer, children }) {
+  const { t } = useWords();
+  const navigation = useNavigation();
+  const insets = useSafeAreaInsets();
+  const keyboard = useKeyboardHeight();
+  const isTab = useContext(BottomTabBarHeightContext) !== undefined;
+  const foot = isTab ? 0 : Math.max(keyboard, insets.bottom);
+
+  return (
+    <View style={[styles.page, { paddingBottom: footer ? 0 : foot }]}>
+      <View style={[title ? styles.top : null, { paddingTop: insets.top }]}>
+        {title ? (
+          <Row style={[styles.bar, !isTab && styles.barWithBack]}>
+            {isTab ? null : <IconButton icon="arrow-back" label={t('common.back')} onPress={navigation.goBack} />}
+            <Stack gap="none" grow>
+              <Text as="title" role="heading" lines={1}>
+                {title}
+              </Text>
+              {subtitle ? (
+                <Text as="caption" lines={1}>
+                  {subtitle}
+                </Text>
+              ) : null}
+            </Stack>
+            <Row gap="xs">{actions}</Row>
+          </Row>
+        ) : null}
+        {tools ? (
+          <Stack gap="xs" style={styles.tools}>
+            {tools}
+          </Stack>
+        ) : null}
+      </View>
+      {children}
+      {footer ? (
+        <Stack gap="sm" style={[styles.footer, { paddingBottom: foot + space.md }]}>
+          {footer}
+        </Stack>
+      ) : null}
+    </View>
+  );
+}
+
+/** Props that make a scrolling view call `refetch` when pulled down. */
+export function usePullToRefresh(refetch) {
+  const [refreshing, setRefreshing] = useState(false);
+  async function onRefresh() {
+    setRefreshing(true);
+    await refetch();
+    setRefreshing(false);
+  }
+  return { refreshing, onRefresh };
+}
+
+/** A screen's scrolling content. */
+export function Body({ onRefresh, children }) {
+  const pull = usePullToRefresh(onRefresh);
+  return (
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.body}
+      refreshControl={onRefresh ? <RefreshControl {...pull} /> : undefined}
+    >
+      {children}
+    </ScrollView>
+  );
+}

@@ -1,0 +1,18 @@
+import contacts from '../screens/contacts/index.js';
+import mandates from '../screens/mandates/index.js';
+import matches from '../screens/matches/index.js';
+import more from '../screens/more/index.js';
+import photos from '../screens/photos/index.js';
+import properties from '../screens/properties/index.js';
+import searches from '../screens/searches/index.js';
+import settings from '../screens/settings/index.js';
+import sync from '../screens/sync/index.js';
+import today from '../screens/today/index.js';
+
+const AREAS = [today, properties, photos, mandates, contacts, searches, matches, more, settings, sync];
+
+/** All that the areas list under one key, by their `order`. docs/architecture.md lists the keys. */
+export const offered = (key) =>
+  AREAS.flatMap((area) => area[key] ?? []).sort((left, right) => left.order - right.order);
+
+export const SCREENS = Object.assign({}, ...AREAS.map(({ screens }) => screens));

@@ -1,0 +1,22 @@
+import { useNavigation } from '@react-navigation/native';
+import { createContext, useContext } from 'react';
+import { isManager } from '@linteau/core/permissions.js';
+import { useMe } from '../queries/session.js';
+
+export const OfferedContext = createContext(null);
+
+/** What the areas add to a shared place, such as `propertyTabs`, less what the member's role or `subject` rules out. */
+export function useOffered(key, subject) {
+  const { member } = useMe();
+  return useContext(OfferedContext)(key).filter(
+    ({ managersOnly, when }) => (!managersOnly || isManager(member)) && (when?.(subject, member) ?? true),
+  );
+}
+
+/** `open('properties', id, params)` shows any record on its own screen. */
+export function useOpenRecord() {
+  const navigation = useNavigation();
+  const kinds = useOffered('records');
+  return (resource, id, params) =>
+    navigation.push(kinds.find((kind) => kind.resource === resource).screen, { id, ...params });
+}

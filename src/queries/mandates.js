@@ -1,0 +1,4 @@
+import { useList, useRecord } from './reads.js';
+
+export const useMandates = (filters) => useList('mandates', filters);
+export const useMandate = (id) => useRecord('mandates', id);

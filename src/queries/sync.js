@@ -1,0 +1,31 @@
+import { useEffect, useMemo, useState, useSyncExternalStore } from 'react';
+import { useDevice } from '../lib/device.js';
+import { useWorkspace } from './session.js';
+
+/** Every entry that waits or was refused: edits in order, then photos. */
+export function useUnsent() {
+  const { edits, photos } = useWorkspace();
+  const editEntries = useSyncExternalStore(edits.subscribe, edits.entries);
+  const photoEntries = useSyncExternalStore(photos.subscribe, photos.entries);
+  return useMemo(() => [...editEntries, ...photoEntries], [editEntries, photoEntries]);
+}
+
+export const useQueuedPhotos = (propertyId) =>
+  useUnsent().filter(({ action, recordId }) => action === 'photo' && recordId === propertyId);
+
+/** Where a queued photo's file can be shown from. */
+export function useQueuedUri({ fileName } = {}) {
+  const { files, crashes } = useDevice();
+  const [found, setFound] = useState({});
+  useEffect(() => {
+    if (fileName) files.uriOf(fileName).then((uri) => setFound({ fileName, uri }), crashes.report);
+  }, [files, crashes, fileName]);
+  return found.fileName === fileName ? found.uri : undefined;
+}
+
+/** The share of a queued photo that has been sent, or null while it is not being sent. */
+export function useUploadProgress({ rank }) {
+  const { photos } = useWorkspace();
+  const progress = useSyncExternalStore(photos.watchProgress, photos.progress);
+  return progress?.rank === rank ? progress.share : null;
+}

@@ -1,0 +1,8 @@
+import { PAGE_SIZE } from '@linteau/core/fields.js';
+import { useList } from './reads.js';
+
+const TEAM_FRESH_MS = 300_000;
+
+/** Everyone who is or was in the agency, longest-serving first. */
+export const useMembers = () => useList('members', { limit: PAGE_SIZE.max }, { staleTime: TEAM_FRESH_MS });
+export const useInvites = () => useList('invites');

@@ -1,0 +1,39 @@
+import { IconButton, QuickAction, useAction, useOverlay } from '../../components/index.js';
+import { useWords } from '../../i18n/useWords.js';
+import { useDevice } from '../../lib/device.js';
+import LogCallSheet from './LogCallSheet.js';
+
+function useLogCall(contact) {
+  const show = useOverlay();
+  return () => show((close) => <LogCallSheet contact={contact} onClose={close} />);
+}
+
+/** Dials, and leaves the sheet open for when the agent comes back. */
+function useCall(contact) {
+  const { links } = useDevice();
+  const logCall = useLogCall(contact);
+  return useAction(() => links.open(`tel:${contact.phone}`).then(logCall))[0];
+}
+
+/** `contact` needs only its id, name and phone. */
+export function CallButton({ contact }) {
+  const { t } = useWords();
+  return (
+    <IconButton
+      icon="call"
+      tone="green"
+      label={t('calls.callName', { name: contact.name })}
+      onPress={useCall(contact)}
+    />
+  );
+}
+
+export function CallAction({ contact }) {
+  const { t } = useWords();
+  return <QuickAction icon="call-outline" tone="green" title={t('calls.call')} onPress={useCall(contact)} />;
+}
+
+export function LogCallAction({ contact }) {
+  const { t } = useWords();
+  return <QuickAction icon="clipboard-outline" tone="teal" title={t('calls.log')} onPress={useLogCall(contact)} />;
+}

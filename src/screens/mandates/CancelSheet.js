@@ -1,0 +1,28 @@
+import { mandateCancellation } from '@linteau/core/mandates.js';
+import { Notice } from '../../components/index.js';
+import { FormSheet, TextField, useAppForm } from '../../forms/index.js';
+import { useWords } from '../../i18n/useWords.js';
+import { useSend } from '../../queries/useSend.js';
+
+export default function CancelSheet({ mandate, onClose }) {
+  const { t } = useWords();
+  const send = useSend();
+  const form = useAppForm({
+    schema: mandateCancellation,
+    defaults: { status: 'cancelled' },
+    onSubmit: (values) => send('PATCH', `/mandates/${mandate.id}`, values),
+  });
+  return (
+    <FormSheet
+      form={form}
+      title={t('mandates.cancel')}
+      subtitle={t('mandates.numbered', { number: mandate.number })}
+      submitTitle={t('mandates.confirmCancel')}
+      tone="red"
+      onClose={onClose}
+    >
+      <Notice tone="orange" text={t('mandates.cancelWarning')} />
+      <TextField name="cancelReason" required />
+    </FormSheet>
+  );
+}

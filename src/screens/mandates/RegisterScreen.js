@@ -1,0 +1,40 @@
+import { MANDATE_STATUSES } from '@linteau/core/mandates.js';
+import { Button, ChipChoices, ChipStrip, RecordList, Screen } from '../../components/index.js';
+import { useWords } from '../../i18n/useWords.js';
+import { useMandates } from '../../queries/mandates.js';
+import MandateCard from './MandateCard.js';
+
+export default function RegisterScreen({ navigation, route }) {
+  const { t, options } = useWords();
+  const status = route.params?.status;
+  const add = () => navigation.navigate('MandateForm');
+
+  return (
+    <Screen
+      title={t('mandates.register')}
+      actions={<Button small icon="add" title={t('common.add')} label={t('mandates.new')} onPress={add} />}
+      tools={
+        <ChipStrip>
+          <ChipChoices
+            options={[{ label: t('common.all') }, ...options('mandateStatus', MANDATE_STATUSES)]}
+            value={status}
+            onChange={(chosen) => navigation.setParams({ status: chosen })}
+          />
+        </ChipStrip>
+      }
+    >
+      <RecordList
+        query={useMandates({ status })}
+        filtered={Boolean(status)}
+        empty={{
+          icon: 'document-text-outline',
+          tone: 'gold',
+          title: t('mandates.empty'),
+          hint: t('mandates.emptyHint'),
+          action: { title: t('mandates.add'), onPress: add },
+        }}
+        renderRow={(mandate) => <MandateCard mandate={mandate} />}
+      />
+    </Screen>
+  );
+}

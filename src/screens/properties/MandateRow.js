@@ -1,0 +1,29 @@
+import { useNavigation } from '@react-navigation/native';
+import { ListRow } from '../../components/index.js';
+import { useWords } from '../../i18n/useWords.js';
+
+export default function MandateRow({ property: { id, mandate }, editable }) {
+  const { t, label, date } = useWords();
+  const navigation = useNavigation();
+  if (!mandate) {
+    const add = () => navigation.navigate('MandateForm', { defaults: { propertyId: id } });
+    return (
+      <ListRow
+        icon="document-text-outline"
+        tone="orange"
+        title={t('mandates.none')}
+        detail={editable ? t('mandates.add') : null}
+        onPress={editable ? add : undefined}
+      />
+    );
+  }
+  return (
+    <ListRow
+      icon="document-text-outline"
+      tone="gold"
+      title={t('mandates.numbered', { number: mandate.number })}
+      detail={`${label('mandateKind', mandate.kind)} · ${t('mandates.until', { date: date(mandate.endDate) })}`}
+      onPress={() => navigation.push('Mandate', { id: mandate.id })}
+    />
+  );
+}

@@ -1,0 +1,110 @@
+import { canEdit } from '@linteau/core/permissions.js';
+import {
+  Body,
+  Card,
+  Divider,
+  FactChips,
+  IconButton,
+  QuickActions,
+  RecordScreen,
+  Row,
+  RowGroup,
+  Screen,
+  Stack,
+  SyncPill,
+  Text,
+} from '../../components/index.js';
+import { useWords } from '../../i18n/useWords.js';
+import { useOffered } from '../../navigation/offered.js';
+import OfferedTabs from '../../navigation/OfferedTabs.js';
+import { useProperty } from '../../queries/properties.js';
+import { useMe, useWorkspace } from '../../queries/session.js';
+import PhotoStrip from '../photos/PhotoStrip.js';
+import LocationRow from './LocationRow.js';
+import MandateRow from './MandateRow.js';
+import StatusButton from './StatusButton.js';
+import StatusPill from './StatusPill.js';
+import { useKeyFacts } from './useKeyFacts.js';
+
+function Summary({ property, editable }) {
+  const { label, titleOf, priceOf } = useWords();
+  const actions = useOffered('propertyActions', property);
+  return (
+    <Card>
+      <Stack gap="hair">
+        <Text as="name" role="heading" aria-level={2}>
+          {titleOf(property)}
+        </Text>
+        <Text as="headline" ink="brand">
+          {priceOf(property)}
+        </Text>
+      </Stack>
+      <FactChips facts={[label('transaction', property.transaction), ...useKeyFacts(property)]} />
+      <Row wrap justify="space-between">
+        <Row>
+          <StatusPill property={property} />
+          <SyncPill record={property} />
+        </Row>
+        {editable ? <StatusButton property={property} /> : null}
+      </Row>
+      {actions.length > 0 ? (
+        <>
+          <Divider />
+          <QuickActions>
+            {actions.map(({ order, Action }) => (
+              <Action key={order} property={property} />
+            ))}
+          </QuickActions>
+        </>
+      ) : null}
+    </Card>
+  );
+}
+
+function PropertyPage({ property, navigation }) {
+  const { t, label } = useWords();
+  const { refresh } = useWorkspace();
+  const editable = canEdit(useMe().member, property);
+  const rows = useOffered('propertyRows', property);
+  const shared = { property, editable };
+
+  return (
+    <Screen
+      title={label('propertyType', property.type)}
+      subtitle={[property.reference, property.city].filter(Boolean).join(' · ')}
+      actions={
+        editable ? (
+          <IconButton
+            icon="create-outline"
+            label={t('common.edit')}
+            onPress={() => navigation.navigate('PropertyForm', { id: property.id })}
+          />
+        ) : null
+      }
+    >
+      <Body onRefresh={refresh}>
+        <Stack>
+          <PhotoStrip {...shared} />
+          <Summary {...shared} />
+          <RowGroup>
+            <MandateRow {...shared} />
+            <LocationRow {...shared} />
+            {rows.map(({ order, Row: OfferedRow }) => (
+              <OfferedRow key={order} {...shared} />
+            ))}
+          </RowGroup>
+        </Stack>
+        <OfferedTabs of="propertyTabs" record={property} paneProps={shared} />
+      </Body>
+    </Screen>
+  );
+}
+
+export default function PropertyScreen({ navigation, route }) {
+  const { field } = useWords();
+  return (
+    <RecordScreen query={useProperty(route.params.id)} title={field('propertyId')}>
+      {(property) => <PropertyPage property={property} navigation={navigation} />}
+    </RecordScreen>
+  );
+}

@@ -1,0 +1,91 @@
+import { useState } from 'react';
+import { criteriaInput } from '@linteau/core/criteria.js';
+import { PROPERTY_TYPES, TRANSACTIONS } from '@linteau/core/properties/schemas.js';
+import { Card, IconButton, RecordScreen, Section, useAction, useConfirm } from '../../components/index.js';
+import {
+  ChoiceField,
+  FieldRow,
+  FormScreen,
+  NumberField,
+  SegmentedField,
+  SwitchField,
+  useRecordForm,
+  useSave,
+} from '../../forms/index.js';
+import { useWords } from '../../i18n/useWords.js';
+import { searchOf, useContact, useSearches } from '../../queries/contacts.js';
+import PlaceFields from './PlaceFields.js';
+
+function SearchForm({ contact, searches, id, navigation }) {
+  const { t, options } = useWords();
+  const confirm = useConfirm();
+  const [search] = useState(() => searches.find((candidate) => candidate.id === id));
+  const save = useSave(searchOf(contact));
+  const form = useRecordForm({
+    kind: searchOf(contact),
+    record: search,
+    schema: criteriaInput,
+    defaults: { transaction: 'sale', types: [], areas: [] },
+  });
+  const [remove] = useAction(async () => {
+    if (
+      !(await confirm({
+        title: t('searches.removeTitle'),
+        text: t('searches.removeText'),
+        confirm: t('common.remove'),
+      }))
+    )
+      return;
+    await save.remove(search);
+    navigation.goBack();
+  });
+
+  return (
+    <FormScreen
+      form={form}
+      title={t(search ? 'searches.edit' : 'searches.new')}
+      subtitle={contact.name}
+      actions={
+        search ? <IconButton icon="trash-outline" tone="red" label={t('common.remove')} onPress={remove} /> : null
+      }
+    >
+      <Card>
+        <SegmentedField name="transaction" options={options('searchTransaction', TRANSACTIONS)} />
+        <ChoiceField
+          name="types"
+          multiple
+          options={options('propertyType', PROPERTY_TYPES)}
+          hint={t('searches.blankHint')}
+        />
+        <FieldRow>
+          <NumberField name="minPrice" unit="€" />
+          <NumberField name="maxPrice" unit="€" />
+        </FieldRow>
+        <FieldRow>
+          <NumberField name="minRooms" />
+          <NumberField name="minSurface" decimals unit="m²" />
+        </FieldRow>
+      </Card>
+      <Section title={t('searches.where')}>
+        <PlaceFields form={form} />
+      </Section>
+      <Card>
+        <SwitchField name="onlyInAreas" hint={t('searches.onlyInAreasHint')} />
+        <SwitchField name="onlyWithinBudget" hint={t('searches.onlyWithinBudgetHint')} />
+      </Card>
+    </FormScreen>
+  );
+}
+
+export default function SearchFormScreen({ navigation, route }) {
+  const { t } = useWords();
+  const { id, contactId } = route.params;
+  const contact = useContact(contactId);
+  const searches = useSearches(contactId);
+  const query = contact.data && id ? searches : contact;
+  return (
+    <RecordScreen query={query} title={t('searches.title')}>
+      {() => <SearchForm contact={contact.data} searches={searches.data ?? []} id={id} navigation={navigation} />}
+    </RecordScreen>
+  );
+}
