@@ -2,6 +2,7 @@ import proxy from '@fastify/http-proxy';
 import serveFiles from '@fastify/static';
 import Fastify from 'fastify';
 import { isWithin } from '@linteau/core/geo.js';
+import { markup } from '@linteau/core/html.js';
 import { gazetteer } from '../../server/features/places/gazetteer.js';
 import { runNode } from './processes.js';
 
@@ -15,6 +16,13 @@ export async function startFront({ port, environment, standIns, app }) {
   else front.register(proxy, { upstream: app.url, websocket: true });
   for (const standIn of Object.values(standIns)) standIn.addPages?.(front);
 
+  front.get('/stand-ins', (request, reply) => {
+    const pages = Object.values(standIns).flatMap(({ page }) => page ?? []);
+    const links = pages.map(({ title, path }) => markup`<li><a href="${path}">${title}</a></li>`);
+    return reply
+      .type('text/html; charset=utf-8')
+      .send(String(markup`<!doctype html><title>Stand-ins</title><ul>${links}</ul>`));
+  });
   front.get('/dev/towns', ({ query }) =>
     gazetteer()
       .communes.filter((town) => town.precision === 'commune' && isWithin(town, query))

@@ -1,6 +1,6 @@
 import { startMailbox } from './mailbox.js';
 
-/** Local servers that play the outside world. Each start takes a port, and gives `{close, addPages?}` and more. */
+/** Local servers that play the outside world. Each start takes a port, and gives `{close, addPages?, page?}` and more. */
 const STAND_INS = { mailbox: startMailbox };
 
 export async function startStandIns(portAt = () => 0) {

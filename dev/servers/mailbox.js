@@ -42,6 +42,7 @@ export async function startMailbox(port = 0) {
     },
     /** Answers the next recipients with these SMTP codes. */
     refuseNext: (...codes) => refusals.push(...codes),
+    page: { title: 'Mailbox', path: '/mailbox' },
     addPages: (front) => addMailboxPages(front, mailbox),
     close: () => new Promise((resolve) => server.close(resolve)),
   };

@@ -1,0 +1,35 @@
+import { getAdapter } from 'axios';
+import { portable } from '../../src/device/portable.js';
+import { withFaults } from '../memory/faults.js';
+import { DateInput } from './DateInput.js';
+import { documents } from './documents.js';
+import { files } from './files.js';
+import { SvgMap } from './SvgMap.js';
+import { switches } from './switches.js';
+
+const network = {
+  isOnline: async () => !switches.get('airplane') && portable.network.isOnline(),
+  watch(onChance) {
+    const stops = [portable.network.watch(onChance), switches.watch('airplane', onChance)];
+    return () => stops.forEach((stop) => stop());
+  },
+};
+
+const links = {
+  open: async (url) => (url.startsWith('http') ? window.open(url) : switches.set('opened', url)),
+  openSettings: async () => switches.set('opened', 'the phone’s settings'),
+};
+
+/** The real modules where a browser has them, and stand-ins for the rest. */
+export const browserDevice = {
+  ...portable,
+  apiUrl: `${window.location.origin}/api`,
+  transport: withFaults(getAdapter('xhr'), () => (switches.get('airplane') ? 'offline' : switches.get('fault'))),
+  crashes: { report: (error) => console.error(error) },
+  maps: { available: true, Map: SvgMap },
+  DateInput,
+  documents,
+  files,
+  links,
+  network,
+};

@@ -1,0 +1,8 @@
+import accounts from './accounts.js';
+import contacts from './contacts.js';
+import matching from './matching.js';
+import portfolio from './portfolio.js';
+import today from './today.js';
+
+/** Each part offers `routes`, `today` readers, and `afterWrite` steps, which play the server's jobs. */
+export const PARTS = [accounts, contacts, portfolio, matching, today];
