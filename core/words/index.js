@@ -1,9 +1,11 @@
 import accounts from './accounts.js';
+import agenda from './agenda.js';
 import common from './common.js';
 import messages from './messages.js';
 import portfolio from './portfolio.js';
+import publishing from './publishing.js';
 
-export const WORD_LISTS = [common, accounts, portfolio, messages];
+export const WORD_LISTS = [common, accounts, portfolio, messages, agenda, publishing];
 
 const gather = (part) => Object.assign({}, ...WORD_LISTS.map((list) => list[part]));
 

@@ -1,12 +1,15 @@
 import { addDays, instantAt, localDate } from '@linteau/core/dates.js';
 import { seedAgencies } from './agencies.js';
+import { seedAgenda } from './agenda.js';
 import { seedBuyers } from './buyers.js';
+import { seedMessages } from './messages.js';
+import { seedPublishing } from './publishing.js';
 import { seedStock } from './stock.js';
 
 const TIME_ZONE = 'Europe/Paris';
 
 /** In order. Each takes `(world, sample)`, and adds to `sample` what later ones need. */
-const STEPS = [seedAgencies, seedStock, seedBuyers];
+const STEPS = [seedAgencies, seedStock, seedBuyers, seedAgenda, seedMessages, seedPublishing];
 
 /** Two agencies in Nantes, entered through the API over the past weeks. Every person in them is invented. */
 export async function seedSampleNetwork(world) {

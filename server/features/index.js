@@ -1,13 +1,33 @@
 import accounts from './accounts/index.js';
+import activity from './activity/index.js';
+import calendar from './calendar/index.js';
 import contacts from './contacts/index.js';
 import engagement from './engagement/index.js';
+import handover from './handover/index.js';
 import matching from './matching/index.js';
 import messages from './messages/index.js';
 import places from './places/index.js';
 import portfolio from './portfolio/index.js';
+import publishing from './publishing/index.js';
+import tasks from './tasks/index.js';
 import todayOf from './today/index.js';
+import website from './website/index.js';
 
 /** Lowest first. A feature calls only those before it, and reaches later ones by recording an event. */
-const LAYERS = [accounts, places, contacts, portfolio, messages, matching, engagement];
+const LAYERS = [
+  accounts,
+  places,
+  contacts,
+  portfolio,
+  tasks,
+  messages,
+  calendar,
+  publishing,
+  website,
+  matching,
+  engagement,
+  activity,
+  handover,
+];
 
 export const FEATURES = [...LAYERS, todayOf(LAYERS)];

@@ -1,15 +1,44 @@
+import activity from '../screens/activity/index.js';
+import calendar from '../screens/calendar/index.js';
 import contacts from '../screens/contacts/index.js';
+import histories from '../screens/history/index.js';
 import mandates from '../screens/mandates/index.js';
 import matches from '../screens/matches/index.js';
+import messages from '../screens/messages/index.js';
 import more from '../screens/more/index.js';
+import phoneSync from '../screens/phoneSync/index.js';
 import photos from '../screens/photos/index.js';
+import printing from '../screens/printing/index.js';
 import properties from '../screens/properties/index.js';
+import publishing from '../screens/publishing/index.js';
+import reports from '../screens/reports/index.js';
 import searches from '../screens/searches/index.js';
 import settings from '../screens/settings/index.js';
 import sync from '../screens/sync/index.js';
+import tasks from '../screens/tasks/index.js';
 import today from '../screens/today/index.js';
 
-const AREAS = [today, properties, photos, mandates, contacts, searches, matches, more, settings, sync];
+const AREAS = [
+  today,
+  properties,
+  photos,
+  mandates,
+  contacts,
+  searches,
+  matches,
+  more,
+  settings,
+  sync,
+  tasks,
+  calendar,
+  phoneSync,
+  activity,
+  messages,
+  reports,
+  publishing,
+  printing,
+  histories,
+];
 
 /** All that the areas list under one key, by their `order`. docs/architecture.md lists the keys. */
 export const offered = (key) =>

@@ -1,14 +1,40 @@
+import activity from './activity.js';
+import calendar from './calendar.js';
 import common from './common.js';
 import contacts from './contacts.js';
 import entrance from './entrance.js';
+import histories from './history.js';
 import mandates from './mandates.js';
 import matches from './matches.js';
+import messages from './messages.js';
+import printing from './printing.js';
 import properties from './properties.js';
+import publishing from './publishing.js';
+import reports from './reports.js';
 import settings from './settings.js';
 import sync from './sync.js';
+import tasks from './tasks.js';
 import today from './today.js';
 
-export const TEXT_FILES = [common, entrance, today, properties, mandates, contacts, matches, settings, sync];
+export const TEXT_FILES = [
+  common,
+  entrance,
+  today,
+  properties,
+  mandates,
+  contacts,
+  matches,
+  settings,
+  sync,
+  tasks,
+  calendar,
+  activity,
+  messages,
+  reports,
+  publishing,
+  printing,
+  histories,
+];
 
 /** Every text of the app, as `[English, French]`. What the server also says is in core/words. */
 export const TEXTS = Object.assign({}, ...TEXT_FILES);
