@@ -1,10 +1,16 @@
+import { createGuard } from './guard.js';
+import { createHttpGateway } from './http.js';
 import { createMailGateway } from './mail.js';
 import { openMediaStore } from './mediaStore.js';
 import { createPdfGateway } from './pdf.js';
 
 /** The server's ways to the outside. Features get them as `ctx.gateways`. */
 export async function createGateways(settings) {
+  const guard = createGuard(settings);
+  const http = createHttpGateway(guard);
   return {
+    guard,
+    http,
     mail: createMailGateway(settings),
     pdf: createPdfGateway(),
     media: await openMediaStore(settings),
