@@ -1,0 +1,32 @@
+import {
+  PUBLIC_AGENCY_FACTS,
+  PUBLIC_AGENT_FACTS,
+  PUBLIC_FACTS,
+  publicListing,
+} from '@linteau/core/listing/publicListing.js';
+import { columnsOf, objectOf, sql } from '../../platform/sql.js';
+import { isActiveOn } from './mandates/queries.js';
+
+const fieldsOf = (names) => ({ shape: Object.fromEntries(names.map((name) => [name])) });
+
+const PROPERTY = columnsOf(fieldsOf([...PUBLIC_FACTS, 'showExactAddress', 'address', 'lat', 'lng']), 'p');
+const MANDATE = objectOf(fieldsOf(['number', 'kind', 'feePct', 'feePayer']), 'm');
+const AGENT = objectOf(fieldsOf(PUBLIC_AGENT_FACTS), 'o');
+const AGENCY = columnsOf(fieldsOf(PUBLIC_AGENCY_FACTS), 'a');
+
+export const readPublicAgency = ({ db, agency }) =>
+  db.one(sql`select ${AGENCY} from agencies a where a.id = ${agency.id}`);
+
+/** The public view of the agency's properties with these ids, whatever their status, in the order of `ids`. */
+export async function readListings(ctx, ids) {
+  const agency = await readPublicAgency(ctx);
+  const rows = await ctx.db.all(sql`
+    select ${PROPERTY}, ${AGENT} as agent,
+      (select ${MANDATE} from mandates m where m.property_id = p.id and ${isActiveOn(ctx.today)}
+        order by m.number desc limit 1) as mandate
+    from unnest(${ids}::uuid[]) with ordinality wanted (id, rank)
+    join properties p on p.agency_id = ${ctx.agency.id} and p.id = wanted.id
+    join members o on o.id = p.owner_member_id
+    order by wanted.rank`);
+  return rows.map((property) => publicListing({ property, mandate: property.mandate, agency, agent: property.agent }));
+}
