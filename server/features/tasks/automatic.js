@@ -1,0 +1,40 @@
+import { MAX_TASK_TITLE, newTask, withHistory } from '@linteau/core/agenda/tasks.js';
+import { changedFields } from '@linteau/core/edits.js';
+import { sql } from '../../platform/sql.js';
+import { insertTask, lockTaskOf, writeTask } from './queries.js';
+
+// The history credits automation, even when a member's request set it off.
+const asAutomation = (ctx) => ({ ...ctx, member: null });
+
+const shortened = (title) =>
+  title.length > MAX_TASK_TITLE ? `${title.slice(0, MAX_TASK_TITLE - 1).toWellFormed()}…` : title;
+
+async function memberOrManager({ db, agency }, memberId) {
+  const { id } = await db.one(sql`
+    select id from members where agency_id = ${agency.id} and active and (id = ${memberId} or role = 'manager')
+    order by id is distinct from ${memberId}, created_at limit 1`);
+  return id;
+}
+
+/**
+ * Makes the one task of `sourceRef`, which is `<resource>:<id>[:<step>]`. A repeat brings an open task in line with
+ * what the source has changed since. A closed task stays closed, unless `reopen` is set.
+ */
+export async function ensureTask(ctx, { sourceRef, ...asked }, { reopen = false } = {}) {
+  const sourceValues = { ...asked, title: shortened(asked.title) };
+  const values = { ...sourceValues, assigneeId: await memberOrManager(ctx, asked.assigneeId) };
+  if (await insertTask(ctx, newTask({ ...values, sourceRef, sourceValues }, asAutomation(ctx)))) return;
+
+  const task = await lockTaskOf(ctx, sourceRef);
+  if (task.state !== 'open' && !reopen) return;
+  const moved = Object.keys(changedFields(task.sourceValues, sourceValues)).map((field) => [field, values[field]]);
+  const wanted = task.state === 'open' ? Object.fromEntries(moved) : { ...values, state: 'open' };
+  if (Object.keys(wanted).length === 0) return;
+  await writeTask(ctx, task.id, { ...withHistory(task, changedFields(task, wanted), asAutomation(ctx)), sourceValues });
+}
+
+/** Ends a source's task as `done` or `cancelled`, if it has an open one. */
+export async function closeTask(ctx, sourceRef, state) {
+  const task = await lockTaskOf(ctx, sourceRef);
+  if (task?.state === 'open') await writeTask(ctx, task.id, withHistory(task, { state }, asAutomation(ctx)));
+}
