@@ -31,6 +31,7 @@ export const confirmInput = z.object({ email, code: mailedCode, password: newPas
 export const signInInput = z.object({ email, password: knownPassword });
 export const forgotPasswordInput = z.object({ email });
 export const resetPasswordInput = z.object({ email, code: mailedCode, password: newPassword });
+export const changePasswordInput = z.object({ currentPassword: knownPassword, password: newPassword });
 export const inviteInput = z.object({ email, role: z.enum(ROLES).default('agent') });
 export const acceptInviteInput = z.object({ code: inviteCode });
 
@@ -60,15 +61,20 @@ export const agencyAnswer = z.object({
   createdAt: instant,
 });
 
+const profileFields = { displayName: line(120), phone: optional(phone), selfEmployedNumber: optional(line(120)) };
+
+export const profileEdit = editOf(profileFields);
+/** Only a new invite, which they accept, brings a member back. */
+export const memberEdit = editOf({ role: z.enum(ROLES), active: z.literal(false) });
+export const handoverInput = z.object({ toMemberId: id, deactivate: z.boolean().optional() });
+
 export const memberAnswer = z.object({
   id,
   agencyId: id,
   userId: id,
   role: z.enum(ROLES),
-  displayName: z.string(),
+  ...profileFields,
   email,
-  phone: optional(phone),
-  selfEmployedNumber: optional(line(120)),
   active: z.boolean(),
 });
 

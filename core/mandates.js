@@ -1,11 +1,14 @@
 import { z } from 'zod';
-import { date, decimal, id, instant, line, listQuery } from './fields.js';
+import { changedFields } from './edits.js';
+import { date, decimal, id, instant, line, listOf, listQuery, optional, wholeNumber } from './fields.js';
 import { requireEditor } from './permissions.js';
 import { invalid, Refusal } from './refusal.js';
 
 export const MANDATE_KINDS = ['simple', 'exclusive', 'shared'];
 export const MANDATE_STATUSES = ['active', 'upcoming', 'expired', 'cancelled'];
 export const EXPIRY_NOTICE_DAYS = 30;
+export const USUAL_MANDATE_MONTHS = 3;
+export const MAX_CO_SELLERS = 9;
 export const FEE_PAYERS = ['seller', 'buyer'];
 
 const mandateFields = {
@@ -19,8 +22,18 @@ const mandateFields = {
 };
 
 export const mandateInput = z
-  .object({ id: id.optional(), ...mandateFields })
+  .object({ id: id.optional(), ...mandateFields, coSellerContactIds: listOf(id, MAX_CO_SELLERS).default([]) })
   .refine(({ startDate, endDate }) => endDate >= startDate, { path: ['endDate'], error: 'before_start' });
+
+const amendable = {
+  kind: mandateFields.kind,
+  price: wholeNumber(1, 100_000_000),
+  feePct: mandateFields.feePct,
+  feePayer: z.enum(FEE_PAYERS),
+  endDate: date,
+};
+export const AMENDABLE_TERMS = Object.keys(amendable);
+export const amendmentInput = z.object({ ...amendable, note: optional(line(500)) }).partial();
 
 export const mandateCancellation = z.object({ status: z.literal('cancelled'), cancelReason: line(500) });
 export const mandateQuery = listQuery({ propertyId: id, sellerContactId: id, status: z.enum(MANDATE_STATUSES) });
@@ -52,14 +65,18 @@ export function mandateStatus({ cancelledAt, startDate, endDate }, today) {
 }
 
 /** An entry, less its number, with the names, addresses and price of its day frozen into it. */
-export function newMandate(input, { property, seller, member, now }) {
+export function newMandate({ coSellerContactIds, ...input }, { property, sellers, member, now }) {
   if (!property) throw invalid({ propertyId: 'unknown_record' });
   requireEditor(member, property);
-  if (!seller) throw invalid({ sellerContactId: 'unknown_record' });
+  if (!sellers.every(Boolean))
+    throw invalid({ [sellers[0] ? 'coSellerContactIds' : 'sellerContactId']: 'unknown_record' });
+  const named = new Map(
+    sellers.map(({ id: contactId, name, postalAddress }) => [contactId, { contactId, name, postalAddress }]),
+  );
   return {
     ...input,
     agencyId: member.agencyId,
-    sellers: [{ contactId: seller.id, name: seller.name, postalAddress: seller.postalAddress }],
+    sellers: [...named.values()],
     propertyReference: property.reference,
     propertyType: property.type,
     propertyAddress: property.address,
@@ -70,6 +87,18 @@ export function newMandate(input, { property, seller, member, now }) {
     cancelledAt: null,
     createdAt: now,
   };
+}
+
+/** `{act, changes}`. A mandate that has ended cannot be prolonged: it takes a new one. */
+export function amendMandate(mandate, terms, { member, today }) {
+  requireEditor(member, mandate);
+  if (['expired', 'cancelled'].includes(mandate.status)) throw new Refusal('mandate_ended');
+  const changes = changedFields(mandate, terms);
+  const changed = Object.keys(changes);
+  if (changed.length === 0) throw new Refusal('nothing_amended');
+  if (changes.endDate < mandate.startDate) throw invalid({ endDate: 'before_start' });
+  if (changes.endDate < today) throw invalid({ endDate: 'end_in_the_past' });
+  return { act: changed.length === 1 && changes.endDate > mandate.endDate ? 'renewal' : 'amendment', changes };
 }
 
 /** `mandate.ownerMemberId` is the agent in charge of its property. */

@@ -19,11 +19,13 @@ import {
 } from '../fields.js';
 import { PRECISIONS } from '../geo.js';
 import { MANDATE_KINDS } from '../mandates.js';
+import { placeFilters } from '../maps.js';
 import { mediaKey, PHOTO_LIMITS } from '../photos.js';
 
 export const PROPERTY_TYPES = ['flat', 'house', 'land', 'commercial', 'other'];
 export const TRANSACTIONS = ['sale', 'rent'];
 export const PROPERTY_STATUSES = ['draft', 'available', 'underOffer', 'sold', 'withdrawn'];
+export const PROPERTY_SORTS = ['cheapest', 'dearest', 'largest'];
 export const SHARED_SCOPES = ['none', 'partners', 'grouping'];
 export const ENERGY_CLASSES = ['A', 'B', 'C', 'D', 'E', 'F', 'G'];
 export const ENERGY_EXEMPTIONS = ['noHeating', 'listedBuilding', 'smallDetached', 'temporaryUse'];
@@ -112,6 +114,8 @@ export const propertyQuery = listQuery({
   transaction: essentialFields.transaction,
   ownerMemberId: id,
   mine: flag,
+  sort: z.enum(PROPERTY_SORTS),
+  ...placeFilters,
   q: optional(line(200)),
 });
 

@@ -3,6 +3,11 @@ export default {
     wrong_credentials: [401, 'Wrong e-mail or password.', 'E-mail ou mot de passe incorrect.'],
     agency_required: [403, 'Create or join an agency first.', 'Créez ou rejoignez d’abord une agence.'],
     already_member: [409, 'You already belong to an agency.', 'Vous appartenez déjà à une agence.'],
+    last_manager: [
+      409,
+      'An agency needs a manager. Name another one first.',
+      'Une agence doit avoir un responsable. Nommez-en d’abord un autre.',
+    ],
     register_started: [
       409,
       'The first number cannot change once the register has an entry.',
@@ -12,6 +17,8 @@ export default {
   problems: {
     not_six_digits: ['Enter the six digits from the e-mail', 'Saisissez les six chiffres reçus par e-mail'],
     not_an_invite_code: ['Enter the ten characters of the invite', 'Saisissez les dix caractères de l’invitation'],
+    wrong_password: ['This is not your password', 'Ce n’est pas votre mot de passe'],
+    same_member: ['Choose someone else', 'Choisissez une autre personne'],
     wrong_code: ['This code is wrong or has expired', 'Ce code est incorrect ou a expiré'],
     not_a_time_zone: ['Enter a zone like Europe/Paris', 'Saisissez un fuseau du type Europe/Paris'],
     already_in_team: ['This person is already in your team', 'Cette personne fait déjà partie de votre équipe'],
@@ -21,6 +28,9 @@ export default {
     password: ['Password', 'Mot de passe'],
     code: ['Code', 'Code'],
     role: ['Role', 'Rôle'],
+    currentPassword: ['Current password', 'Mot de passe actuel'],
+    toMemberId: ['Colleague who takes over', 'Collègue qui reprend'],
+    deactivate: ['They are leaving the agency', 'Cette personne quitte l’agence'],
     timeZone: ['Time zone', 'Fuseau horaire'],
     language: ['Language', 'Langue'],
     firstMandateNumber: ['First mandate number', 'Premier numéro de mandat'],
@@ -35,6 +45,17 @@ export default {
   },
   labels: {
     role: { agent: ['Agent', 'Agent'], manager: ['Manager', 'Responsable'] },
+    timeZone: {
+      'Europe/Paris': ['Mainland France', 'France métropolitaine'],
+      'America/Guadeloupe': ['Guadeloupe', 'Guadeloupe'],
+      'America/Martinique': ['Martinique', 'Martinique'],
+      'America/Cayenne': ['French Guiana', 'Guyane'],
+      'Indian/Reunion': ['Réunion', 'La Réunion'],
+      'Indian/Mayotte': ['Mayotte', 'Mayotte'],
+      'America/Miquelon': ['Saint Pierre and Miquelon', 'Saint-Pierre-et-Miquelon'],
+      'Pacific/Noumea': ['New Caledonia', 'Nouvelle-Calédonie'],
+      'Pacific/Tahiti': ['Tahiti', 'Tahiti'],
+    },
     language: { en: ['English', 'English'], fr: ['Français', 'Français'] },
   },
 };

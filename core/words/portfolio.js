@@ -2,6 +2,16 @@ export default {
   refusals: {
     mandate_required: [409, 'Active mandate required', 'Mandat actif requis'],
     mandate_already_cancelled: [409, 'This mandate is already cancelled.', 'Ce mandat est déjà annulé.'],
+    mandate_ended: [
+      409,
+      'This mandate has ended. Enter a new one instead.',
+      'Ce mandat a pris fin. Inscrivez-en un nouveau.',
+    ],
+    nothing_amended: [
+      409,
+      'An amendment must change at least one term.',
+      'Un avenant doit modifier au moins une condition.',
+    ],
     not_a_buyer: [
       409,
       'Only a buyer can have a search. Change the contact’s kind first.',
@@ -24,6 +34,10 @@ export default {
     ],
   },
   problems: {
+    end_in_the_past: [
+      'Cannot be in the past. To end the mandate now, cancel it',
+      'Ne peut pas être dans le passé. Pour mettre fin au mandat, annulez-le',
+    ],
     area_too_small: ['An area needs at least three points', 'Un secteur demande au moins trois points'],
     radius_needs_place: ['Choose a town or draw an area first', 'Choisissez d’abord une ville ou tracez un secteur'],
   },
@@ -70,6 +84,7 @@ export default {
     propertyId: ['Property', 'Bien'],
     contactId: ['Contact', 'Contact'],
     sellerContactId: ['Seller', 'Mandant'],
+    coSellerContactIds: ['Other sellers', 'Autres mandants'],
     startDate: ['Start date', 'Date de début'],
     endDate: ['End date', 'Date de fin'],
     feePct: ['Fee', 'Honoraires'],
@@ -138,6 +153,18 @@ export default {
       actual: ['Repaid on receipts', 'Remboursement sur justificatifs'],
     },
     mandateKind: { simple: ['Simple', 'Simple'], exclusive: ['Exclusive', 'Exclusif'], shared: ['Shared', 'Partagé'] },
+    registerAct: {
+      entry: ['Entry', 'Inscription'],
+      amendment: ['Amendment', 'Avenant'],
+      renewal: ['Renewal', 'Prorogation'],
+      cancellation: ['Cancellation', 'Annulation'],
+      lost: ['Lost entry', 'Inscription perdue'],
+    },
+    changeReason: {
+      mandateCancelled: ['Its mandate was cancelled', 'Son mandat a été annulé'],
+      mandateExpired: ['Its mandate expired', 'Son mandat a expiré'],
+      mandateAmended: ['Its mandate was amended', 'Suite à un avenant au mandat'],
+    },
     mandateStatus: {
       active: ['Active', 'Actif'],
       upcoming: ['Upcoming', 'À venir'],

@@ -73,7 +73,7 @@ function updateProperty(ctx, edit) {
 function enterMandate(ctx) {
   const parties = {
     property: ctx.own('properties').get(ctx.body.propertyId),
-    seller: ctx.own('contacts').get(ctx.body.sellerContactId),
+    sellers: [ctx.body.sellerContactId, ...ctx.body.coSellerContactIds].map((id) => ctx.own('contacts').get(id)),
   };
   const number = ctx.agency.firstMandateNumber + ctx.own('mandates').size;
   return readMandate(ctx, put(ctx, 'mandates', { ...newMandate(ctx.body, { ...ctx, ...parties }), number }));

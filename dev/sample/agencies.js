@@ -47,6 +47,7 @@ export async function seedAgencies(world, sample) {
     const [founder, ...colleagues] = team;
     const manager = await world.newManager(details, founder);
     sample.people[founder.key] = manager;
+    await manager.post('/invites', { email: details.email.replace('contact', 'alternance') });
     for (const colleague of colleagues) sample.people[colleague.key] = await world.newColleague(manager, colleague);
   }
 }

@@ -3,7 +3,6 @@ import activity from './activity/index.js';
 import calendar from './calendar/index.js';
 import contacts from './contacts/index.js';
 import engagement from './engagement/index.js';
-import handover from './handover/index.js';
 import matching from './matching/index.js';
 import messages from './messages/index.js';
 import places from './places/index.js';
@@ -27,7 +26,6 @@ const LAYERS = [
   matching,
   engagement,
   activity,
-  handover,
 ];
 
 export const FEATURES = [...LAYERS, todayOf(LAYERS)];

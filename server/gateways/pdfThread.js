@@ -11,6 +11,15 @@ pdfmake.setFonts({ Inter: INTER });
 pdfmake.setUrlAccessPolicy(() => false);
 pdfmake.setLocalAccessPolicy((path) => Object.values(INTER).includes(path));
 
+pdfmake.setTableLayouts({
+  ledger: {
+    hLineWidth: (index) => [0, 1.2][index] ?? 0.4,
+    hLineColor: (index) => (index === 1 ? BRAND.navy : BRAND.divider),
+    vLineWidth: () => 0,
+    ...Object.fromEntries(['Left', 'Right', 'Top', 'Bottom'].map((side) => [`padding${side}`, () => 3])),
+  },
+});
+
 const footerOf = (text) => (page, pages) => ({
   columns: [text, { text: `${page} / ${pages}`, width: 60, alignment: 'right' }],
   margin: [40, 12],

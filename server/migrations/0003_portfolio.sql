@@ -139,6 +139,9 @@ create table properties (
 );
 create index on properties (agency_id, created_at, id);
 create index on properties (agency_id, status, created_at, id);
+create index on properties (agency_id, price, id);
+create index on properties (agency_id, surface_m2, id);
+create index on properties (agency_id, lat, lng) include (id, status, owner_member_id);
 create index on properties using gin (agency_id, search_text gin_trgm_ops) with (gin_pending_list_limit = 256);
 
 create table mandates (
@@ -161,6 +164,8 @@ create table mandates (
   author_name text not null,
   cancel_reason text,
   cancelled_at timestamptz,
+  -- The status that was last acted on. The true one is worked out on reading.
+  noted_status text not null default 'active',
   created_at timestamptz not null,
   unique (agency_id, id),
   unique (agency_id, number),
@@ -169,6 +174,7 @@ create table mandates (
 );
 create index on mandates (property_id, number);
 create index on mandates (seller_contact_id);
+create index on mandates using gin (sellers jsonb_path_ops) with (fastupdate = off);
 
 create function refuse_register_change() returns trigger language plpgsql as $$
 begin

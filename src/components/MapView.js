@@ -14,7 +14,7 @@ export const frameAround = (points, marginKm = 0.4) =>
   points.length > 0 ? boundsOf(points.flatMap((point) => cornersAround(point, point.radiusKm ?? marginKm))) : MAINLAND;
 
 /**
- * The phone's map. It moves to `frame` whenever that changes, and draws `pins` (`{id, lat, lng, label, tone, count}`),
+ * The phone's map. It moves to `frame` whenever that or its `again` changes, and draws `pins` (`{id, lat, lng, label, tone, count}`),
  * `areas`, `circles` (`{lat, lng, radiusKm}`) , a `sketch` in progress and `here`. It calls `onPress(point)`, `onPinPress(pin)`
  * and `onMove(bounds)`. A `still` one is a picture for a card.
  */

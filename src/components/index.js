@@ -1,5 +1,8 @@
 export { Button, IconButton } from './Button.js';
 export { Card, Facts, ListRow, RowGroup, Section } from './Card.js';
+export { ChangeList } from './ChangeList.js';
+export { ClusterMap } from './ClusterMap.js';
+export { useHere } from './useHere.js';
 export { Chip, ChipChoices, ChipStrip, Segmented, Tabs } from './Choices.js';
 export { useConfirm } from './Dialog.js';
 export { Avatar, Icon, IconTile } from './Icon.js';

@@ -24,10 +24,10 @@ const toBounds = ({ latitude, longitude, latitudeDelta, longitudeDelta }) => ({
 // Stock pins only: Android redraws a custom one as a bitmap, and stalls from about twenty.
 function Map({ label, still, frame, pins, areas, circles, sketch, here, onPress, onPinPress, onMove }) {
   const map = useRef(null);
-  const { south, north, west, east } = frame;
+  const { south, north, west, east, again } = frame;
   useEffect(() => {
     map.current?.animateToRegion(toRegion({ south, north, west, east }));
-  }, [south, north, west, east]);
+  }, [south, north, west, east, again]);
 
   function press({ nativeEvent: { action, coordinate } }) {
     if (action !== 'marker-press') onPress?.({ lat: coordinate.latitude, lng: coordinate.longitude });

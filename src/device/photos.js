@@ -20,11 +20,14 @@ export const photos = {
   },
 
   /** The address of a JPEG copy whose longest side is at most `side`. This also converts HEIC, which the server cannot read. */
-  async resize({ uri, width, height }, side) {
+  async resize({ uri, width, height }, side, { lossless = false } = {}) {
     const context = ImageManipulator.manipulate(uri);
     if (Math.max(width, height) > side) context.resize(width > height ? { width: side } : { height: side });
     const image = await context.renderAsync();
-    const saved = await image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
+    const saved = await image.saveAsync({
+      format: lossless ? SaveFormat.PNG : SaveFormat.JPEG,
+      compress: JPEG_QUALITY,
+    });
     // Ten full-size bitmaps would not wait for the garbage collector.
     context.release();
     image.release();

@@ -8,6 +8,9 @@ test('properties', async ({ phone }) => {
   await phone.openTab(t('properties.title'));
   await phone.tap(phone.label('propertyStatus', 'available'), 'radio');
   await phone.picture('properties');
+  await phone.tap(t('properties.showMap'));
+  await phone.picture('properties-map');
+  await phone.tap(t('properties.showList'));
   await phone.tap(t('properties.new'));
   await phone.fill({ [phone.fieldName('address')]: '8 rue du Moulin, Saint-Séb' });
   await phone.picture('property-form');
@@ -30,6 +33,16 @@ test('properties', async ({ phone }) => {
   await phone.back();
   await phone.button(/Juliette Faure/).scrollIntoViewIfNeeded();
   await phone.picture('property-matches');
+  await phone.openTab(t('history.title'));
+  await phone.text(t('history.created')).scrollIntoViewIfNeeded();
+  await phone.picture('property-history');
+  await phone.tap(new RegExp(`^${t('details.title')}`));
+  await phone.picture('property-details');
+  await phone.tap(`${t('common.edit')}, ${t('details.sections.ad')}`);
+  for (const section of ['ad', 'layout', 'energy', 'coOwnership']) {
+    await phone.openTab(t(`details.sections.${section}`));
+    await phone.picture(`property-details-${section}`);
+  }
 });
 
 test('contacts', async ({ phone }) => {
@@ -71,10 +84,27 @@ test('register and settings', async ({ phone }) => {
     .first()
     .click();
   await phone.picture('mandate');
+  for (const action of ['amend', 'cancel']) {
+    await phone.tap(t(`mandates.${action}`));
+    await phone.picture(`mandate-${action}`);
+    await phone.tap(t('common.close'));
+  }
   await phone.back();
   await phone.back();
   await phone.tap(t('settings.title'));
   await phone.picture('settings');
+  for (const [name, key] of Object.entries({
+    profile: 'profile.title',
+    password: 'profile.password',
+    agency: 'agencyForm.title',
+  })) {
+    await phone.tap(new RegExp(`^${t(key)}`));
+    await phone.picture(`settings-${name}`);
+    await phone.back();
+  }
   await phone.tap(new RegExp(`^${t('team.title')}`));
   await phone.picture('settings-team');
+  await phone.tap(/^Karim/);
+  await phone.tap(t('team.actions.handover'));
+  await phone.picture('settings-handover');
 });

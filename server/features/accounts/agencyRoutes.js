@@ -10,9 +10,8 @@ import {
 } from '@linteau/core/accounts.js';
 import { listQuery, pageOf } from '@linteau/core/fields.js';
 import { createAgency, editAgency, readAgency, readMe } from './agencies.js';
-import { acceptInvite, listInvites, sendInvite } from './invites.js';
+import { acceptInvite, listInvites, revokeInvite, sendInvite } from './invites.js';
 import { LIMITS } from './limits.js';
-import { listMembers } from './members.js';
 
 // The answer holds the website feed's token.
 const answersAgency = { answer: agencyAnswer, secret: true, replay: readAgency };
@@ -45,14 +44,7 @@ export const agencyRoutes = [
     ...answersAgency,
     handler: editAgency,
   },
-  {
-    method: 'GET',
-    url: '/members',
-    summary: 'The agency’s team',
-    query: listQuery(),
-    answer: pageOf(memberAnswer),
-    handler: listMembers,
-  },
+
   {
     method: 'GET',
     url: '/invites',
@@ -72,6 +64,14 @@ export const agencyRoutes = [
     body: inviteInput,
     answer: inviteAnswer,
     handler: sendInvite,
+  },
+  {
+    method: 'DELETE',
+    url: '/invites/:id',
+    summary: 'Revokes an invitation',
+    access: 'manager',
+    answer: inviteAnswer,
+    handler: revokeInvite,
   },
   {
     method: 'POST',

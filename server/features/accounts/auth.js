@@ -53,6 +53,14 @@ export async function signOut(ctx) {
   await endSession(ctx);
 }
 
+export async function changePassword({ db, user, body, prepared, tokenHash }) {
+  const { passwordHash } = await db.one(sql`select password_hash from users where id = ${user.id} for no key update`);
+  if (!(await verify(passwordHash, body.currentPassword.normalize())))
+    throw invalid({ currentPassword: 'wrong_password' });
+  await db.run(sql`update users set password_hash = ${prepared} where id = ${user.id}`);
+  await db.run(sql`delete from sessions where user_id = ${user.id} and token_hash <> ${tokenHash}`);
+}
+
 export async function forgotPassword(ctx) {
   const { email } = ctx.body;
   const code = await issueCode(ctx, { email, purpose: 'reset' });

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import {
+  changePasswordInput,
   confirmInput,
   forgotPasswordInput,
   resetPasswordInput,
@@ -8,6 +9,7 @@ import {
   tokenAnswer,
 } from '@linteau/core/accounts.js';
 import {
+  changePassword,
   checkCredentials,
   confirmSignUp,
   forgotPassword,
@@ -64,6 +66,17 @@ export const authRoutes = [
     body: resetPasswordInput,
     prepare: hashGivenPassword,
     handler: resetPassword,
+  },
+  {
+    method: 'POST',
+    url: '/auth/change-password',
+    summary: 'Sets a new password, and ends every other sign-in',
+    access: 'user',
+    limits: [LIMITS.passwordsTried],
+    body: changePasswordInput,
+    answer: nothing,
+    prepare: hashGivenPassword,
+    handler: changePassword,
   },
   {
     method: 'POST',

@@ -1,6 +1,6 @@
 import { INVITE_DAYS, inviteAnswer } from '@linteau/core/accounts.js';
 import { later } from '@linteau/core/dates.js';
-import { invalid, Refusal } from '@linteau/core/refusal.js';
+import { found, invalid, Refusal } from '@linteau/core/refusal.js';
 import { readPage } from '../../platform/paging.js';
 import { randomCode } from '../../platform/secrets.js';
 import { columnsOf, sql, valuesOf } from '../../platform/sql.js';
@@ -40,6 +40,11 @@ export async function sendInvite(ctx) {
   await queueAccountMail(ctx, body.email, 'invite', { code, agency: agency.name, inviter: member.displayName });
   return invite;
 }
+
+export const revokeInvite = async ({ db, agency, params }) =>
+  found(
+    await db.one(sql`delete from invites i where agency_id = ${agency.id} and id = ${params.id} returning ${COLUMNS}`),
+  );
 
 export async function acceptInvite(ctx) {
   if (ctx.member) throw new Refusal('already_member');

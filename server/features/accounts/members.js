@@ -1,7 +1,7 @@
 import { memberAnswer } from '@linteau/core/accounts.js';
 import { invalid } from '@linteau/core/refusal.js';
 import { readPage } from '../../platform/paging.js';
-import { columnsOf, sql, valuesOf } from '../../platform/sql.js';
+import { columnsOf, raw, sql, valuesOf } from '../../platform/sql.js';
 
 const COLUMNS = sql`${columnsOf(memberAnswer, 'm', { except: ['email'] })}, (select email from users where id = m.user_id)`;
 
@@ -13,6 +13,15 @@ export async function requireActiveMember(ctx, field, id) {
   if (id === undefined || id === ctx.member?.id) return;
   if (!(await getMember(ctx, id))?.active) throw invalid({ [field]: 'unknown_record' });
 }
+
+/** A handover step for a table whose rows have an owner. Each record's history gets the change, as a `<kind>.changed` event. */
+export const reassignRecords =
+  (table, kind, isOpen = sql`true`) =>
+  ({ db, agency, member, now }, { fromId, toId }) =>
+    db.run(sql`
+    with moved as (update ${raw(table)} set owner_member_id = ${toId}, updated_at = ${now} where agency_id = ${agency.id} and owner_member_id = ${fromId} and ${isOpen} returning id)
+    insert into events (agency_id, kind, ${raw(kind)}_id, member_id, data, at)
+    select ${agency.id}, ${`${kind}.changed`}, id, ${member.id}, ${{ changes: { ownerMemberId: { from: fromId, to: toId } } }}, ${now} from moved`);
 
 export const listMembers = (ctx) =>
   readPage(ctx, {

@@ -9,12 +9,14 @@ import {
 } from '@linteau/core/contacts.js';
 import { criteriaAnswer, criteriaEdit, criteriaInput, criteriaQuery } from '@linteau/core/criteria.js';
 import { id, pageOf } from '@linteau/core/fields.js';
+import { reassignRecords } from '../accounts/members.js';
 import { addCriteria, listCriteria, removeCriteria, updateCriteria } from './criteria.js';
 import { findLookalikes, getContact, listContacts } from './queries.js';
 import { createContact, endLapsedCallConsents, logCall, updateContact } from './service.js';
 
 export default {
   daily: [endLapsedCallConsents],
+  handover: [reassignRecords('contacts', 'contact')],
   routes: [
     {
       method: 'GET',

@@ -20,6 +20,17 @@ export default {
       'A property can be offered only under a signed mandate. Enter it, and the property becomes available.',
       'Un bien ne peut être proposé que sous mandat signé. Inscrivez-le, et le bien deviendra disponible.',
     ],
+    nearMe: ['Near me', 'Près de moi'],
+    showMap: ['Show the map', 'Afficher la carte'],
+    showList: ['Show the list', 'Afficher la liste'],
+    sort: ['Sort', 'Trier'],
+    sorts: {
+      newest: ['Newest first', 'Plus récents'],
+      nearest: ['Nearest first', 'Plus proches'],
+      cheapest: ['Lowest price', 'Prix croissant'],
+      dearest: ['Highest price', 'Prix décroissant'],
+      largest: ['Largest first', 'Plus grands'],
+    },
     statusHints: {
       draft: ['Being prepared. Nothing goes out.', 'En préparation. Rien n’est diffusé.'],
       available: ['Advertised, and buyers are alerted.', 'Diffusé, et les acquéreurs sont alertés.'],
@@ -31,6 +42,46 @@ export default {
       sale: ['As advertised, with any fee that the buyer pays', 'Prix affiché, honoraires acquéreur inclus'],
       rent: ['Monthly rent, charges included', 'Loyer mensuel, charges comprises'],
     },
+  },
+  details: {
+    title: ['Details', 'Caractéristiques'],
+    blank: ['Not filled in yet', 'Pas encore renseigné'],
+    titleHint: [
+      'Without one, the type, rooms and surface serve.',
+      'Sans titre, le type, les pièces et la surface en tiennent lieu.',
+    ],
+    exactAddressHint: [
+      'Otherwise ads show only the town and a blurred position.',
+      'Sinon, les annonces ne montrent que la ville et une position floutée.',
+    ],
+    exemptionHint: [
+      'Only for a property that needs no energy certificate',
+      'Uniquement pour un bien non soumis au DPE',
+    ],
+    sections: {
+      ad: ['Ad', 'Annonce'],
+      layout: ['Layout', 'Agencement'],
+      energy: ['Energy', 'Énergie'],
+      coOwnership: ['Co-ownership', 'Copropriété'],
+      rental: ['Letting', 'Location'],
+    },
+  },
+  position: {
+    centre: ['Centre on my position', 'Centrer sur ma position'],
+    refused: ['Your position is not available', 'Votre position n’est pas disponible'],
+    refusedHint: [
+      'Switch location on, and allow Linteau to use it, in the phone’s settings.',
+      'Activez la localisation et autorisez Linteau à l’utiliser dans les réglages du téléphone.',
+    ],
+    unknown: [
+      'The phone could not find its position. Try again outdoors.',
+      'Le téléphone n’a pas trouvé sa position. Réessayez à l’extérieur.',
+    ],
+    atThisSpot: ['At this spot', 'À cet endroit'],
+    count_one: ['{{count, number}} property', '{{count, number}} bien'],
+    count_other: ['{{count, number}} properties', '{{count, number}} biens'],
+    inView_one: ['{{count, number}} property in view', '{{count, number}} bien affiché'],
+    inView_other: ['{{count, number}} properties in view', '{{count, number}} biens affichés'],
   },
   pin: {
     title: ['Location', 'Emplacement'],

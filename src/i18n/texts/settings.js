@@ -25,6 +25,31 @@ export default {
       'Lieux : Etalab (Licence Ouverte) et GeoNames\u00a0(CC\u00a0BY\u00a04.0)',
     ],
   },
+  profile: {
+    title: ['Profile', 'Profil'],
+    hint: ['Your name and phone', 'Votre nom et votre téléphone'],
+    phoneHint: ['Shown in your messages and ads', 'Affiché dans vos messages et vos annonces'],
+    selfEmployedHint: [
+      'Only if you are self-employed. Your ads then say so, as the law asks.',
+      'Uniquement si vous êtes agent commercial. Vos annonces le mentionnent alors, comme la loi l’exige.',
+    ],
+    password: ['Password', 'Mot de passe'],
+    passwordHint: ['Choose a new one', 'En choisir un nouveau'],
+    passwordChanged: ['Password changed', 'Mot de passe modifié'],
+    othersSignedOut: ['You will be signed out of your other phones.', 'Vos autres téléphones seront déconnectés.'],
+  },
+  agencyForm: {
+    title: ['Agency details', 'Fiche de l’agence'],
+    hint: ['Logo, legal details and time zone', 'Logo, mentions légales et fuseau'],
+    chooseLogo: ['Choose a logo', 'Choisir un logo'],
+    legal: ['Legal details', 'Mentions légales'],
+    feeScheduleHint: ['Every online ad must link to it.', 'Toute annonce en ligne doit y renvoyer.'],
+    firstNumberHint: [
+      'To continue an older register. It cannot change after the first entry.',
+      'Pour poursuivre un ancien registre. Il ne change plus après la première inscription.',
+    ],
+    clientLanguage: ['Language of what clients receive', 'Langue des envois aux clients'],
+  },
   team: {
     title: ['Team', 'Équipe'],
     hint: ['Members, roles and invites', 'Membres, rôles et invitations'],
@@ -40,6 +65,32 @@ export default {
       'Invitez vos collègues pour partager le portefeuille et l’agenda.',
     ],
     validUntil: ['valid until {{date}}', 'valable jusqu’au {{date}}'],
+    inviteExpired: ['expired', 'expirée'],
+    resend: ['Resend', 'Renvoyer'],
+    revoke: ['Revoke', 'Révoquer'],
+    left: ['Has left', 'A quitté l’agence'],
+    deactivateText: [
+      'Their access ends at once. Only a new invite brings them back.',
+      'Son accès prend fin aussitôt. Seule une nouvelle invitation le rétablit.',
+    ],
+    handoverText: [
+      'Their unsold properties, their contacts and all their open work go to one colleague. What they did stays under their name.',
+      'Ses biens non vendus, ses contacts et tous ses dossiers en cours passent à un collègue. Son activité passée reste à son nom.',
+    ],
+    handedOver: ['Work handed over', 'Dossiers transmis'],
+    transfer: ['Transfer', 'Transférer'],
+    transferTo: ['Transfer to a colleague', 'Transférer à un collègue'],
+    transferTitle: ['Transfer to {{name}}?', 'Transférer à {{name}} ?'],
+    transferText: [
+      'Only they and the managers will then be able to edit this record.',
+      'Seuls cette personne et les responsables pourront ensuite modifier la fiche.',
+    ],
+    actions: {
+      promote: ['Make a manager', 'Nommer responsable'],
+      demote: ['Make an agent', 'Repasser agent'],
+      handover: ['Hand over their work', 'Transmettre ses dossiers'],
+      deactivate: ['Deactivate', 'Désactiver'],
+    },
     roles: {
       agent: [
         'Sees everything, and edits their own properties and contacts.',

@@ -1,8 +1,10 @@
 import { mandateCancellation } from '@linteau/core/mandates.js';
-import { Notice } from '../../components/index.js';
+import { Chip, Notice, Row } from '../../components/index.js';
 import { FormSheet, TextField, useAppForm } from '../../forms/index.js';
 import { useWords } from '../../i18n/useWords.js';
 import { useSend } from '../../queries/useSend.js';
+
+const USUAL_REASONS = ['notSigned', 'byClient', 'soldElsewhere'];
 
 export default function CancelSheet({ mandate, onClose }) {
   const { t } = useWords();
@@ -23,6 +25,11 @@ export default function CancelSheet({ mandate, onClose }) {
     >
       <Notice tone="orange" text={t('mandates.cancelWarning')} />
       <TextField name="cancelReason" required />
+      <Row wrap gap="xs">
+        {USUAL_REASONS.map((name) => t(`mandates.reasons.${name}`)).map((reason) => (
+          <Chip key={reason} role="button" label={reason} onPress={() => form.set('cancelReason', reason)} />
+        ))}
+      </Row>
     </FormSheet>
   );
 }

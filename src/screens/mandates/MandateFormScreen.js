@@ -1,5 +1,5 @@
 import { addDays, addMonths } from '@linteau/core/dates.js';
-import { FEE_PAYERS, MANDATE_KINDS, mandateInput } from '@linteau/core/mandates.js';
+import { FEE_PAYERS, MANDATE_KINDS, mandateInput, USUAL_MANDATE_MONTHS } from '@linteau/core/mandates.js';
 import { isManager } from '@linteau/core/permissions.js';
 import { Card, Notice, toast, useAction } from '../../components/index.js';
 import { DateField, FieldRow, FormScreen, NumberField, SegmentedField, useAppForm } from '../../forms/index.js';
@@ -8,8 +8,7 @@ import { useMe, useTodayDate } from '../../queries/session.js';
 import { useSend } from '../../queries/useSend.js';
 import ContactField from '../contacts/ContactField.js';
 import PropertyField from '../properties/PropertyField.js';
-
-const USUAL_MONTHS = 3;
+import CoSellerFields from './CoSellerFields.js';
 
 export default function MandateFormScreen({ route }) {
   const { t, options } = useWords();
@@ -28,9 +27,11 @@ export default function MandateFormScreen({ route }) {
       kind: 'exclusive',
       feePayer: 'seller',
       startDate: today,
-      endDate: addDays(addMonths(today, USUAL_MONTHS), -1),
+      endDate: addDays(addMonths(today, USUAL_MANDATE_MONTHS), -1),
+      coSellerContactIds: [],
       ...defaults,
     },
+    prepare: (values) => ({ ...values, coSellerContactIds: values.coSellerContactIds.filter(Boolean) }),
     async onSubmit(values) {
       const mandate = await send('POST', '/mandates', values);
       toast.done(t('mandates.entered', { number: mandate.number }));
@@ -43,6 +44,7 @@ export default function MandateFormScreen({ route }) {
       <Card>
         <PropertyField required filters={{ mine: !isManager(member) || undefined }} />
         <ContactField name="sellerContactId" kind="seller" required />
+        <CoSellerFields form={form} />
       </Card>
       <Card>
         <SegmentedField name="kind" options={options('mandateKind', MANDATE_KINDS)} />

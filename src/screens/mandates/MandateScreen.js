@@ -1,27 +1,15 @@
 import { feeOf } from '@linteau/core/mandates.js';
 import { canEdit } from '@linteau/core/permissions.js';
-import {
-  Avatar,
-  Body,
-  Button,
-  Card,
-  Facts,
-  ListRow,
-  Notice,
-  RecordScreen,
-  RowGroup,
-  Screen,
-  useOverlay,
-} from '../../components/index.js';
+import { Avatar, Body, Card, Facts, ListRow, Notice, RecordScreen, RowGroup, Screen } from '../../components/index.js';
 import { useWords } from '../../i18n/useWords.js';
 import { useMandate } from '../../queries/mandates.js';
 import { useMe } from '../../queries/session.js';
-import CancelSheet from './CancelSheet.js';
+import MandateActions from './MandateActions.js';
 import { MandateStatusPill } from './MandateCard.js';
+import RegisterLines from './RegisterLines.js';
 
 function MandatePage({ mandate, navigation }) {
   const { t, field, label, date, day, moment, money, percent, priceOf } = useWords();
-  const show = useOverlay();
   const editable = canEdit(useMe().member, mandate) && !mandate.cancelledAt;
 
   return (
@@ -68,14 +56,8 @@ function MandatePage({ mandate, navigation }) {
             ]}
           />
         </Card>
-        {editable ? (
-          <Button
-            kind="outline"
-            tone="red"
-            title={t('mandates.cancel')}
-            onPress={() => show((close) => <CancelSheet mandate={mandate} onClose={close} />)}
-          />
-        ) : null}
+        {editable ? <MandateActions mandate={mandate} /> : null}
+        <RegisterLines mandateId={mandate.id} />
       </Body>
     </Screen>
   );

@@ -2,6 +2,7 @@ import { MANDATE_STATUSES } from '@linteau/core/mandates.js';
 import { Button, ChipChoices, ChipStrip, RecordList, Screen } from '../../components/index.js';
 import { useWords } from '../../i18n/useWords.js';
 import { useMandates } from '../../queries/mandates.js';
+import ExportButton from './ExportButton.js';
 import MandateCard from './MandateCard.js';
 
 export default function RegisterScreen({ navigation, route }) {
@@ -12,7 +13,12 @@ export default function RegisterScreen({ navigation, route }) {
   return (
     <Screen
       title={t('mandates.register')}
-      actions={<Button small icon="add" title={t('common.add')} label={t('mandates.new')} onPress={add} />}
+      actions={
+        <>
+          <ExportButton />
+          <Button small icon="add" title={t('common.add')} label={t('mandates.new')} onPress={add} />
+        </>
+      }
       tools={
         <ChipStrip>
           <ChipChoices

@@ -1,12 +1,22 @@
 import MandateFormScreen from './MandateFormScreen.js';
 import MandateScreen from './MandateScreen.js';
 import RegisterScreen from './RegisterScreen.js';
+import SellerMandates from './SellerMandates.js';
 
 const LOOK = { icon: 'document-text-outline', tone: 'gold' };
 
 export default {
   screens: { Register: RegisterScreen, Mandate: MandateScreen, MandateForm: MandateFormScreen },
   records: [{ resource: 'mandates', screen: 'Mandate' }],
+  contactTabs: [
+    {
+      order: 15,
+      name: 'mandates',
+      title: 'mandates.title',
+      Pane: SellerMandates,
+      when: ({ kind }) => kind !== 'buyer',
+    },
+  ],
   moreTiles: [{ order: 10, title: 'mandates.title', hint: 'mandates.hint', ...LOOK, opens: ['Register'] }],
   quickActions: [{ order: 3, title: 'mandates.new', ...LOOK, opens: ['MandateForm'] }],
 };

@@ -6,7 +6,7 @@ import { useDevice } from '../../lib/device.js';
 import { Hindrance } from '../../lib/failures.js';
 import { useWorkspace } from '../../queries/session.js';
 
-const unreadable = (cause) => Promise.reject(Object.assign(new Refusal('not_an_image'), { cause }));
+export const unreadable = (cause) => Promise.reject(Object.assign(new Refusal('not_an_image'), { cause }));
 
 /** `[pick, busy]`, where `pick('camera' | 'library')` resizes up to `room` photos and hands each to `onPhoto(uri)`. */
 export function usePickPhotos({ room, onPhoto }) {

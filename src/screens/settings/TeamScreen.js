@@ -1,13 +1,14 @@
 import { isManager } from '@linteau/core/permissions.js';
-import { Avatar, Body, Button, ListRow, Loaded, Pill, RowGroup, Screen, useOverlay } from '../../components/index.js';
+import { Body, Button, Loaded, RowGroup, Screen, useOverlay } from '../../components/index.js';
 import { useWords } from '../../i18n/useWords.js';
 import { useMe } from '../../queries/session.js';
 import { useMembers } from '../../queries/team.js';
 import InviteList from './InviteList.js';
 import InviteSheet from './InviteSheet.js';
+import MemberRow from './MemberRow.js';
 
 export default function TeamScreen() {
-  const { t, label } = useWords();
+  const { t } = useWords();
   const show = useOverlay();
   const manages = isManager(useMe().member);
   const query = useMembers();
@@ -23,13 +24,7 @@ export default function TeamScreen() {
           {(members) => (
             <RowGroup>
               {members.map((member) => (
-                <ListRow
-                  key={member.id}
-                  leading={<Avatar name={member.displayName} />}
-                  title={member.displayName}
-                  detail={member.email}
-                  trailing={<Pill tone={isManager(member) ? 'gold' : 'blue'} text={label('role', member.role)} />}
-                />
+                <MemberRow key={member.id} member={member} manages={manages} />
               ))}
             </RowGroup>
           )}

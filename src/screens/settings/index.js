@@ -1,8 +1,18 @@
+import AgencyFormScreen from './AgencyFormScreen.js';
+import { ContactOwnerRow, PropertyOwnerRow } from './OwnerRows.js';
+import PasswordScreen from './PasswordScreen.js';
+import ProfileScreen from './ProfileScreen.js';
 import SettingsScreen from './SettingsScreen.js';
 import TeamScreen from './TeamScreen.js';
 
 export default {
-  screens: { Settings: SettingsScreen, Team: TeamScreen },
+  screens: {
+    Settings: SettingsScreen,
+    Profile: ProfileScreen,
+    Password: PasswordScreen,
+    AgencyForm: AgencyFormScreen,
+    Team: TeamScreen,
+  },
   moreTiles: [
     {
       order: 99,
@@ -15,6 +25,34 @@ export default {
   ],
   settingsRows: [
     {
+      order: 1,
+      group: 'account',
+      title: 'profile.title',
+      hint: 'profile.hint',
+      icon: 'person-outline',
+      tone: 'blue',
+      opens: ['Profile'],
+    },
+    {
+      order: 2,
+      group: 'account',
+      title: 'profile.password',
+      hint: 'profile.passwordHint',
+      icon: 'lock-closed-outline',
+      tone: 'teal',
+      opens: ['Password'],
+    },
+    {
+      order: 1,
+      group: 'agency',
+      title: 'agencyForm.title',
+      hint: 'agencyForm.hint',
+      icon: 'business-outline',
+      tone: 'gold',
+      opens: ['AgencyForm'],
+      managersOnly: true,
+    },
+    {
       order: 2,
       group: 'agency',
       title: 'team.title',
@@ -24,4 +62,6 @@ export default {
       opens: ['Team'],
     },
   ],
+  propertyRows: [{ order: 90, Row: PropertyOwnerRow }],
+  contactRows: [{ order: 80, Row: ContactOwnerRow }],
 };

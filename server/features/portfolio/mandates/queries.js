@@ -29,10 +29,12 @@ export async function listMandates(ctx) {
   const { propertyId, sellerContactId, status } = ctx.query;
   const { items, nextCursor } = await readPage(ctx, {
     select: COLUMNS,
-    from: sql`mandates m where agency_id = ${ctx.agency.id} ${filtersOf('m', { propertyId, sellerContactId })}
+    from: sql`mandates m where agency_id = ${ctx.agency.id} ${filtersOf('m', { propertyId })}
+      ${sellerContactId ? sql`and m.sellers @> ${JSON.stringify([{ contactId: sellerContactId }])}` : empty}
       ${status ? sql`and ${STATUS_FILTERS[status](ctx.today)}` : empty}`,
     orderBy: ['m.number'],
     descending: true,
+    replan: Boolean(sellerContactId),
   });
   return { items: items.map((row) => withStatus(row, ctx.today)), nextCursor };
 }

@@ -1,7 +1,13 @@
 import { pageOf } from '@linteau/core/fields.js';
-import { mandateAnswer, mandateCancellation, mandateInput, mandateQuery } from '@linteau/core/mandates.js';
+import {
+  amendmentInput,
+  mandateAnswer,
+  mandateCancellation,
+  mandateInput,
+  mandateQuery,
+} from '@linteau/core/mandates.js';
 import { getMandate, listMandates } from './queries.js';
-import { cancel, enterMandate } from './service.js';
+import { amend, cancel, enterMandate } from './service.js';
 
 export const mandateRoutes = [
   {
@@ -27,6 +33,15 @@ export const mandateRoutes = [
     summary: 'One mandate',
     answer: mandateAnswer,
     handler: (ctx) => getMandate(ctx, ctx.params.id),
+  },
+  {
+    method: 'POST',
+    url: '/mandates/:id/amendments',
+    summary: 'Amends or renews a mandate, by a new line in the register',
+    status: 201,
+    body: amendmentInput,
+    answer: mandateAnswer,
+    handler: (ctx) => amend(ctx, ctx.params.id, ctx.body),
   },
   {
     method: 'PATCH',

@@ -1,6 +1,8 @@
 import { propertyAnswer } from '@linteau/core/properties/schemas.js';
 import { found } from '@linteau/core/refusal.js';
 import { propertySearchText } from '@linteau/core/search.js';
+import { nearPointOf, placeConditions, readClusters } from '../../../platform/clusters.js';
+import { distanceKmSql } from '../../../platform/geoSql.js';
 import { readPage } from '../../../platform/paging.js';
 import { assignmentsOf, columnsOf, containsWords, filtersOf, objectOf, sql, valuesOf } from '../../../platform/sql.js';
 import { isActiveOn } from '../mandates/queries.js';
@@ -21,18 +23,38 @@ export async function findProperty(ctx, id, { lock = false } = {}) {
 
 export const getProperty = async (ctx, id, options) => found(await findProperty(ctx, id, options));
 
+const ORDERS = {
+  newest: { orderBy: ['p.created_at', 'p.id'], descending: true },
+  nearest: { orderBy: ['near.km', 'near.id'] },
+  cheapest: { orderBy: ['p.price', 'p.id'] },
+  dearest: { orderBy: ['p.price', 'p.id'], descending: true },
+  largest: { orderBy: ['p.surface_m2', 'p.id'], descending: true },
+};
+
+function filtered({ agency, member, query }) {
+  const { status, type, transaction, ownerMemberId, mine, q } = query;
+  return sql`properties p where p.agency_id = ${agency.id}
+    ${filtersOf('p', { status, type, transaction, ownerMemberId: mine ? member.id : ownerMemberId })}
+    ${containsWords('p.search_text', q)} ${placeConditions('p', query)}`;
+}
+
+// Sorted on the index's few columns first, so that only one page of whole rows is read.
+const byDistance = (ctx, point) => sql`
+  (select p.id, ${distanceKmSql(point, 'p')} as km from ${filtered(ctx)} order by km, p.id) near
+  cross join lateral (select * from properties where id = near.id offset 0) p where true`;
+
 export function listProperties(ctx) {
-  const { status, type, transaction, ownerMemberId, mine, q } = ctx.query;
+  const near = nearPointOf(ctx.query);
+  const { sort = near ? 'nearest' : 'newest', q, south } = ctx.query;
   return readPage(ctx, {
     select: propertyColumns(ctx),
-    from: sql`properties p where p.agency_id = ${ctx.agency.id}
-      ${filtersOf('p', { status, type, transaction, ownerMemberId: mine ? ctx.member.id : ownerMemberId })}
-      ${containsWords('p.search_text', q)}`,
-    orderBy: ['p.created_at', 'p.id'],
-    descending: true,
-    replan: Boolean(q),
+    from: sort === 'nearest' ? byDistance(ctx, near) : filtered(ctx),
+    ...ORDERS[sort],
+    replan: Boolean(q || near || south),
   });
 }
+
+export const mapProperties = (ctx) => readClusters(ctx, sql`select p.id, p.lat, p.lng from ${filtered(ctx)}`);
 
 export const insertProperty = ({ db }, property) =>
   db.one(

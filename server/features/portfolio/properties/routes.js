@@ -1,18 +1,27 @@
 import { z } from 'zod';
 import { pageOf } from '@linteau/core/fields.js';
+import { clusterAnswer } from '@linteau/core/maps.js';
 import { mediaKey } from '@linteau/core/photos.js';
 import { propertyAnswer, propertyEdit, propertyInput, propertyQuery } from '@linteau/core/properties/schemas.js';
-import { getProperty, listProperties } from './queries.js';
+import { getProperty, listProperties, mapProperties } from './queries.js';
 import { attachPhoto, createProperty, updateProperty } from './service.js';
 
 export const propertyRoutes = [
   {
     method: 'GET',
     url: '/properties',
-    summary: 'Properties, newest first',
+    summary: 'Properties, newest or nearest first unless sorted',
     query: propertyQuery,
     answer: pageOf(propertyAnswer),
     handler: listProperties,
+  },
+  {
+    method: 'GET',
+    url: '/property-map',
+    summary: 'The same properties as markers, 144 at most',
+    query: propertyQuery,
+    answer: pageOf(clusterAnswer),
+    handler: mapProperties,
   },
   {
     method: 'POST',

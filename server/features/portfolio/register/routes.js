@@ -1,0 +1,32 @@
+import { pageOf } from '@linteau/core/fields.js';
+import { registerLineAnswer, registerLineQuery } from '@linteau/core/register.js';
+import { registerCsv, registerPdf } from './exports.js';
+import { listLines } from './lines.js';
+
+const PRINTINGS = { name: 'register printed', by: ({ agency }) => agency.id, max: 30, minutes: 60 };
+
+export const registerRoutes = [
+  {
+    method: 'GET',
+    url: '/register-lines',
+    summary: 'Entries, amendments and cancellations, in the order made',
+    query: registerLineQuery,
+    answer: pageOf(registerLineAnswer),
+    handler: listLines,
+  },
+  {
+    method: 'GET',
+    url: '/register.pdf',
+    summary: 'The whole register, paginated',
+    limits: [PRINTINGS],
+    produces: 'application/pdf',
+    handler: registerPdf,
+  },
+  {
+    method: 'GET',
+    url: '/register.csv',
+    summary: 'The whole register, for a spreadsheet',
+    produces: 'text/csv',
+    handler: registerCsv,
+  },
+];
