@@ -50,4 +50,6 @@ export async function seedAgencies(world, sample) {
     await manager.post('/invites', { email: details.email.replace('contact', 'alternance') });
     for (const colleague of colleagues) sample.people[colleague.key] = await world.newColleague(manager, colleague);
   }
+  for (const [index, person] of Object.values(sample.people).entries())
+    await person.patch('/me', { phone: `06 39 98 20 0${index + 1}` });
 }

@@ -1,6 +1,7 @@
 import { Children, useState } from 'react';
 import { StyleSheet, TextInput } from 'react-native';
 import { formatPhone } from '@linteau/core/format.js';
+import { formatNumber } from '@linteau/core/language.js';
 import { readPhone } from '@linteau/core/typed.js';
 import { Icon, IconButton, Row, Stack, Text } from '../components/index.js';
 import { color, size, space, type } from '../constants/theme.js';
@@ -87,11 +88,17 @@ export function TextField({
   );
 }
 
+// Spaces set thousands apart in both languages, since no edit can turn one into a decimal mark. Years stay whole.
+const GROUPED_FROM = 10_000;
+
 /** Holds the number as it is typed; the schema reads it. */
 export function NumberField({ decimals, ...rest }) {
   const { language } = useWords();
-  const display = (value) =>
-    typeof value === 'number' && language === 'fr' ? String(value).replace('.', ',') : String(value);
+  function display(value) {
+    if (typeof value !== 'number') return value;
+    if (Number.isInteger(value) && value >= GROUPED_FROM) return formatNumber(value, 'fr');
+    return language === 'fr' ? String(value).replace('.', ',') : String(value);
+  }
   return <TextField inputMode={decimals ? 'decimal' : 'numeric'} display={display} {...rest} />;
 }
 
