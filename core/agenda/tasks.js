@@ -9,7 +9,7 @@ import { linkedRecords, linkFields } from './links.js';
 
 export const TASK_STATES = ['open', 'done', 'cancelled'];
 export const TODAY_GROUPS = ['overdue', 'today', 'week'];
-export const DUE_GROUPS = [...TODAY_GROUPS, 'later'];
+export const DUE_FILTERS = ['byToday', ...TODAY_GROUPS, 'later'];
 export const TASK_HOUR = '09:00';
 export const MAX_TASK_TITLE = 200;
 const DAYS_AHEAD = 7;
@@ -35,7 +35,7 @@ export const taskEdit = editOf({
 
 export const taskQuery = listQuery({
   state,
-  due: z.enum(DUE_GROUPS),
+  due: z.enum(DUE_FILTERS),
   assigneeId: id,
   mine: flag,
   auto: flag,
@@ -112,13 +112,19 @@ export function editTask(task, { comment, next: _next, ...edit }, ctx) {
   return withHistory(task, mergeEdit(task, edit), ctx, comment);
 }
 
-/** The instants at which each of DUE_GROUPS starts and ends. A task is overdue once its day has passed. */
+/** The instants at which each of DUE_FILTERS starts and ends. A task is overdue once its day has passed. */
 export function dueBounds(today, timeZone) {
-  const cuts = [0, 1, DAYS_AHEAD + 1].map((days) => startOfDay(addDays(today, days), timeZone));
-  return Object.fromEntries(DUE_GROUPS.map((group, index) => [group, { from: cuts[index - 1], until: cuts[index] }]));
+  const [dayStart, dayEnd, weekEnd] = [0, 1, DAYS_AHEAD + 1].map((days) => startOfDay(addDays(today, days), timeZone));
+  return {
+    byToday: { end: dayEnd },
+    overdue: { end: dayStart },
+    today: { start: dayStart, end: dayEnd },
+    week: { start: dayEnd, end: weekEnd },
+    later: { start: weekEnd },
+  };
 }
 
-export const dueGroupOf = ({ dueAt }, bounds) => DUE_GROUPS.find((group) => !(dueAt >= bounds[group].until));
+export const isDueIn = ({ dueAt }, { start, end }) => (!start || dueAt >= start) && (!end || dueAt < end);
 
 /** When to deal with a mandate's end: 30 days before, or at once if less is left. */
 export function expiryTaskDue({ endDate }, { now, agency }) {

@@ -8,8 +8,8 @@ export const TASK_COLUMNS = columnsWithLinks(taskAnswer, 't');
 
 const toRow = ({ history, ...values }) => ({ ...values, history: history && JSON.stringify(history) });
 
-export const isDueWithin = ({ from, until }) =>
-  sql`${when(from, sql`and t.due_at >= ${from}`)} ${when(until, sql`and t.due_at < ${until}`)}`;
+export const isDueWithin = ({ start, end }) =>
+  sql`${when(start, sql`and t.due_at >= ${start}`)} ${when(end, sql`and t.due_at < ${end}`)}`;
 
 export async function getTask({ db, agency }, id, { lock = false } = {}) {
   return found(

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { dueBounds, dueGroupOf, taskAnswer, TODAY_GROUPS } from '@linteau/core/agenda/tasks.js';
+import { dueBounds, isDueIn, taskAnswer, TODAY_GROUPS } from '@linteau/core/agenda/tasks.js';
 import { countUpTo100, join, raw, sql } from '../../platform/sql.js';
 import { isDueWithin, TASK_COLUMNS } from './queries.js';
 
@@ -16,7 +16,7 @@ async function read({ db, agency, member, today }) {
 
   const taskCounts = {};
   for (const group of TODAY_GROUPS) {
-    const shown = tasks.filter((task) => dueGroupOf(task, bounds) === group).length;
+    const shown = tasks.filter((task) => isDueIn(task, bounds[group])).length;
     taskCounts[group] = shown < SHOWN ? shown : (await db.one(sql`select ${countUpTo100(tasksOf(group))}`)).count;
   }
   return { tasks, taskCounts };

@@ -1,0 +1,24 @@
+import { z } from 'zod';
+import { date, id } from '../fields.js';
+import { inOrder, lengthOf } from './periods.js';
+
+export const MEASURES = ['calls', 'viewings', 'mandates', 'sales'];
+
+/** The longest period, in days, that is charted by each unit. */
+const CHART_UNITS = { day: 31, week: 190, month: 1100, year: Infinity };
+
+export const chartUnitOf = (period) => Object.keys(CHART_UNITS).find((unit) => lengthOf(period) <= CHART_UNITS[unit]);
+
+export const totalOf = (items, measure) => items.reduce((sum, item) => sum + item[measure], 0);
+
+export const activityQuery = inOrder(z.object({ from: date, to: date }).partial());
+
+const counts = z.object({ memberId: id, ...Object.fromEntries(MEASURES.map((measure) => [measure, z.int()])) });
+const slice = z.object({ from: date, to: date, items: z.array(counts) });
+const report = slice.extend({ slices: z.array(slice) });
+
+export const activityAnswer = report.extend({
+  unit: z.enum(Object.keys(CHART_UNITS)),
+  previous: report,
+  nextCursor: z.null(),
+});
