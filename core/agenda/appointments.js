@@ -47,6 +47,7 @@ export const appointmentQuery = inOrder(
     to: date,
     memberId: id,
     mine: flag,
+    latestFirst: flag,
     kind: essentialFields.kind,
     outcome: z.enum(OUTCOMES),
     contactId: id,

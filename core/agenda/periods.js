@@ -1,10 +1,11 @@
-import { addDays, addMonths, daysBetween, startOfDay } from '../dates.js';
+import { addDays, addMonths, daysBetween, instantAt, localDate, localTime, startOfDay } from '../dates.js';
 import { weekdayOf } from '../hours.js';
 
 // A period is `{from, to}`: two dates, both included.
 
 const DAYS = { day: 1, week: 7 };
 const MONTHS = { month: 1, quarter: 3, year: 12 };
+const WORKING_HOURS = { first: 9, last: 19 };
 
 export const addUnits = (date, count, unit) =>
   unit in DAYS ? addDays(date, count * DAYS[unit]) : addMonths(date, count * MONTHS[unit]);
@@ -51,6 +52,18 @@ export const spanOf = ({ from, to }, timeZone) => ({
   start: from && startOfDay(from, timeZone),
   end: to && startOfDay(addDays(to, 1), timeZone),
 });
+
+/** The time that a form suggests: the next whole hour of the working day. */
+export function nextSlot(now, timeZone) {
+  const next = Number(localTime(now, timeZone).slice(0, 2)) + 1;
+  const isTooLate = next > WORKING_HOURS.last;
+  const hour = isTooLate ? WORKING_HOURS.first : Math.max(next, WORKING_HOURS.first);
+  return instantAt(
+    addDays(localDate(now, timeZone), isTooLate ? 1 : 0),
+    `${String(hour).padStart(2, '0')}:00`,
+    timeZone,
+  );
+}
 
 /** Adds to a schema with `from` and `to` the check that they are in order. */
 export const inOrder = (schema) =>

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { FAULTS } from '../memory/faults.js';
+import PhoneBooks from './PhoneBooks.js';
 import { useSwitch } from './switches.js';
 
 function DailyJobButton() {
@@ -39,6 +40,7 @@ export default function Panel() {
           ))}
         </select>
       </label>
+      <PhoneBooks />
       <DailyJobButton />
       <a href="/mailbox" target="_blank">
         Open the mailbox

@@ -1,6 +1,7 @@
 import { getAdapter } from 'axios';
 import { portable } from '../../src/device/portable.js';
 import { withFaults } from '../memory/faults.js';
+import { createPhoneBooks } from '../memory/phoneBooks.js';
 import { DateInput } from './DateInput.js';
 import { documents } from './documents.js';
 import { files } from './files.js';
@@ -10,7 +11,9 @@ import { switches } from './switches.js';
 const network = {
   isOnline: async () => !switches.get('airplane') && portable.network.isOnline(),
   watch(onChance) {
-    const stops = [portable.network.watch(onChance), switches.watch('airplane', onChance)];
+    // A permission is changed in the phone's settings, from which the user then comes back to the app.
+    const watched = ['airplane', 'calendarAccess', 'addressBookAccess'];
+    const stops = [portable.network.watch(onChance), ...watched.map((name) => switches.watch(name, onChance))];
     return () => stops.forEach((stop) => stop());
   },
 };
@@ -23,6 +26,7 @@ const links = {
 /** The real modules where a browser has them, and stand-ins for the rest. */
 export const browserDevice = {
   ...portable,
+  ...createPhoneBooks(switches),
   apiUrl: `${window.location.origin}/api`,
   transport: withFaults(getAdapter('xhr'), () => (switches.get('airplane') ? 'offline' : switches.get('fault'))),
   crashes: { report: (error) => console.error(error) },

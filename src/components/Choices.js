@@ -42,7 +42,8 @@ const styles = StyleSheet.create({
   tabOn: { borderColor: color.selected },
 });
 
-export function Chip({ label, icon, on = false, role = 'radio', onPress }) {
+/** `dot` names a tone, for a chip that is also a legend. */
+export function Chip({ label, icon, dot, on = false, role = 'radio', onPress }) {
   const ink = on ? 'blue' : 'text';
   return (
     <Press
@@ -54,6 +55,7 @@ export function Chip({ label, icon, on = false, role = 'radio', onPress }) {
     >
       <Row gap="xs" style={[styles.chip, on && styles.chipOn]}>
         {icon ? <Icon name={icon} size={15} ink={ink} /> : null}
+        {dot ? <Icon name="ellipse" size={10} ink={dot} /> : null}
         <Text as="control" ink={ink}>
           {label}
         </Text>

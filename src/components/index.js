@@ -1,3 +1,4 @@
+export { BarChart } from './BarChart.js';
 export { Button, IconButton } from './Button.js';
 export { Card, Facts, ListRow, RowGroup, Section } from './Card.js';
 export { ChangeList } from './ChangeList.js';
@@ -10,6 +11,7 @@ export { Divider, Row, Stack } from './Layout.js';
 export { frameAround, MapView } from './MapView.js';
 export { Mark } from './Mark.js';
 export { useOverlay } from './Overlay.js';
+export { PeriodStepper } from './PeriodStepper.js';
 export { Photo, Thumbnail } from './Photo.js';
 export { FactChips, Notice, Pill, ProgressBar, SyncPill } from './Pill.js';
 export { Press } from './Press.js';
@@ -22,3 +24,4 @@ export { Text } from './Text.js';
 export { Badged, FigureTile, Grid, HubTile, QuickAction, QuickActions } from './Tiles.js';
 export { TimelineEntry } from './Timeline.js';
 export { toast, useAction } from './Toast.js';
+export { TrendChart } from './TrendChart.js';

@@ -1,3 +1,5 @@
+import { addressBook } from './addressBook.js';
+import { calendar } from './calendar.js';
 import { createCrashReporter } from './crashes.js';
 import { DateInput } from './DateInput.js';
 import { documents } from './documents.js';
@@ -11,6 +13,8 @@ export const phone = {
   ...portable,
   apiUrl: process.env.EXPO_PUBLIC_API_URL,
   crashes: createCrashReporter(process.env.EXPO_PUBLIC_SENTRY_DSN),
+  addressBook,
+  calendar,
   DateInput,
   documents,
   files,

@@ -99,6 +99,7 @@ export async function openWorkspace({ device, token, member, language, onUnautho
 
   return {
     api,
+    shelf,
     queryClient,
     edits,
     photos,

@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
-import { cachedRecord, itemsOf, listKey, recordKey } from '../offline/cache.js';
+import { cachedRecord, itemsOf, listKey, readKey, recordKey } from '../offline/cache.js';
 import { overlayList, overlayRecord } from '../offline/overlay.js';
 import { useWorkspace } from './session.js';
 import { useUnsent } from './sync.js';
@@ -26,7 +26,7 @@ function useReadOptions({ saved = true, keepPrevious = false, ...options }) {
 export function useRead(path, params = {}, options = {}) {
   const { api } = useWorkspace();
   const { data, error, refetch } = useQuery({
-    queryKey: [path.split('/')[0], 'read', path, params],
+    queryKey: readKey(path, params),
     queryFn: ({ signal }) => api.request({ url: `/${path}`, params, signal }),
     ...useReadOptions(options),
   });

@@ -23,7 +23,8 @@ function inPeriod({ agency }, period) {
   return sql`appointments a where a.agency_id = ${agency.id} ${start ? reaches(start) : empty} ${when(end, sql`and a.starts_at < ${end}`)}`;
 }
 
-const pageFrom = (ctx, from) => readPage(ctx, { select: COLUMNS, from, orderBy: ['a.starts_at', 'a.id'] });
+const pageFrom = (ctx, from) =>
+  readPage(ctx, { select: COLUMNS, from, orderBy: ['a.starts_at', 'a.id'], descending: ctx.query.latestFirst });
 
 export async function getAppointment({ db, agency }, id, { lock = false } = {}) {
   return found(

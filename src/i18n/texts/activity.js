@@ -1,1 +1,22 @@
-export default {};
+export default {
+  activity: {
+    title: ['Activity', 'Activité'],
+    hint: ['What the team has done', 'Les chiffres de l’équipe'],
+    measures: {
+      calls: ['Calls', 'Appels'],
+      viewings: ['Viewings', 'Visites'],
+      mandates: ['Mandates', 'Mandats'],
+      sales: ['Sales', 'Ventes'],
+    },
+    comparedWith: ['In grey, the period before: {{period}}', 'En gris, la période précédente : {{period}}'],
+    before: ['against {{total, number}}', 'contre {{total, number}}'],
+    steady: ['No change', 'Stable'],
+    trend: ['{{title}} through the period', '{{title}} au fil de la période'],
+    bar: [
+      '{{title}}, {{label}}: {{value}} against {{compared}}',
+      '{{title}}, {{label}} : {{value}} contre {{compared}}',
+    ],
+    chooseDates: ['Choose the dates', 'Choisir les dates'],
+    show: ['Show', 'Afficher'],
+  },
+};

@@ -1,1 +1,127 @@
-export default {};
+export default {
+  calendar: {
+    title: ['Calendar', 'Agenda'],
+    appointments: ['Appointments', 'Rendez-vous'],
+    one: ['Appointment', 'Rendez-vous'],
+    new: ['New appointment', 'Nouveau rendez-vous'],
+    edit: ['Edit the appointment', 'Modifier le rendez-vous'],
+    book: ['Book a time', 'Prendre RDV'],
+    bookViewing: ['Book a viewing', 'Planifier une visite'],
+    bookAt: ['Book at {{time}}', 'Prendre rendez-vous à {{time}}'],
+    booked: ['Booked for {{moment}}', 'Rendez-vous pris le {{moment}}'],
+    count_one: ['{{count}} appointment', '{{count}} rendez-vous'],
+    count_other: ['{{count}} appointments', '{{count}} rendez-vous'],
+    todayCount_one: ['Appointment today', 'Rendez-vous du jour'],
+    todayCount_other: ['Appointments today', 'Rendez-vous du jour'],
+    none: ['No appointments', 'Aucun rendez-vous'],
+    noneToday: ['No appointments today', 'Aucun rendez-vous aujourd’hui'],
+    noneHint: [
+      'Book one from a contact, a property or a match.',
+      'Prenez-en un depuis un contact, un bien ou un rapprochement.',
+    ],
+    freeDay: ['This day is free.', 'Cette journée est libre.'],
+    freeWeek: ['This week is free.', 'Cette semaine est libre.'],
+    backToToday: ['Back to today', 'Revenir à aujourd’hui'],
+    wholeTeam: ['Whole team', 'Toute l’équipe'],
+    clash_one: ['This agent has another appointment then:', 'Cet agent a déjà un rendez-vous sur ce créneau :'],
+    clash_other: [
+      'This agent has {{count}} other appointments then:',
+      'Cet agent a déjà {{count}} rendez-vous sur ce créneau :',
+    ],
+    atTheProperty: ['At the property', 'À l’adresse du bien'],
+    noteHint: ['Clients never see this note.', 'Cette note n’est jamais montrée aux clients.'],
+    awaitsOutcome: ['Outcome needed', 'Compte rendu à saisir'],
+    outcomeTitle: ['Record the outcome', 'Compte rendu'],
+    editOutcome: ['Change the outcome', 'Modifier le compte rendu'],
+    feedbackHint: [
+      'The seller reads this in their report. Do not name the visitor.',
+      'Le vendeur lira ce texte dans son rapport. N’y nommez pas le visiteur.',
+    ],
+    cancel: ['Call it off', 'Annuler le RDV'],
+    restore: ['Restore the appointment', 'Rétablir le rendez-vous'],
+    printSlip: ['Print the viewing slip', 'Imprimer le bon de visite'],
+    slipNeedsLinks: [
+      'Add the visitor and the property to this viewing first.',
+      'Ajoutez d’abord le visiteur et le bien à cette visite.',
+    ],
+    events: {
+      booked: ['Appointment booked', 'Rendez-vous pris'],
+      moved: ['Appointment moved', 'Rendez-vous déplacé'],
+      changed: ['Appointment edited', 'Rendez-vous modifié'],
+      closed: ['Outcome of an appointment', 'Issue d’un rendez-vous'],
+    },
+  },
+  periods: {
+    label: ['Period', 'Période'],
+    day: ['Day', 'Jour'],
+    week: ['Week', 'Semaine'],
+    month: ['Month', 'Mois'],
+    quarter: ['Quarter', 'Trimestre'],
+    dates: ['Dates', 'Dates'],
+    quarterOf: ['Q{{rank}} {{year}}', 'T{{rank}} {{year}}'],
+    previous: ['Earlier', 'Période précédente'],
+    next: ['Later', 'Période suivante'],
+  },
+  moment: { date: ['{{field}}, date', '{{field}}, date'], time: ['{{field}}, time', '{{field}}, heure'] },
+  phoneSync: {
+    title: ['Calendar and contact sync', 'Agenda et contacts'],
+    hint: ['Copy them to this phone', 'Les copier sur ce téléphone'],
+    oneWay: [
+      'The copy goes one way, from Linteau to this phone. Your own events and contacts are never changed, and never leave the phone.',
+      'La copie se fait dans un seul sens, de Linteau vers ce téléphone. Vos événements et contacts personnels ne sont jamais modifiés et ne quittent pas le téléphone.',
+    ],
+    calendar: {
+      label: ['Sync to phone', 'Synchroniser l’agenda'],
+      hint: [
+        'Copies your appointments to the phone’s calendar.',
+        'Copie vos rendez-vous dans le calendrier du téléphone.',
+      ],
+      denied: [
+        'Sync is off, because Linteau does not have permission to use the calendar. Allow full access in the phone’s settings, then turn it on again.',
+        'La synchronisation est désactivée : Linteau n’a pas accès au calendrier. Autorisez l’accès complet dans les réglages du téléphone, puis réactivez-la.',
+      ],
+      hidden: [
+        'Sync is off, because the Linteau calendar is hidden. Show it in the phone’s calendar app, then turn sync on again.',
+        'La synchronisation est désactivée : le calendrier Linteau est masqué. Affichez-le dans l’agenda du téléphone, puis réactivez-la.',
+      ],
+      unavailable: [
+        'This build of the app cannot reach the phone’s calendar.',
+        'Cette version de l’application n’a pas accès au calendrier du téléphone.',
+      ],
+    },
+    contacts: {
+      label: ['Sync my contacts', 'Synchroniser mes contacts'],
+      hint: [
+        'Copies your clients to the phone, so you see who is calling.',
+        'Copie vos clients sur le téléphone, pour savoir qui appelle.',
+      ],
+      denied: [
+        'Sync is off, because Linteau does not have permission to use your contacts. Allow it in the phone’s settings, then turn it on again.',
+        'La synchronisation est désactivée : Linteau n’a pas accès aux contacts. Autorisez-le dans les réglages du téléphone, puis réactivez-la.',
+      ],
+      limited: [
+        'Sync is off: with access to only some contacts, Linteau could make duplicates. Allow full access, then turn it on again.',
+        'La synchronisation est désactivée : avec un accès limité aux contacts, Linteau risquerait de créer des doublons. Autorisez l’accès complet, puis réactivez-la.',
+      ],
+    },
+    tooMany: [
+      'Sync is off: it copies {{max, number}} entries at most, and you have more.',
+      'La synchronisation est désactivée : elle copie {{max, number}} fiches au plus, et vous en avez davantage.',
+    ],
+    offline: [
+      'The copy will catch up once the server can be reached.',
+      'La copie se mettra à jour dès que le serveur sera joignable.',
+    ],
+    failed: [
+      'The phone refused the last copy. Linteau will try again.',
+      'Le téléphone a refusé la dernière copie. Linteau réessaiera.',
+    ],
+    removeTitle: ['Remove the copies from this phone?', 'Retirer les copies de ce téléphone ?'],
+    removeText: [
+      'They will no longer be kept up to date. Nothing is removed from Linteau.',
+      'Elles ne seront plus mises à jour. Rien n’est supprimé dans Linteau.',
+    ],
+    remove: ['Remove the copies', 'Retirer les copies'],
+    keep: ['Keep them', 'Les garder'],
+  },
+};

@@ -2,6 +2,10 @@ export default {
   today: {
     title: ['Today', 'Aujourd’hui'],
     greeting: ['Hello, {{name}}', 'Bonjour {{name}}'],
+    outOfDate: [
+      'This page was last loaded on {{date}}. Today’s appointments may be in the Calendar.',
+      'Cette page date du {{date}}. Les rendez-vous du jour se trouvent peut-être dans l’Agenda.',
+    ],
     start: {
       title: ['Getting started', 'Pour bien démarrer'],
       property: ['Add a property', 'Ajouter un bien'],

@@ -9,7 +9,7 @@ import { useUnsent } from '../../queries/sync.js';
 export function useSignOut() {
   const { t } = useWords();
   const device = useDevice();
-  const { session, me } = useSession();
+  const { session, me, workspace } = useSession();
   const confirm = useConfirm();
   const steps = useOffered('beforeSignOut');
   const count = useUnsent().length;
@@ -21,7 +21,7 @@ export function useSignOut() {
       confirm: t('settings.signOutAnyway'),
     };
     if (count > 0 && !(await confirm(warning))) return;
-    for (const { run } of steps) await run({ device, me, confirm, t });
+    for (const { run } of steps) await run({ device, workspace, me, confirm, t });
     await session.signOut();
   });
 }

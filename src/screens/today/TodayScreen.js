@@ -3,9 +3,9 @@ import {
   Avatar,
   Body,
   Card,
-  FigureTile,
   Grid,
   Loaded,
+  Notice,
   Press,
   QuickAction,
   QuickActions,
@@ -20,12 +20,14 @@ import { useOffered } from '../../navigation/offered.js';
 import { useMe, useTodayDate } from '../../queries/session.js';
 import { useToday } from '../../queries/today.js';
 import SyncButton from '../sync/SyncButton.js';
+import Figure from './Figure.js';
 
 const styles = StyleSheet.create({ greeting: { paddingTop: space.xs } });
 
 export default function TodayScreen({ navigation }) {
   const { t, date } = useWords();
   const { member } = useMe();
+  const todayDate = useTodayDate();
   const query = useToday();
   const figures = useOffered('todayFigures');
   const actions = useOffered('quickActions');
@@ -36,7 +38,7 @@ export default function TodayScreen({ navigation }) {
       <Body onRefresh={query.refetch}>
         <Row style={styles.greeting}>
           <Stack gap="hair" grow>
-            <Text as="eyebrow">{date(useTodayDate(), 'weekday')}</Text>
+            <Text as="eyebrow">{date(todayDate, 'weekday')}</Text>
             <Text as="figure" role="heading" lines={1}>
               {t('today.greeting', { name: member.displayName.split(' ')[0] })}
             </Text>
@@ -49,16 +51,12 @@ export default function TodayScreen({ navigation }) {
         <Loaded query={query} rows={4}>
           {(today) => (
             <>
+              {query.error && today.date < todayDate ? (
+                <Notice tone="orange" text={t('today.outOfDate', { date: date(today.date, 'weekday') })} />
+              ) : null}
               <Grid>
-                {figures.map(({ title, icon, tone, count, opens }) => (
-                  <FigureTile
-                    key={title}
-                    icon={icon}
-                    tone={tone}
-                    figure={count(today) > 99 ? '99+' : count(today)}
-                    label={t(title, { count: count(today) })}
-                    onPress={() => navigation.navigate(...opens)}
-                  />
+                {figures.map((figure) => (
+                  <Figure key={figure.title} figure={figure} today={today} />
                 ))}
               </Grid>
               <Card>

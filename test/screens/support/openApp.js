@@ -5,6 +5,7 @@ import { TEST_PASSWORD } from '../../../dev/backend/people.js';
 import { createMemoryApi } from '../../../dev/memory/api.js';
 import { withFaults } from '../../../dev/memory/faults.js';
 import { memoryPeople } from '../../../dev/memory/people.js';
+import { createPhoneBooks } from '../../../dev/memory/phoneBooks.js';
 import { createPhoneFiles, createPhoneStorage } from '../../support/phoneStorage.js';
 
 export const tap = async (name, role = 'button') =>
@@ -29,6 +30,7 @@ export function createTestDevice(adapter, overrides) {
     crashes: { report: jest.fn(console.error) },
     maps: { available: true, Map: ({ label }) => <View aria-label={label} /> },
     DateInput: ({ children }) => children,
+    ...createPhoneBooks(),
     ...overrides,
   };
   return device;

@@ -1,0 +1,42 @@
+import { instantAt, localDate, localTime } from '@linteau/core/dates.js';
+import { date as dateSchema } from '@linteau/core/fields.js';
+import { useWords } from '../i18n/useWords.js';
+import { useDevice } from '../lib/device.js';
+import { useMe } from '../queries/session.js';
+import { Field, PickerBox, useField } from './Field.js';
+import { FieldRow } from './TextField.js';
+
+/** An instant, picked as a date and a time in the agency's zone. `onMove(from, to)` hears of each change. */
+export function MomentField({ onMove, ...field }) {
+  const { DateInput } = useDevice();
+  const { t, day } = useWords();
+  const { timeZone } = useMe().agency;
+  const { value, onChange, frame } = useField({ ...field, required: true });
+  const parts = { date: localDate(value, timeZone), time: localTime(value, timeZone) };
+
+  function pick(mode, picked) {
+    const { date, time } = { ...parts, [mode]: picked };
+    if (!dateSchema.safeParse(date).success) return;
+    const instant = instantAt(date, time, timeZone);
+    onChange(instant);
+    onMove?.(value, instant);
+  }
+  const input = (mode, icon, text) => (
+    <DateInput
+      mode={mode}
+      value={parts[mode]}
+      label={t(`moment.${mode}`, { field: frame.label })}
+      onChange={(picked) => pick(mode, picked)}
+    >
+      <PickerBox text={text} icon={icon} problem={frame.problem} />
+    </DateInput>
+  );
+  return (
+    <Field {...frame}>
+      <FieldRow>
+        {input('date', 'calendar-outline', day(value))}
+        {input('time', 'time-outline', parts.time)}
+      </FieldRow>
+    </Field>
+  );
+}

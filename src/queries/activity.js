@@ -1,0 +1,3 @@
+import { useRead } from './reads.js';
+
+export const useActivity = (period) => useRead('activity', period);
