@@ -3,12 +3,16 @@ import pg from 'pg';
 
 const MAX_PREPARED = 600;
 const { builtins } = pg.types;
-const parseInstant = pg.types.getTypeParser(builtins.TIMESTAMPTZ);
+// Instants are read and spelled as text in UTC. Compiling a query costs more than any of ours takes.
+const SESSION = "set timezone = 'UTC'; set datestyle = 'ISO'; set jit = off";
 
 // Rows come out in the shape that the API gives them: dates and instants as ISO text, numbers as numbers.
 const types = new pg.TypeOverrides();
 types.setTypeParser(builtins.DATE, (text) => text);
-types.setTypeParser(builtins.TIMESTAMPTZ, (text) => parseInstant(text).toISOString());
+types.setTypeParser(
+  builtins.TIMESTAMPTZ,
+  (text) => `${text.slice(0, 10)}T${text.slice(11, 19)}.${text.slice(20, -'+00'.length).padEnd(3, '0').slice(0, 3)}Z`,
+);
 types.setTypeParser(builtins.INT8, Number);
 types.setTypeParser(builtins.NUMERIC, Number);
 
@@ -69,7 +73,7 @@ export function openDatabase({ databaseUrl, databaseConnections }, log) {
     connectionString: databaseUrl,
     max: databaseConnections,
     connectionTimeoutMillis: 10_000,
-    options: '-c jit=off',
+    onConnect: (client) => client.query(SESSION),
   });
   // A cut connection also fails its query; unheard, the event would end the process.
   const onLost = (err) => log.warn({ err }, 'database connection lost');

@@ -1,5 +1,6 @@
 import { PAGE_SIZE } from '@linteau/core/fields.js';
 import { invalid } from '@linteau/core/refusal.js';
+import { jsonAnswer } from './http/answers.js';
 import { empty, join, raw, sql } from './sql.js';
 
 const SEPARATOR = '\x1f';
@@ -26,4 +27,13 @@ export async function readPage({ db, query }, { select, from, orderBy, descendin
   const items = rows.slice(0, limit);
   for (const item of items) item.pageKey = undefined;
   return { items, nextCursor };
+}
+
+/** The same page as an answer that PostgreSQL has written, which is much quicker. `select` comes from `answerColumnsOf`. */
+export async function answerPage(ctx, { select, ...list }) {
+  const { items, nextCursor } = await readPage(ctx, {
+    ...list,
+    select: sql`(select row_to_json(item)::text from (select ${select}) item) as json`,
+  });
+  return jsonAnswer(`{"items":[${items.map(({ json }) => json)}],"nextCursor":${JSON.stringify(nextCursor)}}`);
 }

@@ -1,4 +1,5 @@
 import sql, { empty, join, raw } from 'sql-template-tag';
+import { instant } from '@linteau/core/fields.js';
 import { fold } from '@linteau/core/text.js';
 
 export { empty, join, raw, sql };
@@ -17,9 +18,25 @@ export function columnsOf(schema, alias, { except = [] } = {}) {
   return raw(fields.map((field) => `${alias}.${columnOf(field)}`).join(', '));
 }
 
-/** A schema's fields as one nested object. Not for instants, which JSON would spell another way. */
+function isInstant(schema) {
+  const inner = schema.def.innerType ?? schema.def.out;
+  return schema === instant || (inner !== undefined && isInstant(inner));
+}
+
+/** The same list as the API spells it, names and instants, for JSON that PostgreSQL writes. */
+export function answerColumnsOf(schema, alias, { except = [] } = {}) {
+  const columns = Object.entries(schema.shape)
+    .filter(([field]) => !except.includes(field))
+    .map(([field, type]) => {
+      const column = `${alias}.${columnOf(field)}`;
+      return `${isInstant(type) ? `to_char(${column}, 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')` : column} as "${field}"`;
+    });
+  return raw(columns.join(', '));
+}
+
+/** A schema's fields as one nested object. */
 export const objectOf = (schema, alias) =>
-  raw(`json_build_object(${Object.keys(schema.shape).map((field) => `'${field}', ${alias}.${columnOf(field)}`)})`);
+  sql`(select row_to_json(object) from (select ${answerColumnsOf(schema, alias)}) object)`;
 
 /** `(a, b) values ($1, $2)`. A list bound for a jsonb column must be JSON text already. */
 export function valuesOf(record) {

@@ -3,11 +3,21 @@ import { found } from '@linteau/core/refusal.js';
 import { contactSearchText, contactSearchWords } from '@linteau/core/search.js';
 import { fold } from '@linteau/core/text.js';
 import { readPhone } from '@linteau/core/typed.js';
-import { readPage } from '../../platform/paging.js';
-import { assignmentsOf, columnsOf, containsWords, filtersOf, sql, valuesOf, when } from '../../platform/sql.js';
+import { answerPage } from '../../platform/paging.js';
+import {
+  answerColumnsOf,
+  assignmentsOf,
+  columnsOf,
+  containsWords,
+  filtersOf,
+  sql,
+  valuesOf,
+  when,
+} from '../../platform/sql.js';
 
 const LOOKALIKES_SHOWN = 3;
 const COLUMNS = columnsOf(contactAnswer, 'c');
+const ANSWER = answerColumnsOf(contactAnswer, 'c');
 const searchColumns = (contact) => ({ sortName: fold(contact.name), searchText: contactSearchText(contact) });
 
 export const findContact = ({ db, agency }, id, { lock = false } = {}) =>
@@ -19,8 +29,8 @@ export const getContact = async (ctx, id, options) => found(await findContact(ct
 
 export function listContacts(ctx) {
   const { kind, ownerMemberId, mine, inactive, q } = ctx.query;
-  return readPage(ctx, {
-    select: COLUMNS,
+  return answerPage(ctx, {
+    select: ANSWER,
     from: sql`contacts c where c.agency_id = ${ctx.agency.id}
       ${when(kind, sql`and c.kind in (${kind}, 'both')`)}
       ${filtersOf('c', { ownerMemberId: mine ? ctx.member.id : ownerMemberId, inactive })}

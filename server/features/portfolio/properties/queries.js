@@ -3,15 +3,25 @@ import { found } from '@linteau/core/refusal.js';
 import { propertySearchText } from '@linteau/core/search.js';
 import { nearPointOf, placeConditions, readClusters } from '../../../platform/clusters.js';
 import { distanceKmSql } from '../../../platform/geoSql.js';
-import { readPage } from '../../../platform/paging.js';
-import { assignmentsOf, columnsOf, containsWords, filtersOf, objectOf, sql, valuesOf } from '../../../platform/sql.js';
+import { answerPage } from '../../../platform/paging.js';
+import {
+  answerColumnsOf,
+  assignmentsOf,
+  columnsOf,
+  containsWords,
+  filtersOf,
+  objectOf,
+  sql,
+  valuesOf,
+} from '../../../platform/sql.js';
 import { isActiveOn } from '../mandates/queries.js';
 
 const OWN_COLUMNS = columnsOf(propertyAnswer, 'p', { except: ['mandate'] });
+const OWN_ANSWER = answerColumnsOf(propertyAnswer, 'p', { except: ['mandate'] });
 const MANDATE = objectOf(propertyAnswer.shape.mandate.unwrap(), 'm');
 
 /** The select list of a whole property, aliased `p`, with its active mandate. */
-export const propertyColumns = ({ today }) => sql`${OWN_COLUMNS},
+export const propertyColumns = ({ today }, own = OWN_COLUMNS) => sql`${own},
   (select ${MANDATE} from mandates m where m.property_id = p.id and ${isActiveOn(today)} order by m.number desc limit 1) as mandate`;
 
 export async function findProperty(ctx, id, { lock = false } = {}) {
@@ -46,8 +56,8 @@ const byDistance = (ctx, point) => sql`
 export function listProperties(ctx) {
   const near = nearPointOf(ctx.query);
   const { sort = near ? 'nearest' : 'newest', q, south } = ctx.query;
-  return readPage(ctx, {
-    select: propertyColumns(ctx),
+  return answerPage(ctx, {
+    select: propertyColumns(ctx, OWN_ANSWER),
     from: sort === 'nearest' ? byDistance(ctx, near) : filtered(ctx),
     ...ORDERS[sort],
     replan: Boolean(q || near || south),

@@ -1,4 +1,3 @@
-import { BRAND } from '@linteau/core/brand.js';
 import { legalLine } from '@linteau/core/documents/printLayout.js';
 import { REGISTER_TEXTS, registerHeadings, registerRow } from '@linteau/core/documents/registerRows.js';
 import { formatDate } from '@linteau/core/format.js';
@@ -32,33 +31,23 @@ export const registerCsv = (ctx) =>
 export async function registerPdf(ctx) {
   const agency = await getAgency(ctx);
   const { language } = agency;
-  const cellsOf = (row) => Object.keys(WIDTHS).map((column) => String(row[column] ?? ''));
-  const body = [cellsOf(registerHeadings(language)).map((text) => ({ text, bold: true, color: BRAND.navy }))];
+  const rows = [];
   let hash = '–';
   for await (const row of rowsOf(ctx)) {
-    body.push(cellsOf(row));
+    rows.push(Object.keys(WIDTHS).map((column) => String(row[column] ?? '')));
     hash = row.hash;
   }
 
-  const title = `${say(REGISTER_TEXTS.title, language)} · ${agency.name}`;
-  const pdf = await ctx.gateways.pdf.render({
-    info: { title },
-    pageOrientation: 'landscape',
-    defaultStyle: { fontSize: 7 },
+  const pdf = await ctx.gateways.pdf.renderLedger({
+    title: `${say(REGISTER_TEXTS.title, language)} · ${agency.name}`,
+    subtitle: say(REGISTER_TEXTS.printed, language, {
+      date: formatDate(ctx.today, language, 'long'),
+      count: rows.length,
+      hash,
+    }),
     footerText: legalLine(agency),
-    content: [
-      { text: title, fontSize: 16, bold: true, color: BRAND.navy },
-      {
-        text: say(REGISTER_TEXTS.printed, language, {
-          date: formatDate(ctx.today, language, 'long'),
-          count: body.length - 1,
-          hash,
-        }),
-        color: BRAND.slate,
-        margin: [0, 4, 0, 14],
-      },
-      { layout: 'ledger', table: { headerRows: 1, dontBreakRows: true, widths: Object.values(WIDTHS), body } },
-    ],
+    columns: Object.entries(WIDTHS).map(([column, width]) => ({ heading: registerHeadings(language)[column], width })),
+    rows,
   });
   return download('register.pdf', 'application/pdf', pdf);
 }
