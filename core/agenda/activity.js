@@ -14,7 +14,7 @@ export const totalOf = (items, measure) => items.reduce((sum, item) => sum + ite
 export const activityQuery = inOrder(z.object({ from: date, to: date }).partial());
 
 const counts = z.object({ memberId: id, ...Object.fromEntries(MEASURES.map((measure) => [measure, z.int()])) });
-const slice = z.object({ from: date, to: date, items: z.array(counts) });
+const slice = z.object({ from: z.iso.date(), to: z.iso.date(), items: z.array(counts) });
 const report = slice.extend({ slices: z.array(slice) });
 
 export const activityAnswer = report.extend({

@@ -15,8 +15,8 @@ const TEXTS = {
   moment: ['{{date}} at {{time}}', '{{date}} à {{time}}'],
   shownBy: ['Shown by', 'Accompagnée par'],
   statement: [
-    'The visitor confirms that {{agency}} introduced the property above, and showed it to them on the date stated.',
-    'Le visiteur reconnaît que {{agency}} lui a présenté le bien désigné ci-dessus et le lui a fait visiter à la date indiquée.',
+    'The visitor confirms that the agency introduced the property above, and showed it to them on the date stated.',
+    'Le visiteur reconnaît que l’agence lui a présenté le bien désigné ci-dessus et le lui a fait visiter à la date indiquée.',
   ],
   scope: [
     'This slip is a record of the viewing. It is neither a mandate nor an offer, and nothing is payable for it.',
@@ -36,7 +36,7 @@ const STYLE = trusted(`
 
 /** The slip that a visitor signs, in the agency's language. `agent` and `mandate` are left out when unknown. */
 export function viewingSlip({ appointment: { start, contact, property }, agent, mandate, ...letterhead }) {
-  const { language, timeZone, name } = letterhead.agency;
+  const { language, timeZone } = letterhead.agency;
   const text = (key, params) => say(TEXTS[key], language, params);
   const field = (key) => fieldName(key, language);
   const moment = { date: formatDate(localDate(start, timeZone), language, 'long'), time: localTime(start, timeZone) };
@@ -59,7 +59,7 @@ export function viewingSlip({ appointment: { start, contact, property }, agent, 
     ],
   };
   const content = markup`${Object.entries(sections).map(([title, facts]) => printSection(title, printFacts(facts)))}
-<section><p>${text('statement', { agency: name })}</p><p>${text('scope')}</p></section>
+<section><p>${text('statement')}</p><p>${text('scope')}</p></section>
 <section class="signatures"><div>${text('visitorSigns')}</div><div>${text('agentSigns')}</div></section>
 <p class="small">${text('privacy')}</p>`;
 

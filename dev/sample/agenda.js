@@ -4,7 +4,7 @@ import { detailsOf } from './contactDetails.js';
 import { LISTINGS } from './listings.js';
 
 const PAST_DAYS = 45;
-const VISITORS = { claire: 'Nathalie Brossard', karim: 'Olivier Tessier', lea: 'Manon Guilbaud' };
+const VISITORS = { claire: 'Nathalie Brossard', karim: 'Olivier Charrier', lea: 'Manon Guilbaud' };
 const IMPRESSIONS = [
   { outcome: 'done', interest: 'high', feedback: 'Séduit par la lumière et le quartier. Souhaite une contre-visite.' },
   { outcome: 'done', interest: 'some', feedback: 'Bonne distribution, mais le budget des travaux fait hésiter.' },
@@ -53,8 +53,8 @@ async function seedPastWork(sample, key, rank) {
   for (let age = PAST_DAYS; age > 0; age -= 1) {
     const stock = Object.keys(LISTINGS).filter((name) => LISTINGS[name].agent === key && LISTINGS[name].age > age);
     if (weekdayOf(sample.day(-age)) === 7 || stock.length === 0) continue;
-    const listing = stock[age % stock.length];
-    const calls = (age * age + rank * (age + 1)) % (age > 14 ? 2 : 3);
+    const listing = stock[Math.floor(age / 4) % stock.length];
+    const calls = ((age * age + 3 * rank * age) % 7) % 3;
     for (let call = 0; call < calls; call += 1) {
       const { id } = call === 0 ? sample.sellers[listing] : visitor;
       await agent.post(`/contacts/${id}/calls`, { at: sample.at(-age, `1${call + rank}:20`) });

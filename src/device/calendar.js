@@ -35,12 +35,14 @@ function account() {
   }
   const sources = getSourcesSync();
   const iCloud = sources.find(({ type, name }) => type === SourceType.CALDAV && name === 'iCloud');
-  return { sourceId: (iCloud ?? sources.find(({ type }) => type === SourceType.LOCAL))?.id };
+  return {
+    entityType: EntityTypes.EVENT,
+    sourceId: (iCloud ?? sources.find(({ type }) => type === SourceType.LOCAL))?.id,
+  };
 }
 
 const ownCalendar = async () =>
-  (await ownCalendars())[0] ??
-  createCalendar({ title: NAME, color: BRAND.navy, entityType: EntityTypes.EVENT, ...account() });
+  (await ownCalendars())[0] ?? createCalendar({ title: NAME, color: BRAND.navy, ...account() });
 
 const toDetails = ({ start, end, ...details }) => ({ ...details, startDate: new Date(start), endDate: new Date(end) });
 

@@ -1,10 +1,12 @@
+import { StyleSheet, View } from 'react-native';
 import { instantAt, localDate, localTime } from '@linteau/core/dates.js';
 import { date as dateSchema } from '@linteau/core/fields.js';
+import { Row } from '../components/index.js';
 import { useWords } from '../i18n/useWords.js';
 import { useDevice } from '../lib/device.js';
 import { useMe } from '../queries/session.js';
 import { Field, PickerBox, useField } from './Field.js';
-import { FieldRow } from './TextField.js';
+const styles = StyleSheet.create({ date: { flex: 3 }, time: { flex: 2 } });
 
 /** An instant, picked as a date and a time in the agency's zone. `onMove(from, to)` hears of each change. */
 export function MomentField({ onMove, ...field }) {
@@ -33,10 +35,10 @@ export function MomentField({ onMove, ...field }) {
   );
   return (
     <Field {...frame}>
-      <FieldRow>
-        {input('date', 'calendar-outline', day(value))}
-        {input('time', 'time-outline', parts.time)}
-      </FieldRow>
+      <Row gap="md">
+        <View style={styles.date}>{input('date', 'calendar-outline', day(value))}</View>
+        <View style={styles.time}>{input('time', 'time-outline', parts.time)}</View>
+      </Row>
     </Field>
   );
 }

@@ -21,9 +21,13 @@ function namesOf(name) {
   return { givenName: words.slice(0, -1).join(' '), familyName: words.at(-1) };
 }
 
-function withoutKnownNumbers(contacts, cards) {
+/** Those who can be reached, less any whom the user has saved themselves, or whose copy was merged into another. */
+function worthCopying(contacts, cards) {
+  const extraMarks = cards.flatMap(({ urlAddresses }) => (urlAddresses ?? []).filter(isOurs).slice(1));
   const known = new Set(cards.flatMap((card) => theirLines(card).phones.map(({ number }) => subscriberDigits(number))));
-  return contacts.filter(({ phone, email }) => (phone ? !known.has(subscriberDigits(phone)) : email));
+  return contacts
+    .filter(({ id }) => !extraMarks.some(({ url }) => url.endsWith(id)))
+    .filter(({ phone, email }) => (phone ? !known.has(subscriberDigits(phone)) : email));
 }
 
 /** How contacts become cards. A card's mark is one of its web addresses, since iOS keeps notes from apps. */
@@ -31,7 +35,7 @@ export const contactCopies = ({ addressBook }) => ({
   phone: addressBook,
   resource: 'contacts',
   markOf: (card) => ourValue(card, 'urlAddresses'),
-  wanted: withoutKnownNumbers,
+  wanted: worthCopying,
 
   async write({ name, phone, email }, mark, copy) {
     const values = { phones: phone, emails: email, urlAddresses: mark };

@@ -15,7 +15,7 @@ const KINDS = {
 const NAMES = Object.keys(KINDS);
 
 /** One-way sync to the phone's `calendar` and `contacts`. The state of each is `{on, problem}`. */
-export function createPhoneSync(device, { api, shelf, queryClient }) {
+export function createPhoneSync(device, { api, shelf, queryClient }, onNoAccess) {
   const inTurn = createTurns();
   const listeners = new Set();
   const waiting = new Map();
@@ -63,7 +63,7 @@ export function createPhoneSync(device, { api, shelf, queryClient }) {
   async function checkAccess(name, me, { ask = false } = {}) {
     if (!ask && !state[name]?.on) return;
     const access = await kindOf(name, me).phone.access({ ask });
-    if (access !== 'granted') await set(name, { problem: access });
+    if (access !== 'granted') await set(name, { problem: access }).then(() => onNoAccess(name));
     else if (ask) await set(name, { on: true });
   }
 

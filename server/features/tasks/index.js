@@ -17,9 +17,9 @@ export default {
       run: reviewMandateTasks,
     },
     {
-      name: 'closeTasksOfSoldProperty',
+      name: 'followSaleOrTransfer',
       on: ['property.changed'],
-      when: ({ data }) => data.changes?.status?.to === 'sold',
+      when: touches('status', 'ownerMemberId'),
       run: reviewMandateTasks,
     },
     { name: 'moveExpiryTask', on: ['mandate.amended'], when: touches('endDate'), run: followAmendment },

@@ -35,6 +35,11 @@ function taskOf({ agency: { language } }, mandate, step, dueAt) {
 
 const expiryTaskOf = (ctx, mandate) => taskOf(ctx, mandate, 'expiry', expiryTaskDue(mandate, ctx));
 
+/** That a mandate aliased `m` is followed by a newer one, aliased `n`, which meets a condition. */
+const isFollowed = ({ today }, condition) => sql`exists (select from mandates n
+  where n.property_id = m.property_id and n.number > m.number and n.cancelled_at is null and n.end_date >= ${today} and (${condition}))`;
+const RUNS_ON = sql`n.start_date > m.start_date and n.end_date > m.end_date`;
+
 /** Makes the task of each mandate that has come within 30 days of its end. */
 export async function warnOfExpiries(ctx, { propertyId } = {}) {
   await takeTurn(ctx, 'mandateTasks');
@@ -42,7 +47,7 @@ export async function warnOfExpiries(ctx, { propertyId } = {}) {
     select m.id, m.number, m.end_date, m.seller_contact_id, m.property_id, p.owner_member_id
     from mandates m join properties p on p.id = m.property_id
     where m.agency_id = ${ctx.agency.id} ${filtersOf('m', { propertyId })} and m.cancelled_at is null and p.status <> 'sold'
-      and m.end_date between ${ctx.today} and ${addDays(ctx.today, EXPIRY_NOTICE_DAYS)}
+      and m.end_date between ${ctx.today} and ${addDays(ctx.today, EXPIRY_NOTICE_DAYS)} and not ${isFollowed(ctx, RUNS_ON)}
       and not exists (select from tasks where agency_id = m.agency_id and source_ref = 'mandates:' || m.id || ':expiry')`);
   for (const mandate of mandates) await ensureTask(ctx, expiryTaskOf(ctx, mandate));
 }
@@ -56,14 +61,16 @@ function settledAs({ step, cancelled, expired, renewed, sold }) {
 export async function reviewMandateTasks(ctx, { propertyId }) {
   await warnOfExpiries(ctx, { propertyId });
   const open = await ctx.db.all(sql`
-    select t.source_ref, step, m.cancelled_at is not null as cancelled, m.end_date < ${ctx.today} as expired,
-      (select status = 'sold' from properties where id = m.property_id) as sold,
-      exists (select from mandates n where n.property_id = m.property_id and n.number > m.number and n.cancelled_at is null
-        and n.end_date >= ${ctx.today} and (step = 'ended' or n.start_date > m.start_date and n.end_date > m.end_date)) as renewed
-    from mandates m cross join unnest(${Object.keys(TITLES)}::text[]) step
+    select t.source_ref, t.source_values, p.owner_member_id, step, p.status = 'sold' as sold,
+      m.cancelled_at is not null as cancelled, m.end_date < ${ctx.today} as expired,
+      ${isFollowed(ctx, sql`step = 'ended' or ${RUNS_ON}`)} as renewed
+    from mandates m join properties p on p.id = m.property_id cross join unnest(${Object.keys(TITLES)}::text[]) step
     join tasks t on t.agency_id = m.agency_id and t.source_ref = 'mandates:' || m.id || ':' || step
     where m.agency_id = ${ctx.agency.id} and m.property_id = ${propertyId} and t.state = 'open'`);
-  for (const task of open.filter(settledAs)) await closeTask(ctx, task.sourceRef, settledAs(task));
+  for (const { sourceRef, sourceValues, ownerMemberId, ...facts } of open) {
+    if (settledAs(facts)) await closeTask(ctx, sourceRef, settledAs(facts));
+    else await ensureTask(ctx, { ...sourceValues, sourceRef, assigneeId: ownerMemberId });
+  }
 }
 
 /** A new end date moves the task, and brings it back if it was closed. */

@@ -10,8 +10,9 @@ export default {
     },
     comparedWith: ['In grey, the period before: {{period}}', 'En gris, la période précédente : {{period}}'],
     before: ['against {{total, number}}', 'contre {{total, number}}'],
+    atThisStage: ['against {{total, number}} by then', 'contre {{total, number}} à ce stade'],
     steady: ['No change', 'Stable'],
-    trend: ['{{title}} through the period', '{{title}} au fil de la période'],
+    trend: ['{{title}}, running total', '{{title}}, cumul sur la période'],
     bar: [
       '{{title}}, {{label}}: {{value}} against {{compared}}',
       '{{title}}, {{label}} : {{value}} contre {{compared}}',

@@ -80,6 +80,10 @@ export default {
         'Sync is off, because Linteau does not have permission to use the calendar. Allow full access in the phone’s settings, then turn it on again.',
         'La synchronisation est désactivée : Linteau n’a pas accès au calendrier. Autorisez l’accès complet dans les réglages du téléphone, puis réactivez-la.',
       ],
+      stopped: [
+        'No access to the phone’s calendar, so sync is off.',
+        'Calendrier inaccessible : la synchronisation est désactivée.',
+      ],
       hidden: [
         'Sync is off, because the Linteau calendar is hidden. Show it in the phone’s calendar app, then turn sync on again.',
         'La synchronisation est désactivée : le calendrier Linteau est masqué. Affichez-le dans l’agenda du téléphone, puis réactivez-la.',
@@ -98,6 +102,10 @@ export default {
       denied: [
         'Sync is off, because Linteau does not have permission to use your contacts. Allow it in the phone’s settings, then turn it on again.',
         'La synchronisation est désactivée : Linteau n’a pas accès aux contacts. Autorisez-le dans les réglages du téléphone, puis réactivez-la.',
+      ],
+      stopped: [
+        'No access to the phone’s contacts, so sync is off.',
+        'Contacts inaccessibles : la synchronisation est désactivée.',
       ],
       limited: [
         'Sync is off: with access to only some contacts, Linteau could make duplicates. Allow full access, then turn it on again.',

@@ -25,7 +25,6 @@ export default {
     yesterday: ['Yesterday', 'Hier'],
     tomorrow: ['Tomorrow', 'Demain'],
     automatic: ['Automatic', 'Automatique'],
-    forAgent: ['For {{name}}', 'Pour {{name}}'],
     finish: ['Mark as done', 'Marquer comme terminée'],
     finishTitle: ['Finish the task', 'Terminer la tâche'],
     finishNamed: ['Finish: {{title}}', 'Terminer : {{title}}'],

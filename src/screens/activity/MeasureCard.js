@@ -11,7 +11,9 @@ const LOOKS = {
   mandates: { icon: 'document-text-outline', tone: 'orange' },
   sales: { icon: 'ribbon-outline', tone: 'purple' },
 };
-const DATE_STYLES = { day: 'short', week: 'short', month: 'month', year: 'month' };
+const DATE_STYLES = { day: 'short', week: 'short', month: 'medium', year: 'medium' };
+
+const upTo = ({ slices }, index) => ({ items: slices.slice(0, index + 1).flatMap(({ items }) => items) });
 
 function Change({ by }) {
   const { t, number } = useWords();
@@ -23,7 +25,7 @@ function Change({ by }) {
   );
 }
 
-/** One measure: its total against the period before, its course through the period, and each agent's share. */
+/** One measure: its running total, and each agent's share. A period under way is held against as much of the one before. */
 export default function MeasureCard({ measure, activity, agents }) {
   const { t, number, date } = useWords();
   const { memberOf } = useTeam();
@@ -35,9 +37,11 @@ export default function MeasureCard({ measure, activity, agents }) {
   // The line stops at today, unless viewings are booked beyond it.
   const last = slices.findLastIndex((slice) => slice.from <= today || sumOf(slice) > 0);
   const points = slices.map((slice, index) => ({
-    label: date(slice.from, DATE_STYLES[unit]),
-    value: index <= last ? sumOf(slice) : null,
+    label: date(slice.to, DATE_STYLES[unit]),
+    value: index <= last ? sumOf(upTo(activity, index)) : null,
   }));
+  const isUnderWay = last >= 0 && last < slices.length - 1;
+  const before = isUnderWay ? upTo(previous, last) : previous;
   const bars = [
     ...new Set([...activity.items, ...previous.items].filter(isAmong(agents)).map(({ memberId }) => memberId)),
   ]
@@ -45,7 +49,7 @@ export default function MeasureCard({ measure, activity, agents }) {
       key: id,
       label: memberOf(id).displayName ?? '',
       value: sumOf(activity, [id]),
-      compared: sumOf(previous, [id]),
+      compared: sumOf(before, [id]),
     }))
     .sort((left, right) => right.value - left.value);
 
@@ -60,13 +64,15 @@ export default function MeasureCard({ measure, activity, agents }) {
           <Text as="headline">{number(sumOf(activity))}</Text>
         </Stack>
         <Stack gap="xs" align="flex-end">
-          <Change by={sumOf(activity) - sumOf(previous)} />
-          <Text as="caption">{t('activity.before', { total: sumOf(previous) })}</Text>
+          <Change by={sumOf(activity) - sumOf(before)} />
+          <Text as="caption">
+            {t(isUnderWay ? 'activity.atThisStage' : 'activity.before', { total: sumOf(before) })}
+          </Text>
         </Stack>
       </Row>
       <TrendChart
         points={points}
-        compared={previous.slices.map((slice) => sumOf(slice))}
+        compared={previous.slices.map((_, index) => sumOf(upTo(previous, index)))}
         tone={LOOKS[measure].tone}
         label={t('activity.trend', { title })}
         format={number}

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { appointmentTitle, placeOf } from '@linteau/core/agenda/appointments.js';
+import { appointmentTitle } from '@linteau/core/agenda/appointments.js';
 import { localDate, localTime } from '@linteau/core/dates.js';
 import { Card, Press, Row, Text } from '../../components/index.js';
 import { color, radius, size, space, tone as tones } from '../../constants/theme.js';
@@ -30,33 +30,29 @@ const styles = StyleSheet.create({
 });
 
 function Block({ block: { appointment, top, bottom, lane, lanes }, offset, agent }) {
-  const { t, time, language } = useWords();
+  const { t, label, time, language } = useWords();
   const navigation = useNavigation();
   const { ink, tint } = tones[agent.tone];
-  const title = appointmentTitle(appointment, language);
-  const details = [
-    `${time(appointment.start)}–${time(appointment.end)}`,
-    appointment.sync ? t(`sync.${appointment.sync}`) : agent.displayName,
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  const { title, contact, start, end, sync } = appointment;
+  const kind = label('appointmentKind', appointment.kind);
+  const spoken = [appointmentTitle(appointment, language), `${time(start)}–${time(end)}`, agent.displayName];
   const frame = { top: top - offset, height: bottom - top, left: `${(100 * lane) / lanes}%`, width: `${100 / lanes}%` };
   return (
     <Press
-      label={`${title}, ${details}`}
+      label={spoken.filter(Boolean).join(', ')}
       onPress={() => navigation.push('Appointment', { id: appointment.id })}
       style={[styles.place, frame]}
     >
       <View style={[styles.block, { backgroundColor: tint, borderColor: ink }]}>
         <Text as="control" lines={1}>
-          {title}
+          {title ?? contact?.name ?? kind}
         </Text>
         <Text as="label" ink={agent.tone} lines={1}>
-          {details}
+          {`${time(start)} · ${sync ? t(`sync.${sync}`) : kind}`}
         </Text>
         {frame.height >= HOUR ? (
           <Text as="caption" lines={1}>
-            {placeOf(appointment)}
+            {agent.displayName}
           </Text>
         ) : null}
       </View>

@@ -8,7 +8,7 @@ import { useFinish } from './FinishSheet.js';
 
 const NEAR_DAYS = { '-1': 'tasks.yesterday', 0: 'today.title', 1: 'tasks.tomorrow' };
 
-export function TaskPills({ task }) {
+export function TaskPills({ task, assignee }) {
   const { t, label, day, time } = useWords();
   const days = daysBetween(useTodayDate(), localDate(task.dueAt, useMe().agency.timeZone));
   const isOpen = task.state === 'open';
@@ -21,13 +21,14 @@ export function TaskPills({ task }) {
         tone={isOpen && days <= 0 ? urgency : 'grey'}
         text={`${days in NEAR_DAYS ? t(NEAR_DAYS[days]) : day(task.dueAt)}, ${time(task.dueAt)}`}
       />
+      {assignee?.displayName ? <Pill tone={assignee.tone} text={assignee.displayName} /> : null}
       {task.auto ? <Pill tone="teal" icon="flash-outline" text={t('tasks.automatic')} /> : null}
       <SyncPill record={task} />
     </Row>
   );
 }
 
-/** `assignee` is a name, for a list of the whole team's tasks. */
+/** `assignee` is a member of `useTeam`, for a list of the whole team's tasks. */
 export default function TaskRow({ task, assignee }) {
   const { t, titleOf } = useWords();
   const navigation = useNavigation();
@@ -39,7 +40,7 @@ export default function TaskRow({ task, assignee }) {
   return (
     <ListRow
       title={task.title}
-      detail={[subject, assignee && t('tasks.forAgent', { name: assignee })].filter(Boolean).join(' · ')}
+      detail={subject}
       action={
         canFinish ? (
           <IconButton
@@ -52,7 +53,7 @@ export default function TaskRow({ task, assignee }) {
       }
       onPress={task.isPreview ? undefined : () => navigation.push('Task', { id: task.id })}
     >
-      <TaskPills task={task} />
+      <TaskPills task={task} assignee={assignee} />
     </ListRow>
   );
 }

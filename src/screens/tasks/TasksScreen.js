@@ -61,7 +61,7 @@ export default function TasksScreen({ navigation, route }) {
         }}
         renderRow={(task) => (
           <Card flush>
-            <TaskRow task={task} assignee={ofTeam ? memberOf(task.assigneeId).displayName : null} />
+            <TaskRow task={task} assignee={ofTeam ? memberOf(task.assigneeId) : null} />
           </Card>
         )}
       />

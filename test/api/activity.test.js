@@ -1,0 +1,101 @@
+import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
+import { test } from 'node:test';
+import fc from 'fast-check';
+import { sql } from '../../server/platform/sql.js';
+import { assertHas, assertInvalid, assertRefused, seeded } from '../support/assertions.js';
+import { addAvailableFlat, addSeller } from '../support/records.js';
+import { openTestWorld } from '../support/world.js';
+
+const world = await openTestWorld();
+world.setClock('2030-03-15T09:00:00Z');
+
+async function newTeam(agency) {
+  const manager = await world.newManager(agency);
+  async function counts(measure, from = '2030-03-01', to = '2030-03-31') {
+    await world.settle();
+    return (await manager.list(`/activity?from=${from}&to=${to}`)).map((item) => item[measure]);
+  }
+  return { manager, agent: await world.newColleague(manager), counts };
+}
+
+const book = (client, start, details) =>
+  client.post('/appointments', { kind: 'viewing', start, end: start, ...details });
+
+test('each fact counts once, for whoever did it, on the agency’s day, beside the period before', async () => {
+  const { manager, agent } = await newTeam({ timeZone: 'Indian/Reunion' });
+  const calls = `/contacts/${(await addSeller(manager)).id}/calls`;
+  const repeated = { 'x-request-id': randomUUID() };
+  await Promise.all([agent.post(calls, {}, repeated), agent.post(calls, {}, repeated)]);
+  for (const at of ['2030-02-28T19:59:00Z', '2030-02-28T20:00:00Z']) await agent.post(calls, { at });
+  await book(manager, world.now(), { memberId: agent.member.id });
+  await book(agent, world.now(), { kind: 'valuation' });
+  await agent.patch(`/properties/${(await addAvailableFlat(agent)).id}`, { status: 'sold' });
+  await world.settle();
+
+  const { items, slices, previous } = await manager.get('/activity');
+  assert.deepEqual(items, [
+    { memberId: manager.member.id, calls: 0, viewings: 0, mandates: 0, sales: 0 },
+    { memberId: agent.member.id, calls: 2, viewings: 1, mandates: 1, sales: 1 },
+  ]);
+  assert.deepEqual(
+    slices.filter((slice) => slice.items.length > 0).map(({ from }) => from),
+    ['2030-03-01', '2030-03-15'],
+  );
+  assert.deepEqual([previous.from, previous.to, previous.items[1].calls], ['2030-02-01', '2030-02-28', 1]);
+  await assertInvalid(manager.attempt.get('/activity?from=2030-03-02&to=2030-03-01'), 'to');
+});
+
+test('an undone sale takes its count back, and a second sale counts once', async () => {
+  const { manager, agent, counts } = await newTeam();
+  const url = `/properties/${(await addAvailableFlat(agent)).id}`;
+  await agent.patch(url, { status: 'sold' });
+  assert.deepEqual(await counts('sales'), [0, 1]);
+  await manager.patch(url, { status: 'available' });
+  assert.deepEqual(await counts('sales'), [0, 0]);
+  for (const status of ['sold', 'available', 'sold']) await manager.patch(url, { status });
+  assert.deepEqual(await counts('sales', '1900-01-01', '2199-12-31'), [1, 0]);
+});
+
+test('whatever is done to a viewing, the count is that of how it stands', async () => {
+  const { manager, agent, counts } = await newTeam();
+  const memberIds = [manager.member.id, agent.member.id];
+  const url = `/appointments/${(await book(manager, world.now())).id}`;
+  const edit = fc.constantFrom(
+    ...[null, 'done', 'noShow', 'cancelled'].map((outcome) => ({ outcome })),
+    ...['viewing', 'other'].map((kind) => ({ kind })),
+    ...memberIds.map((memberId) => ({ memberId, kind: 'viewing', outcome: null })),
+    ...['2030-03-31T21:59:00Z', '2030-03-31T22:00:00Z'].map((start) => ({ start, end: start })),
+  );
+  const property = fc.asyncProperty(fc.array(edit, { maxLength: 3 }), async (edits) => {
+    for (const changes of edits) await manager.patch(url, changes);
+    const { kind, outcome, start, memberId } = await manager.get(url);
+    const isCounted = kind === 'viewing' && [null, 'done'].includes(outcome) && start < '2030-03-31T22';
+    assert.deepEqual(
+      await counts('viewings'),
+      memberIds.map((id) => Number(isCounted && id === memberId)),
+    );
+  });
+  await fc.assert(property, seeded(30));
+});
+
+test('an appointment clears a colleague’s contact’s inactivity, and calling it off is no news from them', async () => {
+  const { manager, agent } = await newTeam();
+  const { id } = await addSeller(manager, { kind: 'buyer', lastActivityAt: '2030-01-01T09:00:00Z' });
+  const flag = () => world.db.run(sql`update contacts set inactive = true where id = ${id}`);
+  await flag();
+  const viewing = await book(agent, '2030-04-02T09:00:00Z', { contactId: id });
+  assertHas(await agent.get(`/contacts/${id}`), { inactive: false, lastActivityAt: viewing.createdAt });
+  await flag();
+  await agent.patch(`/appointments/${viewing.id}`, { outcome: 'cancelled' });
+  assertHas(await agent.get(`/contacts/${id}`), { inactive: true });
+});
+
+test('an agent cannot change a colleague’s appointment, and a handover moves only those to come', async () => {
+  const { manager, agent, counts } = await newTeam();
+  const { id } = await book(manager, world.now(), { kind: 'other' });
+  await assertRefused(agent.attempt.patch(`/appointments/${id}`, { outcome: 'cancelled' }), 403, 'not_owner');
+  for (const start of ['2030-03-10T09:00:00Z', '2030-03-20T09:00:00Z']) await book(agent, start);
+  await manager.post(`/members/${agent.member.id}/handover`, { toMemberId: manager.member.id });
+  assert.deepEqual(await counts('viewings'), [1, 1]);
+});
