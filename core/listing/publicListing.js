@@ -1,3 +1,4 @@
+import { isApproximate } from '../geo.js';
 import { feeOf } from '../mandates.js';
 
 /** The facts of a property that anyone may know. A field that is not named here never leaves the agency. */
@@ -75,10 +76,10 @@ function pick(record, fields) {
   return picked;
 }
 
-function placeOf({ showExactAddress, address, lat, lng }) {
-  if (showExactAddress) return { exactAddress: true, address, lat, lng };
+function placeOf({ showExactAddress, address, lat, lng, precision }) {
   const placed = typeof lat === 'number';
-  return { exactAddress: false, address: null, lat: placed ? blur(lat) : null, lng: placed ? blur(lng) : null };
+  if (showExactAddress) return { exactPosition: placed && !isApproximate({ precision }), address, lat, lng };
+  return { exactPosition: false, address: null, lat: placed ? blur(lat) : null, lng: placed ? blur(lng) : null };
 }
 
 // What a seller or a landlord pays the agency is their own business.

@@ -1,0 +1,166 @@
+import { z } from 'zod';
+import { id, instant, line, listOf, listQuery, optional, webAddress } from '../fields.js';
+import { propertySummary, TRANSACTIONS } from '../properties/schemas.js';
+
+export const WEBSITE = 'website';
+export const PRINT = 'print';
+export const PUBLICATION_STATES = ['pending', 'live', 'error', 'removed'];
+export const PUBLISHING_LIMITS = { accounts: 200, printBatch: 100 };
+export const VIEW_DAYS = 30;
+
+const text = z.string().nullable();
+const state = z.enum(PUBLICATION_STATES);
+const fieldNames = z.array(z.string());
+
+export const publicationQuery = listQuery({ propertyId: id, portalAccountId: id, target: line(60), state });
+
+export const publicationAnswer = z.object({
+  id,
+  propertyId: id,
+  target: z.string(),
+  portalAccountId: id.nullable(),
+  name: z.string(),
+  enabled: z.boolean(),
+  state,
+  error: text,
+  missing: fieldNames,
+  removing: z.boolean(),
+  lastPushAt: instant.nullable(),
+  receipt: z.enum(['sent', 'served', 'collected', 'printed']).nullable(),
+  receiptAt: instant.nullable(),
+  nextDeliveryAt: instant.nullable(),
+});
+
+/** With no `portalAccountId`, the target is the website. */
+export const targetSwitch = z.object({ portalAccountId: id.nullish(), enabled: z.boolean() });
+export const banOverrideInput = z.object({ overrideReason: line(500) });
+
+export const listingAnswer = z.object({
+  pageUrl: text,
+  views: z.int().nullable(),
+  waivedClass: text,
+  accounts: z.array(z.object({ id, name: z.string(), paused: z.boolean(), confirmed: z.boolean() })),
+});
+
+export const versionQuery = listQuery().extend({ propertyId: id });
+export const versionAnswer = z.object({
+  id: z.int(),
+  mandateNumber: z.int(),
+  transaction: z.enum(TRANSACTIONS),
+  price: z.int(),
+  title: z.string(),
+  description: text,
+  mentions: z.array(z.string()),
+  publishedAt: instant,
+  endedAt: instant.nullable(),
+});
+
+export const blockedAdAnswer = propertySummary.extend({ missing: fieldNames });
+
+const FILE_SERVER = /^(s?ftp|ftps):\/\/([^/?#\s]*@)?([a-z\d._-]+|\[[a-f\d:.]+\])(:\d{1,5})?(\/[^?#@]*)?$/i;
+
+const accountFields = {
+  name: line(80),
+  accountId: optional(line(60)),
+  url: optional(line(500).refine((value) => FILE_SERVER.test(value), 'not_a_file_server')),
+  username: optional(line(200)),
+  password: optional(
+    z
+      .string()
+      .max(200)
+      .regex(/^[^\p{Cc}\p{Cs}]*$/u),
+  ),
+  fileName: optional(line(100).refine((value) => /^\w[\w.-]*$/.test(value), 'not_a_file_name')),
+  options: z.record(z.string().max(40), line(60)),
+  paused: z.boolean(),
+};
+
+/** `confirmed: false` holds the first upload back until a manager has seen what it holds. */
+export const portalAccountInput = z
+  .object({ id, portal: line(60), format: line(40), ...accountFields, confirmed: z.boolean() })
+  .partial()
+  .refine(({ portal, name }) => portal ?? name, { path: ['name'], error: 'required' })
+  .refine(({ portal, format }) => portal ?? format, { path: ['format'], error: 'required' });
+
+/** `hostKey: null` forgets the SFTP server's key, so that the next connection accepts its new one. */
+export const portalAccountEdit = z
+  .object({ ...accountFields, confirmed: z.literal(true), hostKey: z.null() })
+  .partial();
+
+export const portalAccountAnswer = z.object({
+  id,
+  portal: text,
+  name: z.string(),
+  format: z.string(),
+  options: z.record(z.string(), z.string()),
+  accountId: text,
+  url: text,
+  username: text,
+  hasPassword: z.boolean(),
+  fileName: text,
+  hostKey: text,
+  feedUrl: text,
+  paused: z.boolean(),
+  confirmed: z.boolean(),
+  error: text,
+  errorCode: text,
+  deliveredAt: instant.nullable(),
+  nextDeliveryAt: instant.nullable(),
+  createdAt: instant,
+});
+
+/** `held` counts the ads that its file holds, `shown` those that the portal has, and `leftOut` those that lack something. */
+export const portalAccountDetail = portalAccountAnswer.extend({
+  formatName: z.string(),
+  file: z.string(),
+  uploadsPerDay: z.int().nullable(),
+  held: z.int(),
+  shown: z.int(),
+  leftOut: z.int(),
+});
+
+export const catalogueAnswer = z.object({
+  items: z.array(
+    z.object({
+      code: z.string(),
+      name: z.string(),
+      country: z.string(),
+      format: z.string(),
+      via: text,
+      source: z.string(),
+      evidence: z.enum(['A', 'B', 'C']),
+      year: z.int().nullable(),
+      uploadsPerDay: z.int().nullable(),
+      ignoresEmptyFile: z.boolean(),
+      options: z.record(z.string(), z.string()),
+    }),
+  ),
+  nextCursor: z.null(),
+  formats: z.array(
+    z.object({
+      code: z.string(),
+      name: z.string(),
+      usuallyPushed: z.boolean(),
+      choices: z.record(z.string(), z.array(z.string())),
+    }),
+  ),
+});
+
+export const connectionTestAnswer = z.object({ ok: z.boolean(), error: text, errorCode: text });
+
+export const websiteEdit = z.object({ webhookUrl: optional(webAddress) });
+export const websiteAnswer = z.object({
+  pageUrl: z.string(),
+  jsonFeedUrl: z.string(),
+  kyeroFeedUrl: z.string(),
+  webhookUrl: text,
+  webhookSecret: text,
+  webhookError: text,
+  webhookDeliveredAt: instant.nullable(),
+});
+
+export const printBatchInput = z.object({ propertyIds: listOf(id, PUBLISHING_LIMITS.printBatch) });
+export const printBatchAnswer = z.object({
+  ads: z.array(z.looseObject({ id, url: z.string() })),
+  blocked: z.array(z.object({ id, title: z.string(), reason: z.string() })),
+});
