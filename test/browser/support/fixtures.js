@@ -2,6 +2,7 @@ import { test as base, expect } from '@playwright/test';
 import { createClient, httpTransport } from '../../../dev/backend/client.js';
 import { peopleOf } from '../../../dev/backend/people.js';
 import { phoneOn } from './phone.js';
+import { watchRequestBudget } from './requestBudget.js';
 
 export { expect };
 
@@ -25,11 +26,14 @@ export const test = base.extend({
   people: ({ baseURL }, provide) => provide(peopleOf({ transport: httpTransport(`${baseURL}/api`), nextMail })),
 
   /** The app in the page. An error in its console fails the test. */
-  async phone({ page, locale }, provide) {
+  async phone({ page, locale }, provide, { file }) {
     const faults = [];
     page.on('pageerror', (error) => faults.push(error.stack));
     page.on('console', (message) => isFault(message) && faults.push(message.text()));
+    const overBudget = await watchRequestBudget(page);
     await provide(phoneOn(page, locale.slice(0, 2)));
     expect(faults).toEqual([]);
+    // Only a tour pauses on each screen, so that a request can be put down to the right tap.
+    if (file.endsWith('.tour.js')) expect(overBudget()).toEqual([]);
   },
 });
