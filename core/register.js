@@ -1,9 +1,15 @@
 import { z } from 'zod';
-import { id, instant, listQuery } from './fields.js';
+import { id, instant, listQuery, wholeNumber } from './fields.js';
 import { mandateAnswer } from './mandates.js';
 
 /** What a line of the register records of a mandate: all of it, as it stood after that line. */
 export const registeredTerms = mandateAnswer.omit({ agencyId: true, status: true, ownerMemberId: true });
+
+/** A bound on a typing mistake, since a lost number stays in the register for good. */
+export const MAX_LOST_NUMBERS = 500;
+
+export const lastNumberInput = z.object({ lastNumber: wholeNumber(0, 200_000_000) });
+export const registerAnswer = z.object({ held: z.boolean(), lastNumber: z.int(), lostNumbers: z.array(z.int()) });
 
 export const registerLineQuery = listQuery({ mandateId: id });
 

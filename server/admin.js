@@ -29,7 +29,7 @@ await runProgram(async () => {
   if (!command) throw new SetupError(['Usage: npm run admin -- COMMAND', ...COMMANDS.map(usageOf)].join('\n'));
 
   const services = await openServices(readSettings(process.env));
-  await migrate(services);
+  if (!command.unmigrated) await migrate(services);
   await command.run(services, operands, console.log);
   await closeServices(services);
 });

@@ -12,7 +12,18 @@ import { createReactionTable } from './reactions.js';
 /** All that features list under one key, lowest feature first. This is how a feature hears from those above it. */
 export const offered = (key) => FEATURES.flatMap((feature) => feature[key] ?? []);
 
-export const QUEUES = [dailyQueue, reactionQueue, ...offered('queues')];
+/** A queue that `sends` to clients or portals does nothing while a restored server is held. */
+const unlessHeld = (queue) => ({
+  ...queue,
+  runNext: async (services) =>
+    !(await services.db.one(sql`select since from sending_holds limit 1`)) && queue.runNext(services),
+});
+
+export const QUEUES = [
+  dailyQueue,
+  reactionQueue,
+  ...offered('queues').map((queue) => (queue.sends ? unlessHeld(queue) : queue)),
+];
 
 const systemClock = () => new Date().toISOString();
 

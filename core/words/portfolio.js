@@ -7,6 +7,12 @@ export default {
       'This mandate has ended. Enter a new one instead.',
       'Ce mandat a pris fin. Inscrivez-en un nouveau.',
     ],
+    register_held: [
+      409,
+      'The server was restored from a backup. A manager must first confirm the last number given out, in the register.',
+      'Le serveur a été restauré. Un responsable doit d’abord confirmer le dernier numéro attribué, dans le registre.',
+    ],
+    register_not_held: [409, 'The last number has already been confirmed.', 'Le dernier numéro a déjà été confirmé.'],
     nothing_amended: [
       409,
       'An amendment must change at least one term.',
@@ -87,6 +93,7 @@ export default {
     coSellerContactIds: ['Other sellers', 'Autres mandants'],
     startDate: ['Start date', 'Date de début'],
     endDate: ['End date', 'Date de fin'],
+    lastNumber: ['Last number given out', 'Dernier numéro attribué'],
     feePct: ['Fee', 'Honoraires'],
     feePayer: ['Fee paid by', 'À la charge de'],
     cancelReason: ['Reason', 'Motif'],

@@ -5,6 +5,7 @@ import contacts from './contacts/index.js';
 import engagement from './engagement/index.js';
 import matching from './matching/index.js';
 import messages from './messages/index.js';
+import operations from './operations/index.js';
 import places from './places/index.js';
 import portfolio from './portfolio/index.js';
 import publishing from './publishing/index.js';
@@ -26,6 +27,7 @@ const LAYERS = [
   matching,
   engagement,
   activity,
+  operations,
 ];
 
 export const FEATURES = [...LAYERS, todayOf(LAYERS)];

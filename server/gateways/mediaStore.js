@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { access, constants, mkdir, readFile, rename, writeFile } from 'node:fs/promises';
+import { access, constants, mkdir, readdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import { SetupError } from '../platform/settings.js';
 
@@ -15,6 +15,15 @@ export async function openMediaStore({ mediaDir }) {
 
   return {
     read: (name) => readFile(pathOf(name)),
+    requireFile: (name) => access(pathOf(name)),
+    remove: (name) => rm(pathOf(name), { force: true }),
+
+    async *everyFile() {
+      for (const shard of (await readdir(mediaDir)).filter(({ length }) => length === 2)) {
+        for (const name of await readdir(join(mediaDir, shard)))
+          if (!name.endsWith('.part')) yield { name, bytes: await readFile(pathOf(name)) };
+      }
+    },
 
     /** Whole or not at all, and on the disk before it returns. */
     async write(name, bytes) {

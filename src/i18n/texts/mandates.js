@@ -38,6 +38,16 @@ export default {
     renew: ['Renew', 'Proroger'],
     renewTitle: ['Renew the mandate', 'Proroger le mandat'],
     renewExpired: ['Renew under a new number', 'Renouveler sous un nouveau numéro'],
+    held: [
+      'The server was restored from a backup. No mandate can be entered until a manager confirms the last number given out.',
+      'Le serveur a été restauré depuis une sauvegarde. Aucun mandat ne peut être inscrit avant qu’un responsable confirme le dernier numéro attribué.',
+    ],
+    confirmLast: ['Confirm the last number', 'Confirmer le dernier numéro'],
+    confirmLastText: [
+      'The backup ends at no. {{number}}. Check your signed copies: later numbers will be entered as lost, and never used again.',
+      'La sauvegarde s’arrête au n° {{number}}. Vérifiez vos exemplaires signés : les numéros suivants seront inscrits comme perdus, et jamais réutilisés.',
+    ],
+    lost: ['Numbers lost in a restore: {{numbers}}', 'Numéros perdus lors d’une restauration : {{numbers}}'],
     export: ['Export the register', 'Exporter le registre'],
     formats: {
       pdf: ['PDF, with numbered pages', 'PDF, aux pages numérotées'],

@@ -1,13 +1,15 @@
 import { MANDATE_STATUSES } from '@linteau/core/mandates.js';
 import { Button, ChipChoices, ChipStrip, RecordList, Screen } from '../../components/index.js';
 import { useWords } from '../../i18n/useWords.js';
-import { useMandates } from '../../queries/mandates.js';
+import { useMandates, useRegister } from '../../queries/mandates.js';
 import ExportButton from './ExportButton.js';
 import MandateCard from './MandateCard.js';
+import RestoreNotice from './RestoreNotice.js';
 
 export default function RegisterScreen({ navigation, route }) {
   const { t, options } = useWords();
   const status = route.params?.status;
+  const { data: register } = useRegister();
   const add = () => navigation.navigate('MandateForm');
 
   return (
@@ -31,6 +33,7 @@ export default function RegisterScreen({ navigation, route }) {
     >
       <RecordList
         query={useMandates({ status })}
+        header={register?.held || register?.lostNumbers.length > 0 ? <RestoreNotice register={register} /> : null}
         filtered={Boolean(status)}
         empty={{
           icon: 'document-text-outline',

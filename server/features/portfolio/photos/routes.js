@@ -8,6 +8,7 @@ export const photoRoutes = [
     url: '/media',
     summary: 'Stores a photo, upright and without its metadata',
     status: 201,
+    limits: [{ name: 'photo uploaded', by: ({ member }) => member.id, max: 3000, minutes: 24 * 60 }],
     upload: { megabytes: PHOTO_LIMITS.megabytes },
     answer: z.object({ key: mediaKey }),
     prepare: (ctx) => storePhoto(ctx, ctx.file.bytes),

@@ -1,10 +1,13 @@
 import { createHash } from 'node:crypto';
+import { PHOTO_SIZES } from '@linteau/core/photos.js';
 import { found, invalid } from '@linteau/core/refusal.js';
 import { RawAnswer } from '../../../platform/http/answers.js';
 import { sql, valuesOf } from '../../../platform/sql.js';
 import { renderPhoto } from './images.js';
 
 const fileOf = (key, size) => `${key}-${size}.jpg`;
+
+export const filesOf = (key) => Object.keys(PHOTO_SIZES).map((size) => fileOf(key, size));
 
 export const readPhoto = ({ gateways }, key, size) => gateways.media.read(fileOf(key, size));
 
@@ -16,10 +19,12 @@ export async function storePhoto({ agency, gateways }, bytes) {
   return { key, width, height };
 }
 
-export async function registerPhoto({ db, agency, now }, photo) {
+export async function registerPhoto({ db, agency, now, gateways }, photo) {
   await db.run(sql`
     insert into media ${valuesOf({ ...photo, agencyId: agency.id, createdAt: now })}
     on conflict (key) do update set created_at = excluded.created_at`);
+  // An old copy of this photo may have been pruned just now. Failing makes the phone send it again.
+  await Promise.all(filesOf(photo.key).map(gateways.media.requireFile));
   return { key: photo.key };
 }
 
