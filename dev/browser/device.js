@@ -20,6 +20,7 @@ const network = {
 
 const links = {
   open: async (url) => (url.startsWith('http') ? window.open(url) : switches.set('opened', url)),
+  share: async (text) => switches.set('opened', `the share sheet on ${text}`),
   openSettings: async () => switches.set('opened', 'the phone’s settings'),
 };
 

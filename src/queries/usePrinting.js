@@ -7,7 +7,8 @@ export function usePrinting() {
   const { agency } = useMe();
 
   async function inlinePhoto(key, size = 'thumb') {
-    const bytes = await api.request({ url: `/media/${key}`, params: { size }, responseType: 'arraybuffer' });
+    const photo = size === 'print' ? { url: `/media/${key}/print` } : { url: `/media/${key}`, params: { size } };
+    const bytes = await api.request({ ...photo, responseType: 'arraybuffer' });
     return `data:image/jpeg;base64,${fromByteArray(new Uint8Array(bytes))}`;
   }
 
