@@ -1,21 +1,27 @@
+import { agencyAnswer, memberAnswer } from '@linteau/core/accounts.js';
 import {
   PUBLIC_AGENCY_FACTS,
   PUBLIC_AGENT_FACTS,
   PUBLIC_FACTS,
   publicListing,
 } from '@linteau/core/listing/publicListing.js';
+import { mandateAnswer } from '@linteau/core/mandates.js';
+import { propertyAnswer } from '@linteau/core/properties/schemas.js';
 import { columnsOf, objectOf, sql } from '../../platform/sql.js';
 import { isActiveOn } from './mandates/queries.js';
 
-const fieldsOf = (names) => ({ shape: Object.fromEntries(names.map((name) => [name])) });
+const fieldsOf = (answer, names) => answer.pick(Object.fromEntries(names.map((name) => [name, true])));
 
-const PROPERTY = columnsOf(fieldsOf([...PUBLIC_FACTS, 'showExactAddress', 'address', 'lat', 'lng']), 'p');
-const MANDATE = objectOf(fieldsOf(['number', 'kind', 'feePct', 'feePayer']), 'm');
-const AGENT = objectOf(fieldsOf(PUBLIC_AGENT_FACTS), 'o');
-const AGENCY = columnsOf(fieldsOf(PUBLIC_AGENCY_FACTS), 'a');
+const PROPERTY = columnsOf(
+  fieldsOf(propertyAnswer, [...PUBLIC_FACTS, 'showExactAddress', 'address', 'lat', 'lng', 'precision']),
+  'p',
+);
+const MANDATE = objectOf(fieldsOf(mandateAnswer, ['number', 'kind', 'feePct', 'feePayer']), 'm');
+const AGENT = objectOf(fieldsOf(memberAnswer, PUBLIC_AGENT_FACTS), 'o');
+export const PUBLIC_AGENCY_COLUMNS = columnsOf(fieldsOf(agencyAnswer, PUBLIC_AGENCY_FACTS), 'a');
 
 export const readPublicAgency = ({ db, agency }) =>
-  db.one(sql`select ${AGENCY} from agencies a where a.id = ${agency.id}`);
+  db.one(sql`select ${PUBLIC_AGENCY_COLUMNS} from agencies a where a.id = ${agency.id}`);
 
 /** The public view of the agency's properties with these ids, whatever their status, in the order of `ids`. */
 export async function readListings(ctx, ids) {
