@@ -40,9 +40,11 @@ export function periodBefore({ from, to }) {
 /** A period cut into shorter ones, of which the last may be partial. */
 export function slicesOf({ from, to }, unit) {
   const slices = [];
-  for (let index = 0; addUnits(from, index, unit) <= to; index += 1) {
-    const last = addDays(addUnits(from, index + 1, unit), -1);
-    slices.push({ from: addUnits(from, index, unit), to: last < to ? last : to });
+  for (let first = from; first <= to;) {
+    // Counted from the period's start, so that a short month does not shift the ones after it.
+    const next = addUnits(from, slices.length + 1, unit);
+    slices.push({ from: first, to: next > to ? to : addDays(next, -1) });
+    first = next;
   }
   return slices;
 }

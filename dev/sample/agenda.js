@@ -54,7 +54,7 @@ async function seedPastWork(sample, key, rank) {
     const stock = Object.keys(LISTINGS).filter((name) => LISTINGS[name].agent === key && LISTINGS[name].age > age);
     if (weekdayOf(sample.day(-age)) === 7 || stock.length === 0) continue;
     const listing = stock[Math.floor(age / 4) % stock.length];
-    const calls = ((age * age + 3 * rank * age) % 7) % 3;
+    const calls = ((age * age + 3 * rank * age) % 11) % 3;
     for (let call = 0; call < calls; call += 1) {
       const { id } = call === 0 ? sample.sellers[listing] : visitor;
       await agent.post(`/contacts/${id}/calls`, { at: sample.at(-age, `1${call + rank}:20`) });

@@ -8,13 +8,11 @@ import { useUnsent } from './sync.js';
 
 export const TASK = { resource: 'tasks', labelOf: ({ title }) => title, create: newTask, check: editTask };
 
-export const useDueBounds = () => dueBounds(useTodayDate(), useMe().agency.timeZone);
-
 /** Gives a function that filters tasks as the server will, once it has the queued changes. */
 function useSifter() {
-  const { member } = useMe();
+  const { member, agency } = useMe();
   const { queryClient } = useWorkspace();
-  const bounds = useDueBounds();
+  const bounds = dueBounds(useTodayDate(), agency.timeZone);
   const inOrder = useInOrderOf('dueAt');
   // A next task travels with the one that it follows, so it can be seen before it can be opened.
   const booked = useUnsent()

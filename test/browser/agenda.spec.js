@@ -54,6 +54,27 @@ test('a match becomes a viewing in three taps, which the phone copies and Activi
   await expect(phone.byRole('img', 'Calls, Camille Martin: 1 against 0')).toBeVisible();
 });
 
+test('the development panel shows the phone’s contacts, and revoking access there turns their sync off', async ({
+  phone,
+  page,
+  people,
+}) => {
+  const manager = await people.newManager();
+  await addBuyer(manager);
+  await phone.signIn(manager);
+  const desk = await page.context().newPage();
+  await desk.setViewportSize({ width: 1200, height: 900 });
+  await desk.goto('/');
+
+  for (const name of ['Settings', /^Calendar and contact sync/]) await phone.tap(name);
+  await phone.tap('Sync my contacts', 'switch');
+  await desk.getByText('Contacts on the phone (1)').click();
+  await expect(desk.getByText('Juliette Faure')).toBeVisible();
+  await desk.getByLabel('Contacts access').selectOption('denied');
+  await phone.sees(/does not have permission to use your contacts/);
+  await expect(phone.byRole('switch', 'Sync my contacts')).not.toBeChecked();
+});
+
 test.describe('on a phone in another zone', () => {
   test.use({ timezoneId: 'America/Los_Angeles' });
 

@@ -61,7 +61,10 @@ test('activity and phone sync', async ({ phone }) => {
   await phone.picture('activity');
   await phone.tap(t('periods.week'), 'radio');
   await phone.tap(t('periods.previous'));
+  await phone.byRole('img', t('activity.trend', { title: t('activity.measures.calls') })).hover();
+  await phone.page.mouse.down();
   await phone.picture('activity-week');
+  await phone.page.mouse.up();
   await phone.tap(t('periods.dates'), 'radio');
   await phone.picture('activity-dates');
   await phone.tap(t('common.close'));

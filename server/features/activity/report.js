@@ -15,9 +15,10 @@ async function readSlices({ db, agency }, period, unit) {
 
 /** Every active member has a line, and so has anyone who did something in the period and has since left. */
 function totalsOf(slices, members) {
-  const rows = slices.flatMap(({ items }) => items);
+  const rowsOf = new Map(members.map(({ id }) => [id, []]));
+  for (const { items } of slices) items.forEach((row) => rowsOf.get(row.memberId)?.push(row));
   return members.flatMap(({ id, active }) => {
-    const own = rows.filter(({ memberId }) => memberId === id);
+    const own = rowsOf.get(id);
     const totals = Object.fromEntries(MEASURES.map((measure) => [measure, totalOf(own, measure)]));
     return active || own.length > 0 ? [{ memberId: id, ...totals }] : [];
   });

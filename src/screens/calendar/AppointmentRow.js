@@ -11,6 +11,7 @@ const OUTCOME_TONES = { done: 'green', noShow: 'orange', cancelled: 'red' };
 const styles = StyleSheet.create({
   lead: { alignSelf: 'stretch' },
   times: { minWidth: 40 },
+  dates: { minWidth: 56 },
   edge: { alignSelf: 'stretch', width: 4, borderRadius: radius.round },
 });
 
@@ -44,7 +45,7 @@ export default function AppointmentRow({ appointment, agent, date }) {
     <ListRow
       leading={
         <Row style={styles.lead}>
-          <Stack gap="none" style={styles.times}>
+          <Stack gap="none" style={date ? styles.times : styles.dates}>
             <Text as="control">{timeOf(start)}</Text>
             <Text as="caption">{date ? timeOf(end) : words.time(start)}</Text>
           </Stack>

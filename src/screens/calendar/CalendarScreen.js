@@ -26,6 +26,8 @@ export default function CalendarScreen({ navigation, route }) {
   const { query, memberOf, appointmentsOn, keptOn, grid } = useAgenda({ date, view, agents });
   const title = usePeriodTitle(periodAround(date, view), view);
 
+  const openDay = (chosen) => navigation.setParams({ date: chosen, view: 'day' });
+
   function book(time = date === today ? null : USUAL_TIME) {
     const defaults = {
       ...(time && { start: instantAt(date, time, agency.timeZone) }),
@@ -64,7 +66,7 @@ export default function CalendarScreen({ navigation, route }) {
           <DayGrid
             {...grid}
             chosen={view === 'week' ? null : date}
-            onChoose={(chosen) => navigation.setParams({ date: chosen, view: view === 'week' ? 'day' : view })}
+            onChoose={view === 'week' ? openDay : (chosen) => navigation.setParams({ date: chosen })}
           />
         </Card>
         <Loaded query={query} rows={2}>
@@ -75,6 +77,7 @@ export default function CalendarScreen({ navigation, route }) {
               <DayLists
                 dates={view === 'week' ? daysOf(query.period) : [date]}
                 appointmentsOn={appointmentsOn}
+                onOpenDay={openDay}
                 memberOf={memberOf}
                 onBook={book}
               />

@@ -1,10 +1,13 @@
-import { Card, EmptyState, RowGroup, Stack, Text } from '../../components/index.js';
+import { Button, Card, EmptyState, RowGroup, Stack, Text } from '../../components/index.js';
 import { useWords } from '../../i18n/useWords.js';
 import AppointmentRow from './AppointmentRow.js';
 import { CALENDAR_LOOK } from './TodaysAppointments.js';
 
+// A large agency's week holds hundreds, which would all be drawn at once.
+const SHOWN_A_DAY = 15;
+
 /** The appointments of some days, under a heading for each day that has any. */
-export default function DayLists({ dates, appointmentsOn, memberOf, onBook }) {
+export default function DayLists({ dates, appointmentsOn, memberOf, onBook, onOpenDay }) {
   const words = useWords();
   const { t } = words;
   const days = dates
@@ -29,7 +32,7 @@ export default function DayLists({ dates, appointmentsOn, memberOf, onBook }) {
         {words.date(date, 'weekday')}
       </Text>
       <RowGroup>
-        {appointments.map((appointment) => (
+        {appointments.slice(0, SHOWN_A_DAY).map((appointment) => (
           <AppointmentRow
             key={appointment.id}
             appointment={appointment}
@@ -37,6 +40,14 @@ export default function DayLists({ dates, appointmentsOn, memberOf, onBook }) {
             date={date}
           />
         ))}
+        {appointments.length > SHOWN_A_DAY ? (
+          <Button
+            small
+            kind="plain"
+            title={`${t('common.seeAll')} (${appointments.length})`}
+            onPress={() => onOpenDay(date)}
+          />
+        ) : null}
       </RowGroup>
     </Stack>
   ));

@@ -7,9 +7,9 @@ export default function PhoneSyncScreen() {
   return (
     <Screen title={t('phoneSync.title')}>
       <Body>
+        <Text as="detail">{t('phoneSync.oneWay')}</Text>
         <SyncSwitch name="calendar" />
         <SyncSwitch name="contacts" />
-        <Text as="detail">{t('phoneSync.oneWay')}</Text>
       </Body>
     </Screen>
   );
