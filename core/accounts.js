@@ -32,7 +32,10 @@ export const signInInput = z.object({ email, password: knownPassword });
 export const forgotPasswordInput = z.object({ email });
 export const resetPasswordInput = z.object({ email, code: mailedCode, password: newPassword });
 export const changePasswordInput = z.object({ currentPassword: knownPassword, password: newPassword });
-export const inviteInput = z.object({ email, role: z.enum(ROLES).default('agent') });
+const inviteAddress = { email: optional(email), phone: optional(phone) };
+export const inviteInput = z
+  .object({ ...inviteAddress, role: z.enum(ROLES).default('agent') })
+  .refine((invite) => invite.email || invite.phone, { path: ['email'], message: 'required' });
 export const acceptInviteInput = z.object({ code: inviteCode });
 
 const agencyFields = {
@@ -84,5 +87,11 @@ export const meAnswer = z.object({
   agency: agencyAnswer.nullable(),
 });
 
-export const inviteAnswer = z.object({ id, email, role: z.enum(ROLES), expiresAt: instant, createdAt: instant });
+export const inviteAnswer = z.object({
+  id,
+  ...inviteAddress,
+  role: z.enum(ROLES),
+  expiresAt: instant,
+  createdAt: instant,
+});
 export const tokenAnswer = z.object({ token: z.string() });

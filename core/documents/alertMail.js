@@ -1,52 +1,75 @@
 import { BRAND } from '../brand.js';
-import { formatPhone, formatPrice, propertyTitle } from '../format.js';
+import { formatPrice, formatRooms, formatSurface, propertyTitle } from '../format.js';
 import { markup } from '../html.js';
 import { label, say } from '../language.js';
-import { emailLayout } from './emailLayout.js';
+import { legalMentions } from '../listing/legalMentions.js';
+import { buttonStyle, htmlLines, htmlText } from './emailLayout.js';
 
 const TEXTS = {
-  subject: ['New for you: {{title}}', 'Nouveau pour vous : {{title}}'],
-  greeting: ['Hello {{name}},', 'Bonjour {{name}},'],
-  lead: ['This property matches your search.', 'Ce bien correspond à votre recherche.'],
   misses: ['Worth knowing: {{misses}}.', 'À noter : {{misses}}.'],
-  invitation: [
-    'Reply to this e-mail to hear more or to book a viewing.',
-    'Répondez à cet e-mail pour en savoir plus ou organiser une visite.',
-  ],
-  footer: [
-    'You agreed to receive alerts from {{agency}}. To stop them, just tell us in a reply.',
-    'Vous avez accepté de recevoir les alertes de {{agency}}. Pour les arrêter, il suffit de nous répondre.',
-  ],
+  bedroom: ['1 bedroom', '1 chambre'],
+  bedrooms: ['{{count}} bedrooms', '{{count}} chambres'],
+  reference: ['Ref. {{reference}}', 'Réf. {{reference}}'],
 };
 
-/** The alert for one match, in the agency's language. It names the town and never the street. */
-export function alertMail({ agency, agent, contact, property, misses }) {
-  const { language } = agency;
-  const title = [propertyTitle(property, language), property.city].filter(Boolean).join(' · ');
-  const price = formatPrice(property, language);
-  const params = {
-    title,
-    name: contact.name,
-    agency: agency.name,
-    misses: misses.map((miss) => label('matchMiss', miss, language).toLowerCase()).join(', '),
+function describe(listing, language) {
+  const { address, postcode, city, rooms, bedrooms, features } = listing;
+  return {
+    title: propertyTitle(listing, language),
+    place: [address ?? [postcode, city].filter(Boolean).join(' '), say(TEXTS.reference, language, listing)]
+      .filter(Boolean)
+      .join(' · '),
+    price: formatPrice(listing, language),
+    facts: [
+      formatSurface(listing.surfaceM2, language),
+      rooms > 0 && formatRooms(rooms, language),
+      bedrooms > 0 && say(bedrooms === 1 ? TEXTS.bedroom : TEXTS.bedrooms, language, { count: bedrooms }),
+      ...features.map((feature) => label('feature', feature, language)),
+    ]
+      .filter(Boolean)
+      .join(' · '),
+    mentions: legalMentions(listing, language).sentences,
   };
-  const text = (key) => say(TEXTS[key], language, params);
-  const caveat = misses.length > 0 && text('misses');
-  const signature = [agent.displayName, agent.phone && formatPhone(agent.phone)].filter(Boolean).join(' · ');
+}
 
-  const content = markup`<p style="margin:0 0 16px">${text('greeting')}<br>${text('lead')}</p>
-<div style="padding:18px;background:${BRAND.recess};border-radius:12px">
-<div style="font-weight:700">${title}</div>
+const cardOf = (
+  { title, place, price, facts },
+  photo,
+) => markup`<div style="margin:0 0 16px;background:${BRAND.recess};border-radius:12px">
+${photo && markup`<img src="${photo}" alt="${title}" width="512" style="display:block;width:100%;border-radius:12px 12px 0 0">`}
+<div style="padding:16px 18px">
 <div style="color:${BRAND.navy};font-size:24px;font-weight:800">${price}</div>
-<div style="color:${BRAND.slate};font-size:13px">${caveat}</div>
-</div>
-<p>${text('invitation')}</p><p style="margin:0;font-weight:700">${signature}</p>`;
+<div style="font-weight:700">${title}</div>
+<div style="color:${BRAND.slate};font-size:13px">${place}</div>
+<div style="margin-top:8px;font-size:14px">${facts}</div>
+</div></div>`;
+
+const mentionsOf = ({ mentions }) =>
+  markup`<p style="margin:6px 0 20px;color:${BRAND.slate};font-size:13px">${htmlLines(mentions)}</p>`;
+
+/** A public listing with its legal mentions. `photo` is an image's address. */
+export function listingMarkup(listing, photo) {
+  const described = describe(listing, listing.agency.language);
+  return markup`${cardOf(described, photo)}${mentionsOf(described)}`;
+}
+
+/** `{body, content, links}` of an alert, as `messageMail` takes them. `answerUrls` has an address for each answer. */
+export function alertContent({ intro, listing, photo, misses, answerUrls }) {
+  const { language } = listing.agency;
+  const described = describe(listing, language);
+  const { title, place, price, facts, mentions } = described;
+  const missed = misses.map((miss) => label('matchMiss', miss, language).toLowerCase()).join(', ');
+  const caveat = missed && say(TEXTS.misses, language, { misses: missed });
+  const answers = Object.entries(answerUrls).map(([answer, url]) => ({
+    url,
+    words: label('buyerAnswer', answer, language),
+    main: answer === 'interested',
+  }));
 
   return {
-    subject: text('subject'),
-    text: [text('greeting'), text('lead'), `${title}\n${price}`, caveat, text('invitation'), signature, text('footer')]
-      .filter(Boolean)
-      .join('\n\n'),
-    html: emailLayout({ language, sender: agency.name, title, content, footer: text('footer') }),
+    body: [intro, [title, place, price, facts].join('\n'), caveat, mentions.join('\n')].filter(Boolean).join('\n\n'),
+    links: answers.map(({ words, url }) => `${words}\n${url}`).join('\n\n'),
+    content: markup`${htmlText(intro)}${cardOf(described, photo)}${caveat && markup`<p style="margin:0 0 16px;font-weight:600">${caveat}</p>`}
+<div>${answers.map(({ words, url, main }) => markup`<a href="${url}" style="${buttonStyle({ main })}">${words}</a>`)}</div>${mentionsOf(described)}`,
   };
 }

@@ -1,8 +1,9 @@
 import { alertState, alertWindowStart, planAlerts } from '@linteau/core/alerts.js';
 import { isBuyer } from '@linteau/core/contacts.js';
 import { bestScore, matchQuery, nextMatch } from '@linteau/core/matching.js';
-import { blockOf, messageQuery } from '@linteau/core/messages.js';
+import { blockOf } from '@linteau/core/messages.js';
 import { propertySummary } from '@linteau/core/properties/schemas.js';
+import { queueMessage } from './messages.js';
 import { pageOf, put, recordsOf } from './records.js';
 
 function recompute(ctx, contact) {
@@ -16,7 +17,6 @@ function recompute(ctx, contact) {
   }
 }
 
-// Nothing is delivered here, so an alert stays queued.
 function queueAlerts(ctx, contact) {
   const statusOf = ({ propertyId }) => ctx.own('properties').get(propertyId).status;
   const alerts = () => recordsOf(ctx, 'messages', { contactId: contact.id, purpose: 'alert' });
@@ -35,15 +35,13 @@ function queueAlerts(ctx, contact) {
   );
   for (const match of [...send, ...hold]) {
     const { propertyId, contactId } = match;
-    put(ctx, 'messages', {
+    queueMessage(ctx, {
       propertyId,
       contactId,
+      name: contact.name,
       channel: 'email',
       purpose: 'alert',
-      status: 'queued',
       holdReason: hold.includes(match) ? 'draft' : null,
-      attempts: 0,
-      createdAt: ctx.now,
     });
   }
 }
@@ -74,12 +72,6 @@ export default {
       query: matchQuery,
       handler: (ctx) =>
         pageOf(ctx, readMatches(ctx, { propertyId: ctx.query.propertyId, contactId: ctx.query.contactId })),
-    },
-    {
-      method: 'GET',
-      url: '/messages',
-      query: messageQuery,
-      handler: (ctx) => pageOf(ctx, recordsOf(ctx, 'messages', { contactId: ctx.query.contactId })),
     },
   ],
   afterWrite: [recompute, queueAlerts].map(

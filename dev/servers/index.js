@@ -1,7 +1,8 @@
 import { startMailbox } from './mailbox.js';
+import { startSmsGateway } from './smsGateway.js';
 
 /** Local servers that play the outside world. Each start takes a port, and gives `{close, addPages?, page?}` and more. */
-const STAND_INS = { mailbox: startMailbox };
+const STAND_INS = { mailbox: startMailbox, smsGateway: startSmsGateway };
 
 export async function startStandIns(portAt = () => 0) {
   const started = {};

@@ -5,14 +5,18 @@ import { addMailboxPages } from './mailboxPages.js';
 
 const MAILS_KEPT = 2000;
 
-/** A real SMTP server that keeps what it receives. */
-export async function startMailbox(port = 0) {
+/** A real SMTP server that keeps what it receives. Given an `account`, `{login, password}`, it asks for it. */
+export async function startMailbox(port = 0, account) {
   const mails = [];
   const refusals = [];
   let received = 0;
 
   const server = new SMTPServer({
-    disabledCommands: ['STARTTLS', 'AUTH'],
+    disabledCommands: account ? ['STARTTLS'] : ['STARTTLS', 'AUTH'],
+    onAuth: ({ username, password }, session, done) =>
+      username === account.login && password === account.password
+        ? done(null, { user: username })
+        : done(new Error('Wrong password')),
     disableReverseLookup: true,
     closeTimeout: 1,
     onRcptTo: (address, session, done) =>

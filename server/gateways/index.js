@@ -3,6 +3,7 @@ import { createHttpGateway } from './http.js';
 import { createMailGateway } from './mail.js';
 import { openMediaStore } from './mediaStore.js';
 import { createPdfGateway } from './pdf.js';
+import { createSmsGateway } from './sms.js';
 
 /** The server's ways to the outside. Features get them as `ctx.gateways`. */
 export async function createGateways(settings) {
@@ -11,7 +12,8 @@ export async function createGateways(settings) {
   return {
     guard,
     http,
-    mail: createMailGateway(settings),
+    mail: createMailGateway(settings, guard),
+    sms: createSmsGateway(http),
     pdf: createPdfGateway(),
     media: await openMediaStore(settings),
   };

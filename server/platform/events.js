@@ -29,6 +29,15 @@ export function recordEvent(ctx, kind, { subjectId = null, propertyId = null, co
     select ${nudgeCall('reactions')}`);
 }
 
+/** Records the same fact about many `{contactId, propertyId}` in one statement. */
+export function recordEvents(ctx, kind, subjects) {
+  if (ctx.reactions.startedBy({ kind, data: {} }).length > 0)
+    return Promise.all(subjects.map((subject) => recordEvent(ctx, kind, subject)));
+  return ctx.db.run(sql`insert into events (agency_id, kind, member_id, data, at, contact_id, property_id)
+    select ${ctx.agency.id}, ${kind}, ${ctx.member?.id}, '{}', ${ctx.now}, *
+    from json_to_recordset(${JSON.stringify(subjects)}) as given ("contactId" uuid, "propertyId" uuid)`);
+}
+
 /** A reaction's `when`: true unless the event is an edit that left all these fields alone. */
 export const touches =
   (...fields) =>

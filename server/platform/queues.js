@@ -1,5 +1,5 @@
 import { later } from '@linteau/core/dates.js';
-import { raw, sql } from './sql.js';
+import { empty, raw, sql } from './sql.js';
 
 // A queue is `{name, lanes, runNext(services)}`, where runNext does one due piece of work and says whether it
 // found any. Rows are the truth and jobs are nudges: a lost nudge only means waiting for the next sweep.
@@ -15,14 +15,14 @@ export const nudge = (db, queueName, afterSeconds) => db.run(sql`select ${nudgeC
 /**
  * For work that waits on the outside: takes the table's longest-due row, counts the attempt, and pushes `due_at`
  * ahead for as long as `work(row)` runs, so that a killed process frees it. The work settles the row, by deleting it
- * or by setting `due_at`.
+ * or by setting `due_at`. `among` adds conditions on the row.
  */
-export async function leaseNext({ db, clock, log }, tableName, work) {
+export async function leaseNext({ db, clock, log }, tableName, work, among = empty) {
   const table = raw(tableName);
   const leaseEnd = () => later(clock(), LEASE_SECONDS, 'second');
   const row = await db.one(
     sql`update ${table} set due_at = ${leaseEnd()}, attempts = attempts + 1
-      where id = (select id from ${table} where due_at <= ${clock()} order by due_at limit 1 for update skip locked)
+      where id = (select id from ${table} where due_at <= ${clock()} ${among} order by due_at limit 1 for update skip locked)
       returning *`,
     { replan: true },
   );

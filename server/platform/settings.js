@@ -22,6 +22,7 @@ const SETTINGS = {
   ],
   SMTP_URL: [z.url({ protocol: /^smtps?$/ }), 'an address such as smtps://user:password@host:465'],
   MAIL_FROM: [z.string().regex(/^([^<>\r\n]*<[^@\s]+@[^@\s]+>|[^@\s<>]+@[^@\s<>]+)$/), 'an e-mail address'],
+  MAIL_DAILY_QUOTA: [count(1, 10_000_000).default(2000), 'a number of e-mails a day, from 1'],
   MEDIA_DIR: [z.string().transform((path) => resolve(path)), 'a folder for photos and PDFs'],
   ALLOWED_PRIVATE_HOSTS: [commaList.default([]), 'a comma-separated list of hosts'],
   TRUSTED_PROXIES: [

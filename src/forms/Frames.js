@@ -33,8 +33,11 @@ export function SubmitArea({ form, title, tone, onDone }) {
   );
 }
 
-/** A form as a screen. It goes back once saved, unless `onDone(result)` leads elsewhere, and asks before losing text. */
-export function FormScreen({ form, submitTitle, dirty, onDone, children, ...screen }) {
+/**
+ * A form as a screen. It goes back once saved, unless `onDone(result)` leads elsewhere, and asks before losing text.
+ * It stays open when `review(result)`, a last step such as a preview, gives nothing.
+ */
+export function FormScreen({ form, submitTitle, dirty, review, onDone, children, ...screen }) {
   const navigation = useNavigation();
   const confirmDiscard = useConfirmDiscard();
   const [outcome, setOutcome] = useState(null);
@@ -48,12 +51,13 @@ export function FormScreen({ form, submitTitle, dirty, onDone, children, ...scre
     if (outcome) leave(outcome);
   }, [outcome]);
 
+  async function finish(result) {
+    if (!review || (await review(result))) setOutcome({ result });
+  }
+
   return (
     <Form form={form}>
-      <Screen
-        {...screen}
-        footer={<SubmitArea form={form} title={submitTitle} onDone={(result) => setOutcome({ result })} />}
-      >
+      <Screen {...screen} footer={<SubmitArea form={form} title={submitTitle} onDone={finish} />}>
         <Body>{children}</Body>
       </Screen>
     </Form>

@@ -1,6 +1,6 @@
 import { agencyRoutes } from './agencyRoutes.js';
 import { authRoutes } from './authRoutes.js';
-import { accountMailQueue } from './mailQueue.js';
+import { accountQueues } from './mailQueue.js';
 import { teamRoutes } from './teamRoutes.js';
 
-export default { routes: [...authRoutes, ...agencyRoutes, ...teamRoutes], queues: [accountMailQueue] };
+export default { routes: [...authRoutes, ...agencyRoutes, ...teamRoutes], queues: accountQueues };

@@ -1,13 +1,19 @@
 import { INVITE_DAYS, inviteAnswer } from '@linteau/core/accounts.js';
 import { later } from '@linteau/core/dates.js';
+import { say } from '@linteau/core/language.js';
+import { withPlainPunctuation } from '@linteau/core/messaging/sms.js';
 import { found, invalid, Refusal } from '@linteau/core/refusal.js';
 import { readPage } from '../../platform/paging.js';
 import { randomCode } from '../../platform/secrets.js';
 import { columnsOf, sql, valuesOf } from '../../platform/sql.js';
-import { queueAccountMail } from './mailQueue.js';
+import { queueAccountMail, queueAccountText } from './mailQueue.js';
 import { addMember } from './members.js';
 
 const COLUMNS = columnsOf(inviteAnswer, 'i');
+const INVITE_TEXT = [
+  '{{inviter}} invites you to join {{agency}} in the Linteau app. Your code: {{code}}',
+  '{{inviter}} vous invite à rejoindre {{agency}} dans l’application Linteau. Votre code : {{code}}',
+];
 const hashOf = ({ secrets }, code) => secrets.digest('invite', code);
 
 export const listInvites = (ctx) =>
@@ -32,12 +38,14 @@ export async function sendInvite(ctx) {
     expiresAt: later(now, INVITE_DAYS, 'day'),
     createdAt: now,
   };
-  const invite = await db.one(sql`
-    insert into invites as i ${valuesOf(row)}
-    on conflict (agency_id, email) do update
-      set role = excluded.role, code_hash = excluded.code_hash, expires_at = excluded.expires_at, created_at = excluded.created_at
-    returning ${COLUMNS}`);
-  await queueAccountMail(ctx, body.email, 'invite', { code, agency: agency.name, inviter: member.displayName });
+  await db.run(
+    sql`delete from invites where agency_id = ${agency.id} and (email = ${body.email} or phone = ${body.phone})`,
+  );
+  const invite = await db.one(sql`insert into invites as i ${valuesOf(row)} returning ${COLUMNS}`);
+  const details = { code, agency: agency.name, inviter: member.displayName };
+  if (body.email) await queueAccountMail(ctx, body.email, 'invite', details);
+  if (body.phone)
+    await queueAccountText(ctx, body.phone, withPlainPunctuation(say(INVITE_TEXT, ctx.language, details)));
   return invite;
 }
 

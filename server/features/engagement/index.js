@@ -1,9 +1,18 @@
 import { touches } from '../../platform/events.js';
+import { alertAnswerRoutes } from './alerts/answers.js';
 import { reviewAlerts } from './alerts/planning.js';
 import { alertSender } from './alerts/sending.js';
+import { closeFollowUpTask, followUpSender, followUpSilentBuyers } from './followUps.js';
 
 export default {
+  routes: [...alertAnswerRoutes],
   reactions: [
+    {
+      name: 'closeFollowUpTask',
+      on: ['call.logged', 'reply.logged', 'appointment.booked'],
+      when: ({ contactId }) => contactId !== null,
+      run: closeFollowUpTask,
+    },
     { name: 'alertMatches', on: ['matches.recomputed'], run: (ctx, { data }) => reviewAlerts(ctx, data) },
     {
       name: 'dropAnsweredAlert',
@@ -17,6 +26,6 @@ export default {
       run: (ctx, { contactId }) => reviewAlerts(ctx, { contactId }),
     },
   ],
-  daily: [(ctx) => reviewAlerts(ctx, {})],
-  messagePurposes: [alertSender],
+  daily: [followUpSilentBuyers, (ctx) => reviewAlerts(ctx, {})],
+  messagePurposes: [alertSender, followUpSender],
 };

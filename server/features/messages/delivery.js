@@ -1,60 +1,62 @@
 import { later } from '@linteau/core/dates.js';
-import { addressOf, blockOf, retryDelay } from '@linteau/core/messages.js';
+import { MAX_ATTEMPTS, retryDelay } from '@linteau/core/messages.js';
 import { inAgency } from '../../platform/context.js';
-import { leaseNext, nudge } from '../../platform/queues.js';
-import { getContact } from '../contacts/queries.js';
-import { writeMessage } from './queries.js';
+import { leaseInTurns } from '../../platform/turns.js';
+import { CARRIERS, stopOfFailure } from './carriers.js';
+import { makeLastChecks, markSent, stopMessage } from './lastChecks.js';
+import { lockMessage, writeMessage } from './queries.js';
+import { DELIVERY_QUEUE, wakeDelivery } from './stops.js';
 
-const QUEUE = 'messages';
+const INTERRUPTED = { reason: 'interrupted' };
 
-export const wakeDelivery = ({ db }, afterSeconds) => nudge(db, QUEUE, afterSeconds);
-
-// Features above offer `{purpose, compose, onSent}`. `compose` makes its last checks, and returns the mail or,
-// having taken the message out of the queue, null.
-const senderOf = ({ offered }, message) =>
-  offered('messagePurposes').find(({ purpose }) => purpose === message.purpose);
-
+/** Gives the function that sends the message, or nothing when it is not to leave now. */
 async function prepare(ctx, message) {
-  const contact = await getContact(ctx, message.contactId);
-  const block = blockOf(contact, message.channel);
-  if (block) {
-    await writeMessage(ctx, message.id, { status: 'failed', error: block, dueAt: null });
-    return null;
+  const { parcel, ...checked } =
+    message.attempts > MAX_ATTEMPTS ? { stop: INTERRUPTED } : await makeLastChecks(ctx, message);
+  if (parcel) {
+    const { address, subject, body, agent } = parcel;
+    await writeMessage(ctx, message.id, { address, subject, body, memberId: agent.id, holdReason: null });
   }
-  const mail = await senderOf(ctx, message).compose(ctx, message, contact);
-  if (!mail) return null;
-  const address = addressOf(contact, message.channel);
-  await writeMessage(ctx, message.id, { address, subject: mail.subject, body: mail.text });
-  return { ...mail, senderName: ctx.agency.name, to: { name: contact.name, address } };
+  const { stop, send } = parcel ? await CARRIERS[message.channel](ctx, parcel) : checked;
+  // Waiting is no attempt.
+  if (stop) await stopMessage(ctx, message, stop, stop.holds && { attempts: message.attempts - 1 });
+  return send;
 }
 
-async function recordSent(ctx, message, { providerId }) {
-  await writeMessage(ctx, message.id, { status: 'sent', providerId, error: null, sentAt: ctx.now, dueAt: null });
-  await senderOf(ctx, message).onSent?.(ctx, message);
+async function recordFailure(ctx, message, { stop, permanent }) {
+  const delay = retryDelay(message.attempts, { permanent });
+  if (delay === null) return stopMessage(ctx, message, stop);
+  await writeMessage(ctx, message.id, {
+    error: stop.reason,
+    errorDetail: stop.detail ?? null,
+    dueAt: later(ctx.now, delay, 'second'),
+  });
+  return wakeDelivery(ctx, delay);
 }
 
-async function recordFailure(ctx, message, err) {
-  ctx.log.warn({ err, messageId: message.id }, 'message not sent');
-  const delay = retryDelay(message.attempts, err);
-  const outcome = delay === null ? { status: 'failed', dueAt: null } : { dueAt: later(ctx.now, delay, 'second') };
-  await writeMessage(ctx, message.id, { ...outcome, error: err.response ?? 'unreachable' });
-  if (delay !== null) await wakeDelivery(ctx, delay);
-}
+async function deliver(services, { id, agencyId }) {
+  // A cancellation or an early receipt may have settled the message meanwhile.
+  const step = (work, outcome) =>
+    inAgency(services, agencyId, async (ctx) => {
+      const message = await lockMessage(ctx, id);
+      return message?.status === 'queued' ? work(ctx, message, outcome) : null;
+    });
 
-async function deliver(services, message) {
-  const step = (work, outcome) => inAgency(services, message.agencyId, (ctx) => work(ctx, message, outcome));
-  let receipt;
-  try {
-    const mail = await step(prepare);
-    receipt = mail && (await services.gateways.mail.send(mail));
-  } catch (error) {
-    await step(recordFailure, error);
-  }
-  if (receipt) await step(recordSent, receipt);
+  const send = await step(prepare).catch(async (err) => {
+    services.log.error({ err, messageId: id }, 'message not prepared');
+    await step(recordFailure, { stop: INTERRUPTED });
+  });
+  await send?.().then(
+    (receipt) => step(markSent, receipt),
+    (err) => {
+      services.log.warn({ err, messageId: id }, 'message not sent');
+      return step(recordFailure, { stop: stopOfFailure(err), permanent: err.permanent });
+    },
+  );
 }
 
 export const deliveryQueue = {
-  name: QUEUE,
-  lanes: 8,
-  runNext: (services) => leaseNext(services, 'messages', (message) => deliver(services, message)),
+  name: DELIVERY_QUEUE,
+  lanes: 16,
+  runNext: leaseInTurns('messages', deliver, { lanesPerAgency: 8 }),
 };

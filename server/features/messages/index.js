@@ -1,18 +1,25 @@
-import { pageOf } from '@linteau/core/fields.js';
-import { messageAnswer, messageQuery } from '@linteau/core/messages.js';
+import { channelRoutes } from './channels/routes.js';
+import { openChannel } from './channels/store.js';
 import { deliveryQueue } from './delivery.js';
-import { listMessages } from './queries.js';
+import { letterRoutes, lettersToday } from './letters.js';
+import { approveFirstAgency, quotaCommands } from './quota.js';
+import { messageRoutes } from './routes.js';
+import { smsInboundRoutes } from './smsInbound.js';
+import { addBuiltInTemplates, templateRoutes } from './templates.js';
+import { unsubscribeRoutes } from './unsubscribe.js';
 
 export default {
   routes: [
-    {
-      method: 'GET',
-      url: '/messages',
-      summary: 'The send log, newest first',
-      query: messageQuery,
-      answer: pageOf(messageAnswer),
-      handler: listMessages,
-    },
+    ...messageRoutes,
+    ...letterRoutes,
+    ...templateRoutes,
+    ...channelRoutes,
+    ...smsInboundRoutes,
+    ...unsubscribeRoutes,
   ],
   queues: [deliveryQueue],
+  today: [lettersToday],
+  newAgency: [addBuiltInTemplates, approveFirstAgency],
+  commands: quotaCommands,
+  smsGateway: [(ctx) => openChannel(ctx, 'sms')],
 };

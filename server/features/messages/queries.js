@@ -1,18 +1,69 @@
+import { say } from '@linteau/core/language.js';
 import { messageAnswer } from '@linteau/core/messages.js';
+import { reasonText } from '@linteau/core/messaging/reasons.js';
+import { smsParts } from '@linteau/core/messaging/sms.js';
+import { found } from '@linteau/core/refusal.js';
 import { readPage } from '../../platform/paging.js';
-import { assignmentsOf, columnsOf, filtersOf, sql } from '../../platform/sql.js';
+import { assignmentsOf, columnsOf, filtersOf, sql, when } from '../../platform/sql.js';
 
-const COLUMNS = columnsOf(messageAnswer, 'g');
+const COLUMNS = sql`${columnsOf(messageAnswer, 'g', { except: ['name', 'parts', 'holdText', 'errorCode'] })}, g.error_detail,
+  coalesce((select name from contacts where id = g.contact_id), g.addressee_name) as name`;
 
-export function listMessages(ctx) {
-  const { contactId, propertyId, channel, purpose, status } = ctx.query;
-  return readPage(ctx, {
-    select: COLUMNS,
-    from: sql`messages g where agency_id = ${ctx.agency.id} ${filtersOf('g', { contactId, propertyId, channel, purpose, status })}`,
-    orderBy: ['g.created_at', 'g.id'],
-    descending: true,
+/** Why a message is blocked, waits or failed, in the caller's language. */
+export function wordReason({ offered, language }, stop, channel) {
+  const check = offered('sendChecks').find(({ reason }) => reason === stop.reason);
+  return check ? say(check.words, language) : reasonText(stop, channel, language);
+}
+
+export const partsOf = ({ channel, body }) => (channel === 'sms' && body ? smsParts(body) : null);
+
+function toAnswer(ctx, message) {
+  const { channel, holdReason, error, errorDetail } = message;
+  return Object.assign(message, {
+    error: error && wordReason(ctx, { reason: error, detail: errorDetail }, channel),
+    errorCode: error,
+    errorDetail: undefined,
+    holdText: holdReason && wordReason(ctx, { reason: holdReason }, channel),
+    parts: partsOf(message),
   });
 }
 
+export async function listMessages(ctx) {
+  const { limit, cursor, ...filters } = ctx.query;
+  const { items, nextCursor } = await readPage(ctx, {
+    select: COLUMNS,
+    from: sql`messages g where agency_id = ${ctx.agency.id} ${filtersOf('g', filters)}`,
+    orderBy: ['g.created_at', 'g.id'],
+    descending: true,
+    // The rare statuses and channels have indexes of their own.
+    replan: Boolean(filters.status ?? filters.channel),
+  });
+  return { items: items.map((message) => toAnswer(ctx, message)), nextCursor };
+}
+
+/** Messages as they are stored, in the order of `ids`. */
+export const findMessages = ({ db, agency }, ids, { lock = false } = {}) =>
+  db.all(sql`select ${COLUMNS} from unnest(${ids}::uuid[]) with ordinality wanted (id, rank)
+    join messages g on g.id = wanted.id and g.agency_id = ${agency.id} order by wanted.rank ${when(lock, sql`for no key update of g`)}`);
+
+export const readMessages = async (ctx, ids) => (await findMessages(ctx, ids)).map((message) => toAnswer(ctx, message));
+export const getMessage = async (ctx, id) => found((await readMessages(ctx, [id]))[0]);
+
+export const lockMessage = ({ db, agency }, id) =>
+  db.one(
+    sql`select ${COLUMNS}, g.source_ref from messages g where agency_id = ${agency.id} and id = ${id} for no key update`,
+  );
+
 export const writeMessage = ({ db, agency }, id, changes) =>
   db.run(sql`update messages set ${assignmentsOf(changes)} where agency_id = ${agency.id} and id = ${id}`);
+
+/** Adds messages in one statement. One whose `sourceRef` was used before is left out. */
+export const insertMessages = ({ db, agency, now }, messages) =>
+  db.run(sql`
+    insert into messages (agency_id, created_at, id, contact_id, addressee_name, property_id, member_id, template_id, source_ref,
+      channel, purpose, status, hold_reason, error, error_detail, address, subject, body, due_at)
+    select ${agency.id}, ${now}, * from json_to_recordset(${JSON.stringify(messages)}) as given (
+      id uuid, "contactId" uuid, "addresseeName" text, "propertyId" uuid, "memberId" uuid, "templateId" uuid, "sourceRef" text,
+      channel text, purpose text, status text, "holdReason" text, error text, "errorDetail" text, address text, subject text, body text,
+      "dueAt" timestamptz)
+    on conflict do nothing`);

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { formatPhone } from '@linteau/core/format.js';
 import { Button, Card, InlineList, ListRow, Row, Section, toast, useAction } from '../../components/index.js';
 import { useWords } from '../../i18n/useWords.js';
 import { useInvites } from '../../queries/team.js';
@@ -18,9 +19,9 @@ function InviteCard({ invite }) {
   return (
     <Card flush>
       <ListRow
-        icon="mail-outline"
+        icon={invite.email ? 'mail-outline' : 'chatbubble-outline'}
         tone="purple"
-        title={invite.email}
+        title={invite.email ?? formatPhone(invite.phone)}
         detail={`${label('role', invite.role)} · ${validity}`}
       >
         <Row gap="lg">

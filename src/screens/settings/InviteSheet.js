@@ -21,7 +21,8 @@ export default function InviteSheet({ onClose }) {
       submitTitle={t('team.sendInvite')}
       onClose={onClose}
     >
-      <TextField name="email" kind="email" required />
+      <TextField name="email" kind="email" />
+      <TextField name="phone" kind="phone" hint={t('channels.inviteHint')} />
       <SegmentedField name="role" options={options('role', ROLES)} hint={t(`team.roles.${form.watch('role')}`)} />
     </FormSheet>
   );

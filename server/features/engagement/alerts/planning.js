@@ -3,7 +3,7 @@ import { startOfDay } from '@linteau/core/dates.js';
 import { MATCH_THRESHOLD } from '@linteau/core/matching.js';
 import { takeTurn } from '../../../platform/context.js';
 import { filtersOf, sql } from '../../../platform/sql.js';
-import { wakeDelivery } from '../../messages/delivery.js';
+import { wakeDelivery } from '../../messages/stops.js';
 
 /** Matches that deserve an alert, whatever their property's status: `m`, with its property `p` and buyer `c`. */
 export const deservingMatches = ({ agency }, scope) => sql`matches m

@@ -1,23 +1,57 @@
-import { alertMail } from '@linteau/core/documents/alertMail.js';
+import { ALERTS } from '@linteau/core/alerts.js';
+import { addDays, instantAt, startOfDay } from '@linteau/core/dates.js';
+import { alertContent } from '@linteau/core/documents/alertMail.js';
+import { writeText } from '@linteau/core/messaging/drafts.js';
+import { propertyValues } from '@linteau/core/messaging/placeholders.js';
 import { sql } from '../../../platform/sql.js';
-import { getAgency } from '../../accounts/agencies.js';
-import { getMember } from '../../accounts/members.js';
-import { getProperty } from '../../portfolio/properties/queries.js';
+import { inlineAddressOf } from '../../messages/carriers.js';
+import { builtInPicker } from '../../messages/templates.js';
+import { readListings } from '../../portfolio/listings.js';
+import { answerUrlsOf } from './answers.js';
 import { deservingMatches, reviewAlerts } from './planning.js';
 
+function findMatch(ctx, pair) {
+  return ctx.db.one(sql`select m.misses,
+    (select count(*) from messages g where g.contact_id = m.contact_id and g.purpose = 'alert' and g.sent_at >= ${startOfDay(ctx.today, ctx.agency.timeZone)}) as sent_today
+    from ${deservingMatches(ctx, pair)}`);
+}
+
 // Status and score are checked again here, and the mail has the facts of this moment.
-async function compose(ctx, { id, propertyId, contactId }, contact) {
+async function compose(ctx, { id, propertyId, contactId, channel, contact, agent, agency }) {
   const pair = { propertyId, contactId };
-  const match = await ctx.db.one(sql`select m.misses from ${deservingMatches(ctx, pair)}`);
-  const property = await getProperty(ctx, propertyId);
-  if (!match || property.status !== 'available' || !property.mandate) {
-    await ctx.db.run(sql`delete from messages where agency_id = ${ctx.agency.id} and id = ${id}`);
-    if (property.status === 'draft') await reviewAlerts(ctx, pair);
+  const match = await findMatch(ctx, pair);
+  const [listing] = await readListings(ctx, [propertyId]);
+  if (!match || listing.status !== 'available' || !listing.mandateNumber) {
+    await ctx.db.run(sql`delete from messages where agency_id = ${agency.id} and id = ${id}`);
+    if (listing.status === 'draft') await reviewAlerts(ctx, pair);
     return null;
   }
-  const agent = await getMember(ctx, contact.ownerMemberId);
-  const mail = alertMail({ agency: await getAgency(ctx), agent, contact, property, misses: match.misses });
-  return { ...mail, replyTo: { name: agent.displayName, address: agent.email } };
+  // Planning keeps to the cap, but an agent may retry a failed alert on top of it.
+  if (match.sentToday >= ALERTS.perDay)
+    return {
+      stop: { reason: 'dailyCap', holds: true, until: instantAt(addDays(ctx.today, 1), '08:00', agency.timeZone) },
+    };
+
+  const template = (await builtInPicker(ctx))({ builtIn: 'alert', channel });
+  const values = { property: propertyValues(listing, agency.language) };
+  const {
+    stop,
+    subject,
+    body: intro,
+  } = writeText({ channel, template, contact, agent, agency, today: ctx.today, values });
+  if (stop) return { stop };
+  const [photoKey] = listing.photoKeys;
+  return {
+    subject,
+    photoKey,
+    ...alertContent({
+      intro,
+      listing,
+      photo: inlineAddressOf(photoKey),
+      misses: match.misses,
+      answerUrls: answerUrlsOf(ctx, id),
+    }),
+  };
 }
 
 const onSent = ({ db, agency }, { propertyId, contactId }) =>

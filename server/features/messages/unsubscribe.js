@@ -1,0 +1,36 @@
+import { say } from '@linteau/core/language.js';
+import { getContact } from '../contacts/queries.js';
+import { setConsents } from '../contacts/service.js';
+import { signedPage } from './links.js';
+
+const TEXTS = {
+  ask: ['Stop our e-mails?', 'Ne plus recevoir nos e-mails ?'],
+  effect: [
+    'You will get no more alerts, reports or other e-mails from {{name}}.',
+    '{{name}} ne vous enverra plus ni alerte, ni compte rendu, ni autre e-mail.',
+  ],
+  confirm: ['Unsubscribe', 'Me désinscrire'],
+  done: ['You are unsubscribed', 'Votre désinscription est enregistrée'],
+};
+
+const { urlOf, route } = signedPage('/unsubscribe', 'contacts');
+export const unsubscribeUrlOf = urlOf;
+
+function pageOf({ agency, language }, { consentEmail }) {
+  const text = (key) => say(TEXTS[key], language, agency);
+  const buttons = consentEmail ? [{ label: text('confirm'), answer: 'stop', main: true }] : [];
+  return { title: text(consentEmail ? 'ask' : 'done'), text: text('effect'), buttons };
+}
+
+export const unsubscribeRoutes = [
+  route({
+    method: 'GET',
+    summary: 'Asks a client whether to stop e-mails',
+    page: async (ctx, id) => pageOf(ctx, await getContact(ctx, id)),
+  }),
+  route({
+    method: 'POST',
+    summary: 'Withdraws e-mail consent, from the page or in one click (RFC 8058)',
+    page: async (ctx, id) => pageOf(ctx, await setConsents(ctx, id, { consentEmail: false }, 'link')),
+  }),
+];
