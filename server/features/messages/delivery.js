@@ -58,5 +58,6 @@ async function deliver(services, { id, agencyId }) {
 export const deliveryQueue = {
   name: DELIVERY_QUEUE,
   lanes: 16,
+  sends: true,
   runNext: leaseInTurns('messages', deliver, { lanesPerAgency: 8 }),
 };
