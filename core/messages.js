@@ -31,6 +31,8 @@ export function blockOf(contact, channel) {
 }
 
 export const isOnPaper = ({ channel }) => channel === 'letter' || channel === 'fax';
+/** An alert is written as it leaves. Any other message that could not be written has nothing to send. */
+export const canRetry = ({ status, purpose, body }) => status === 'failed' && (purpose === 'alert' || body !== null);
 export const canCancel = ({ status, holdReason }) => status === 'queued' && holdReason !== null;
 
 export const textFields = { subject: optional(line(200)), body: paragraph(MESSAGE_LIMITS.text) };

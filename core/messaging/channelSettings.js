@@ -121,8 +121,8 @@ export const channelsAnswer = z.object({
 export const smsTestInput = z.object({ phone });
 
 /** A fax number as the provider wants it before the @. */
-export function faxAddress(e164, { faxDomain, faxNumberStyle }) {
+export function faxNumber(e164, style) {
   const digits = e164.slice(1);
   const national = digits.startsWith('33') ? `0${digits.slice(2)}` : `00${digits}`;
-  return `${{ national, zeros: `00${digits}`, digits, plus: e164 }[faxNumberStyle]}@${faxDomain}`;
+  return { national, zeros: `00${digits}`, digits, plus: e164 }[style];
 }

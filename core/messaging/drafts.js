@@ -1,5 +1,5 @@
 import { say } from '../language.js';
-import { addressOf, blockOf, MESSAGE_LIMITS } from '../messages.js';
+import { blockOf, MESSAGE_LIMITS } from '../messages.js';
 import { invalid, Refusal } from '../refusal.js';
 import { templateValues } from './placeholders.js';
 import { MAX_SMS_PARTS, smsParts, withPlainPunctuation } from './sms.js';
@@ -13,18 +13,22 @@ const NAMED_IN_REFUSAL = 3;
 export const smsText = (body, stopMention, language) =>
   withPlainPunctuation(`${body}\n${stopMention ?? say(STOP_MENTION, language)}`);
 
-/** `{subject, body}` for one recipient, or `{stop}` with the reason why they cannot get it. */
-export function writeText({ channel, template, stopMention, ...sources }) {
-  const stopped = (reason) => ({ stop: { reason } });
-  const block = blockOf(sources.contact, channel);
-  if (block) return stopped(block);
+const stopped = (reason) => ({ stop: { reason } });
+
+function fill({ channel, template, stopMention, appendix, ...sources }) {
   const text = fillTemplate(channel === 'sms' ? { body: template.body } : template, templateValues(sources));
   if (text.stop) return text;
   if (!text.body) return stopped('emptyText');
   if (text.body.length + (text.subject ?? '').length > MESSAGE_LIMITS.filledText) return stopped('tooLong');
-  if (channel !== 'sms') return text;
+  if (channel !== 'sms') return appendix ? { ...text, body: `${text.body}\n\n${appendix}` } : text;
   const body = smsText(text.body, stopMention, sources.agency.language);
   return smsParts(body) > MAX_SMS_PARTS ? stopped('tooLong') : { subject: null, body };
+}
+
+/** `{subject, body}` for one recipient, with a `stop` when they cannot get it. An `appendix` follows the template's text. */
+export function writeText(request) {
+  const block = blockOf(request.contact, request.channel);
+  return { ...fill(request), ...(block && stopped(block)) };
 }
 
 /** The checked text of a send by hand: what was typed, else the stored template's. */

@@ -91,6 +91,16 @@ export default {
       followUp: ['Follow-up', 'Relance'],
       sellerReport: ['Seller report', 'Compte rendu'],
     },
+    report: {
+      views: ['Page views', 'Vues de l’annonce'],
+      enquiries: ['Enquiries', 'Demandes'],
+      viewings: ['Viewings', 'Visites'],
+      buyersAlerted: ['Buyers alerted', 'Acquéreurs alertés'],
+      notReported: ['not reported', 'non communiqué'],
+      feedback: ['What visitors said', 'L’avis des visiteurs'],
+      shownOn: ['Where the ad is shown', 'Diffusion de l’annonce'],
+      shownNowhere: ['It is not online at the moment.', 'Elle n’est pas en ligne actuellement.'],
+    },
     buyerAnswer: { interested: ['I’m interested', 'Ce bien m’intéresse'], rejected: ['Not for me', 'Pas pour moi'] },
     placeholder: {
       'contact.name': ['Recipient’s name', 'Nom du destinataire'],

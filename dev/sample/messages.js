@@ -2,6 +2,7 @@
 export async function seedMessages(world, sample) {
   const { people, buyers, sellers, properties } = sample;
   const { claire, karim } = people;
+  const now = world.now();
   await claire.post('/channels/sms', world.smsGateway.settings);
   const templates = await claire.list('/templates?language=fr');
 
@@ -27,4 +28,8 @@ export async function seedMessages(world, sample) {
   await send(karim, 'missedCall', sample.at(-1, '19:25'), { contactIds: [buyers.garnier.id] });
   const [text] = world.smsGateway.to(buyers.garnier.phone);
   await world.stranger.get(text.receiptUrl(1).replace(world.environment.PUBLIC_URL, ''));
+
+  await claire.post('/seller-reports', { propertyId: properties.graslin.id });
+  world.setClock(now);
+  await world.runDaily();
 }

@@ -20,6 +20,7 @@ export { Body, Screen } from './Screen.js';
 export { SearchBox } from './SearchBox.js';
 export { Sheet, useChoose } from './Sheet.js';
 export { EmptyState, Loaded } from './States.js';
+export { StepCard } from './StepCard.js';
 export { Text } from './Text.js';
 export { Badged, FigureTile, Grid, HubTile, QuickAction, QuickActions } from './Tiles.js';
 export { TimelineEntry } from './Timeline.js';

@@ -66,11 +66,15 @@ function PickedField({ control, text, pick }) {
 }
 
 /** One of many `{value, label}` options, from a sheet. */
-export function SelectField({ options, ...field }) {
+export function SelectField({ options, onPick, ...field }) {
   const choose = useChoose();
   const control = useField(field);
   const { value, frame } = control;
-  const pick = async () => (await choose({ title: frame.label, options, value }))?.value;
+  async function pick() {
+    const chosen = await choose({ title: frame.label, options, value });
+    if (chosen) onPick?.(chosen.value);
+    return chosen?.value;
+  }
   return <PickedField control={control} text={options.find((option) => option.value === value)?.label} pick={pick} />;
 }
 

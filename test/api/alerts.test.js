@@ -1,5 +1,7 @@
 import assert from 'node:assert/strict';
 import { beforeEach, test } from 'node:test';
+import { fileForm } from '../../dev/backend/client.js';
+import { picturesOf } from '../../dev/sample/pictures.js';
 import { assertHas } from '../support/assertions.js';
 import { addAvailableFlat, addBuyer, addFlat, makeAvailable } from '../support/records.js';
 import { openTestWorld } from '../support/world.js';
@@ -126,4 +128,54 @@ test('a client’s text stays text in the mail', async () => {
   assert.doesNotMatch(mail.html, /<script|<img src=x/);
   assert.match(mail.subject, /<img src=x> "Loft" Bcc/);
   assert.equal(mail.headers.has('bcc'), false);
+});
+
+test('an alert carries the photo, the facts and the legal mentions, under the agency’s own words', async () => {
+  const { id } = (await manager.list('/templates?language=fr')).find(({ builtIn }) => builtIn === 'alert');
+  await manager.patch(`/templates/${id}`, { subject: 'À saisir à {{ property.city }}' });
+  const { key } = await manager.post('/media', fileForm((await picturesOf('land', 0))[0]));
+  await addAvailableFlat(
+    manager,
+    { photoKeys: [key], price: 294000, energyClass: 'F', bedrooms: 2 },
+    { feePayer: 'buyer' },
+  );
+  const [{ subject, text, html, attachments }] = (await stateOf(await addBuyer(manager))).mails;
+  assert.equal(subject, 'À saisir à Nantes');
+  assertHas(attachments[0], { contentType: 'image/jpeg', related: true });
+  for (const form of [text, html])
+    assert.match(form, /2 chambres[^]*280\s000\s€ hors honoraires[^]*excessive\s: classe F[^]*Géorisques/);
+});
+
+test('an alert’s link only asks, and a POST answers the match, counts as a reply and leaves one task', async () => {
+  const flat = await addAvailableFlat(manager);
+  const buyer = await addBuyer(manager, { lastActivityAt: '2030-05-01T10:00:00Z' });
+  const [mail] = (await stateOf(buyer)).mails;
+  const [path] = /\/alerts\/\S+interested/.exec(mail.text);
+  const effects = async () => [
+    (await stateOf(buyer)).matches[0].state,
+    (await manager.get(`/contacts/${buyer.id}`)).lastActivityAt > buyer.lastActivityAt,
+    (await manager.list(`/tasks?contactId=${buyer.id}`)).map(({ title }) => title.split(' ')[0]),
+  ];
+
+  assert.match(String(await world.stranger.get(path)), /<form method="post"[^]*280\s000/);
+  assert.deepEqual(await effects(), ['sent', false, []]);
+  for (const answer of ['interested', 'interested']) await world.stranger.post(path, { answer });
+  assert.deepEqual(await effects(), ['interested', true, ['Rappeler']]);
+  await world.stranger.post(path, { answer: 'rejected' });
+  assert.deepEqual(await effects(), ['rejected', true, ['Revoir']]);
+
+  assert.equal((await world.stranger.attempt.get(path.replace('alerts', 'unsubscribe'))).status, 404);
+  await manager.patch(`/properties/${flat.id}`, { status: 'sold' });
+  assert.doesNotMatch(String(await world.stranger.get(path)), /280\s000/);
+});
+
+test('retrying a failed alert cannot make a sixth in a day', async () => {
+  await several(6, () => addAvailableFlat(manager));
+  world.mailbox.refuseNext(550);
+  const buyer = await addBuyer(manager);
+  const failed = (await stateOf(buyer)).messages.find(({ status }) => status === 'failed');
+  await world.runDaily();
+  await manager.post(`/messages/${failed.id}/retry`);
+  assert.equal((await stateOf(buyer)).mails.length, 5);
+  assertHas(await manager.get(`/messages/${failed.id}`), { holdReason: 'dailyCap' });
 });

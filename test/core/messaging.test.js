@@ -4,7 +4,7 @@ import fc from 'fast-check';
 import { letterOf } from '@linteau/core/documents/letter.js';
 import { lettersHtml } from '@linteau/core/documents/letterHtml.js';
 import { BUILT_IN_TEMPLATES } from '@linteau/core/messaging/builtInTemplates.js';
-import { faxAddress } from '@linteau/core/messaging/channelSettings.js';
+import { faxNumber } from '@linteau/core/messaging/channelSettings.js';
 import { writeText } from '@linteau/core/messaging/drafts.js';
 import { PLACEHOLDERS } from '@linteau/core/messaging/placeholders.js';
 import { reasonText } from '@linteau/core/messaging/reasons.js';
@@ -133,10 +133,8 @@ test('an address keeps to six lines, and stays text on paper', () => {
 });
 
 test('a fax number is written as its provider wants', () => {
-  const written = (number, faxNumberStyle) =>
-    faxAddress(number, { faxDomain: 'fax.example', faxNumberStyle }).split('@')[0];
   assert.deepEqual(
-    [written('+33261914400', 'national'), written('+3225550000', 'national'), written('+33261914400', 'digits')],
+    [faxNumber('+33261914400', 'national'), faxNumber('+3225550000', 'national'), faxNumber('+33261914400', 'digits')],
     ['0261914400', '003225550000', '33261914400'],
   );
 });

@@ -3,9 +3,12 @@ import { alertAnswerRoutes } from './alerts/answers.js';
 import { reviewAlerts } from './alerts/planning.js';
 import { alertSender } from './alerts/sending.js';
 import { closeFollowUpTask, followUpSender, followUpSilentBuyers } from './followUps.js';
+import { reportRoutes } from './reports/routes.js';
+import { sendDueReports } from './reports/schedule.js';
+import { reportSender } from './reports/sending.js';
 
 export default {
-  routes: [...alertAnswerRoutes],
+  routes: [...alertAnswerRoutes, ...reportRoutes],
   reactions: [
     {
       name: 'closeFollowUpTask',
@@ -26,6 +29,6 @@ export default {
       run: (ctx, { contactId }) => reviewAlerts(ctx, { contactId }),
     },
   ],
-  daily: [followUpSilentBuyers, (ctx) => reviewAlerts(ctx, {})],
-  messagePurposes: [alertSender, followUpSender],
+  daily: [followUpSilentBuyers, sendDueReports, (ctx) => reviewAlerts(ctx, {})],
+  messagePurposes: [alertSender, followUpSender, reportSender],
 };

@@ -1,5 +1,5 @@
 import { contactAnswer } from '@linteau/core/contacts.js';
-import { canCancel } from '@linteau/core/messages.js';
+import { canCancel, canRetry } from '@linteau/core/messages.js';
 import { allBlocked, templateOfSend } from '@linteau/core/messaging/drafts.js';
 import { propertyValues } from '@linteau/core/messaging/placeholders.js';
 import { found, invalid, Refusal } from '@linteau/core/refusal.js';
@@ -93,7 +93,7 @@ export const sendByHand = async (ctx, send) => sendOrRefuse(ctx, await requestsO
 
 /** Gives a failed message a fresh round of tries, with every check made again. */
 export async function retryMessage(ctx, id) {
-  if (found(await lockMessage(ctx, id)).status !== 'failed') throw new Refusal('not_failed');
+  if (!canRetry(found(await lockMessage(ctx, id)))) throw new Refusal('not_failed');
   await writeMessage(ctx, id, {
     status: 'queued',
     attempts: 0,

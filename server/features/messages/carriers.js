@@ -3,7 +3,7 @@ import { letterPdf } from '@linteau/core/documents/letterPdf.js';
 import { messageMail } from '@linteau/core/documents/messageMail.js';
 import { nextOpening } from '@linteau/core/hours.js';
 import { LAW } from '@linteau/core/law.js';
-import { faxAddress } from '@linteau/core/messaging/channelSettings.js';
+import { faxNumber } from '@linteau/core/messaging/channelSettings.js';
 import { readPhoto } from '../portfolio/photos/service.js';
 import { inboundUrlOf, openChannel } from './channels/store.js';
 import { spendQuota } from './quota.js';
@@ -89,7 +89,7 @@ export const CARRIERS = {
     const provider = await openChannel(ctx, 'fax');
     if (!provider) return { stop: { reason: 'faxUnavailable' } };
     return byMail(ctx, async () => ({
-      to: faxAddress(parcel.address, provider),
+      to: `${faxNumber(parcel.address, provider.faxNumberStyle)}@${provider.faxDomain}`,
       replyTo: parcel.agent.email,
       subject: provider.subject ?? 'Fax',
       text: provider.password ?? '',

@@ -35,7 +35,7 @@ export async function draftMessages(ctx, requests) {
   const signers = new Map();
   const drafts = [];
   for (const request of requests) {
-    const { contact, channel, values, propertyId, sourceRef, template = pickBuiltIn(request) } = request;
+    const { contact, channel, values, appendix, propertyId, sourceRef, template = pickBuiltIn(request) } = request;
     const memberId = request.memberId ?? ctx.member?.id ?? contact.ownerMemberId;
     if (!signers.has(memberId)) signers.set(memberId, await signerOf(ctx, memberId));
     const agent = signers.get(memberId);
@@ -59,6 +59,7 @@ export async function draftMessages(ctx, requests) {
         agency,
         today: ctx.today,
         values,
+        appendix,
       }),
     });
   }

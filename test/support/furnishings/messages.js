@@ -6,7 +6,8 @@ export default {
     'POST /invites': { email: true },
     'POST /templates': { subject: 'Bonjour' },
   },
-  async furnish(world, manager, { buyer }) {
+  async furnish(world, manager, { buyer, property }) {
+    await manager.post('/seller-reports', { propertyId: property.id });
     await manager.post('/messages', { contactIds: [buyer.id], channel: 'email', subject: 'Bonjour', body: 'Bonjour' });
   },
 };

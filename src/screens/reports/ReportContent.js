@@ -1,0 +1,42 @@
+import { StyleSheet } from 'react-native';
+import { describeReport } from '@linteau/core/documents/reportMail.js';
+import { Grid, Stack, Text } from '../../components/index.js';
+import { color, radius, type } from '../../constants/theme.js';
+import { useWords } from '../../i18n/useWords.js';
+
+const styles = StyleSheet.create({
+  tile: { flexGrow: 1, borderRadius: radius.field, backgroundColor: color.page },
+  figure: { lineHeight: type.figure.lineHeight },
+});
+
+export function usePeriodText() {
+  const { date } = useWords();
+  return ({ periodStart, periodEnd }) =>
+    periodStart === periodEnd ? date(periodEnd) : `${date(periodStart, 'short')} – ${date(periodEnd)}`;
+}
+
+export default function ReportContent({ report }) {
+  const { figures, sections } = describeReport(report, useWords().language);
+  return (
+    <>
+      <Grid>
+        {figures.map(({ name, value, known }) => (
+          <Stack key={name} gap="none" pad="md" style={styles.tile}>
+            <Text as={known ? 'figure' : 'detail'} ink={known ? 'brand' : 'muted'} style={styles.figure}>
+              {value}
+            </Text>
+            <Text as="label">{name}</Text>
+          </Stack>
+        ))}
+      </Grid>
+      {sections.map(({ title, lines }) => (
+        <Stack key={title} gap="xs">
+          <Text as="eyebrow">{title}</Text>
+          {lines.map((line, index) => (
+            <Text key={index}>{line}</Text>
+          ))}
+        </Stack>
+      ))}
+    </>
+  );
+}
