@@ -3,9 +3,10 @@ import agenda from './agenda.js';
 import common from './common.js';
 import messages from './messages.js';
 import portfolio from './portfolio.js';
+import prospecting from './prospecting.js';
 import publishing from './publishing.js';
 
-export const WORD_LISTS = [common, accounts, portfolio, messages, agenda, publishing];
+export const WORD_LISTS = [common, accounts, portfolio, messages, agenda, publishing, prospecting];
 
 const gather = (part) => Object.assign({}, ...WORD_LISTS.map((list) => list[part]));
 

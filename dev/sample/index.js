@@ -2,14 +2,25 @@ import { addDays, instantAt, localDate } from '@linteau/core/dates.js';
 import { seedAgencies } from './agencies.js';
 import { seedAgenda } from './agenda.js';
 import { seedBuyers } from './buyers.js';
+import { seedEstimate } from './estimate.js';
 import { seedMessages } from './messages.js';
+import { seedProspecting } from './prospecting.js';
 import { seedPublishing } from './publishing.js';
 import { seedStock } from './stock.js';
 
 const TIME_ZONE = 'Europe/Paris';
 
 /** In order. Each takes `(world, sample)`, and adds to `sample` what later ones need. */
-const STEPS = [seedAgencies, seedStock, seedBuyers, seedAgenda, seedMessages, seedPublishing];
+const STEPS = [
+  seedAgencies,
+  seedStock,
+  seedBuyers,
+  seedAgenda,
+  seedMessages,
+  seedPublishing,
+  seedEstimate,
+  seedProspecting,
+];
 
 /** Two agencies in Nantes, entered through the API over the past weeks. Every person in them is invented. */
 export async function seedSampleNetwork(world) {

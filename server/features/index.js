@@ -3,11 +3,13 @@ import activity from './activity/index.js';
 import calendar from './calendar/index.js';
 import contacts from './contacts/index.js';
 import engagement from './engagement/index.js';
+import estimates from './estimates/index.js';
 import matching from './matching/index.js';
 import messages from './messages/index.js';
 import operations from './operations/index.js';
 import places from './places/index.js';
 import portfolio from './portfolio/index.js';
+import prospecting from './prospecting/index.js';
 import publishing from './publishing/index.js';
 import tasks from './tasks/index.js';
 import todayOf from './today/index.js';
@@ -22,10 +24,12 @@ const LAYERS = [
   tasks,
   messages,
   calendar,
+  estimates,
   publishing,
   website,
   matching,
   engagement,
+  prospecting,
   activity,
   operations,
 ];

@@ -1,6 +1,7 @@
 import activity from '../screens/activity/index.js';
 import calendar from '../screens/calendar/index.js';
 import contacts from '../screens/contacts/index.js';
+import estimate from '../screens/estimate/index.js';
 import histories from '../screens/history/index.js';
 import mandates from '../screens/mandates/index.js';
 import matches from '../screens/matches/index.js';
@@ -10,6 +11,7 @@ import phoneSync from '../screens/phoneSync/index.js';
 import photos from '../screens/photos/index.js';
 import printing from '../screens/printing/index.js';
 import properties from '../screens/properties/index.js';
+import prospecting from '../screens/prospecting/index.js';
 import publishing from '../screens/publishing/index.js';
 import reports from '../screens/reports/index.js';
 import searches from '../screens/searches/index.js';
@@ -38,6 +40,8 @@ const AREAS = [
   publishing,
   printing,
   histories,
+  estimate,
+  prospecting,
 ];
 
 /** All that the areas list under one key, by their `order`. docs/architecture.md lists the keys. */

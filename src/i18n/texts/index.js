@@ -3,12 +3,14 @@ import calendar from './calendar.js';
 import common from './common.js';
 import contacts from './contacts.js';
 import entrance from './entrance.js';
+import estimate from './estimate.js';
 import histories from './history.js';
 import mandates from './mandates.js';
 import matches from './matches.js';
 import messages from './messages.js';
 import printing from './printing.js';
 import properties from './properties.js';
+import prospecting from './prospecting.js';
 import publishing from './publishing.js';
 import reports from './reports.js';
 import settings from './settings.js';
@@ -34,6 +36,8 @@ export const TEXT_FILES = [
   publishing,
   printing,
   histories,
+  estimate,
+  prospecting,
 ];
 
 /** Every text of the app, as `[English, French]`. What the server also says is in core/words. */
