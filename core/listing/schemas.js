@@ -39,6 +39,7 @@ export const listingAnswer = z.object({
   pageUrl: text,
   views: z.int().nullable(),
   waivedClass: text,
+  publications: z.array(publicationAnswer),
   accounts: z.array(z.object({ id, name: z.string(), paused: z.boolean(), confirmed: z.boolean() })),
 });
 

@@ -1,8 +1,15 @@
+import { startFtpPortal } from './ftpPortal.js';
 import { startMailbox } from './mailbox.js';
+import { startSftpPortal } from './sftpPortal.js';
 import { startSmsGateway } from './smsGateway.js';
 
 /** Local servers that play the outside world. Each start takes a port, and gives `{close, addPages?, page?}` and more. */
-const STAND_INS = { mailbox: startMailbox, smsGateway: startSmsGateway };
+const STAND_INS = {
+  mailbox: startMailbox,
+  smsGateway: startSmsGateway,
+  ftpPortal: startFtpPortal,
+  sftpPortal: startSftpPortal,
+};
 
 export async function startStandIns(portAt = () => 0) {
   const started = {};

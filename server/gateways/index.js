@@ -1,3 +1,4 @@
+import { createFileTransfer } from './fileTransfer.js';
 import { createGuard } from './guard.js';
 import { createHttpGateway } from './http.js';
 import { createMailGateway } from './mail.js';
@@ -12,6 +13,7 @@ export async function createGateways(settings) {
   return {
     guard,
     http,
+    fileTransfer: createFileTransfer(guard),
     mail: createMailGateway(settings, guard),
     sms: createSmsGateway(http),
     pdf: createPdfGateway(),

@@ -1,1 +1,35 @@
-export default {};
+import { PUBLIC_AGENCY_FACTS, PUBLIC_AGENT_FACTS } from '@linteau/core/listing/publicListing.js';
+import { touches } from '../../platform/events.js';
+import { accountRoutes } from './accountRoutes.js';
+import { forgetVisitors } from './audience.js';
+import { publish, reviewQueue, reviewStock } from './engine.js';
+import { publicationRoutes } from './routes.js';
+import { troublesToday } from './troubles.js';
+import { uploadQueue } from './uploads.js';
+
+export default {
+  routes: [...publicationRoutes, ...accountRoutes],
+  reactions: [
+    {
+      name: 'publishProperty',
+      on: [
+        'property.changed',
+        'mandate.entered',
+        'mandate.started',
+        'mandate.amended',
+        'mandate.cancelled',
+        'mandate.expired',
+      ],
+      run: (ctx, { propertyId }) => publish(ctx, [propertyId]),
+    },
+    {
+      name: 'reviewAds',
+      on: ['agency.changed', 'member.changed'],
+      when: touches(...PUBLIC_AGENCY_FACTS, ...PUBLIC_AGENT_FACTS, 'timeZone'),
+      run: reviewStock,
+    },
+  ],
+  queues: [reviewQueue, uploadQueue],
+  daily: [forgetVisitors],
+  today: [troublesToday],
+};

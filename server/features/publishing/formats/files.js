@@ -1,27 +1,36 @@
-import { Zip, ZipDeflate } from 'fflate';
+import { promisify } from 'node:util';
+import { constants, crc32, deflateRaw } from 'node:zlib';
+import { Zip } from 'fflate';
 import iconv from 'iconv-lite';
 
 // A fixed date, so that the same ads always make the same bytes.
 const ARCHIVE_DATE = new Date(2027, 0, 1);
+const DEFLATED = 8;
 
-async function* zipped({ entriesName, others }, content) {
+// Node's zlib works off the main thread, which fflate's own deflate does not.
+const deflate = promisify(deflateRaw);
+
+async function* zipped({ entriesName, others = {} }, content) {
   const ready = [];
   const zip = new Zip((error, bytes) => {
     if (error) throw error;
-    if (bytes.length > 0) ready.push(Buffer.from(bytes));
+    ready.push(bytes);
   });
   const members = [
     [entriesName, content],
     ...Object.entries(others).map(([name, text]) => [name, [Buffer.from(text)]]),
   ];
-  for (const [name, chunks] of members) {
-    const member = Object.assign(new ZipDeflate(name, { level: 1 }), { mtime: ARCHIVE_DATE });
+  for (const [filename, chunks] of members) {
+    const member = { filename, mtime: ARCHIVE_DATE, compression: DEFLATED, size: 0, crc: 0 };
     zip.add(member);
     for await (const chunk of chunks) {
-      if (chunk.length > 0) member.push(chunk);
+      if (chunk.length === 0) continue;
+      member.size += chunk.length;
+      member.crc = crc32(chunk, member.crc);
+      member.ondata(null, await deflate(chunk, { finishFlush: constants.Z_SYNC_FLUSH }), false);
       yield* ready.splice(0);
     }
-    member.push(new Uint8Array(), true);
+    member.ondata(null, await deflate(''), true);
   }
   zip.end();
   yield* ready;
@@ -37,5 +46,5 @@ export function writeFile(format, batches, settings = {}) {
     for await (const ads of batches) yield iconv.encode(ads.map((ad) => format.entry(ad, settings)).join(''), encoding);
     yield iconv.encode(tail, encoding);
   }
-  return archive ? zipped({ others: {}, ...archive }, content()) : content();
+  return archive ? zipped(archive, content()) : content();
 }

@@ -2,14 +2,17 @@ import { headlineOf, keyFactsOf, mentionsIn } from '@linteau/core/listing/ads.js
 import { shorten } from '@linteau/core/listing/shorten.js';
 
 const UNPRINTABLE = /[^\P{Cc}\n]|[\p{Cs}\u2028\u2029\ufffe\uffff]/gu;
+const BEYOND_PROSE = /[^\n -%'-;=-~\u00a0-\u2027€]/;
 const ELLIPSIS = '...';
 
 /** Text with no control character and no HTML, which a portal or a website plugin might show as it comes. */
-export const plainText = (text) =>
-  text
+export function plainText(text) {
+  if (!BEYOND_PROSE.test(text)) return text;
+  return text
     .replace(UNPRINTABLE, ' ')
     .replace(/<\/?[a-z][^<>]*>/gi, ' ')
     .replace(/<(?=[a-z/!?])|&(?=#?\w+;)/gi, '$& ');
+}
 
 export const titleOf = (ad, language, max, clean = plainText) => {
   const own = clean(ad.title ?? '').trim();

@@ -1,0 +1,128 @@
+import { hash } from 'node:crypto';
+import { once } from 'node:events';
+import { connect, isIP } from 'node:net';
+import { posix } from 'node:path';
+import { unescape } from 'node:querystring';
+import { Client as FtpClient, FTPError } from 'basic-ftp';
+import SftpClient from 'ssh2-sftp-client';
+
+const SILENCE_MS = 15_000;
+const DEADLINE_MS = 10 * 60_000;
+const IMPLICIT_TLS_PORT = 990;
+const FTP_NOT_LOGGED_IN = 530;
+const MAX_DETAIL = 300;
+
+const coded = (code) => Object.assign(new Error(code), { code });
+
+/** Each gives `{open, put, rename, remove, close}` for one connection. `abort(error)` ends the whole transfer. */
+function ftpSession({ protocol, hostname, address, port = 21, folder, username, password }) {
+  // Otherwise the server could name any host for the data connection, past the guard.
+  const client = new FtpClient(SILENCE_MS, { allowSeparateTransferHost: false });
+  return {
+    async open() {
+      await client.access({
+        host: address,
+        port,
+        user: username,
+        password,
+        secure: protocol === 'ftps:' && (port === IMPLICIT_TLS_PORT ? 'implicit' : true),
+        secureOptions: isIP(hostname.replace(/[[\]]/g, '')) ? {} : { servername: hostname },
+      });
+      if (folder) await client.cd(folder);
+      return {};
+    },
+    put: (content, name) => client.uploadFrom(content, name),
+    rename: (from, to) => client.rename(from, to),
+    remove: (name) => client.remove(name, true),
+    close: () => client.close(),
+  };
+}
+
+function sftpSession({ address, port = 22, folder, username = 'anonymous', password, hostKey }, abort) {
+  // The socket is ours, so that a silent server can be cut off at any stage.
+  const sock = connect({ host: address, port, timeout: SILENCE_MS, noDelay: true });
+  sock.on('timeout', () => abort(coded('timeout'))).on('error', abort);
+  const client = new SftpClient('sftp', { error: abort, close: () => abort(coded('ECONNRESET')) });
+  const pathOf = (name) => posix.join(folder, name);
+  let seenKey;
+
+  function hostVerifier(key) {
+    seenKey = `SHA256:${hash('sha256', key, 'base64').replace(/=+$/, '')}`;
+    const isKnown = !hostKey || seenKey === hostKey;
+    if (!isKnown) abort(Object.assign(coded('host_key_changed'), { detail: seenKey }));
+    return isKnown;
+  }
+
+  return {
+    async open() {
+      await once(sock, 'connect');
+      await client.connect({ sock, username, password, hostVerifier });
+      if (folder) await client.stat(folder);
+      return { hostKey: seenKey };
+    },
+    put: (content, name) => client.put(content, pathOf(name)),
+    // Only OpenSSH's extension replaces a file in one step.
+    rename: (from, to) =>
+      client.posixRename(pathOf(from), pathOf(to)).catch(() => client.rename(pathOf(from), pathOf(to))),
+    remove: (name) => client.delete(pathOf(name), true),
+    close: () => sock.destroy(),
+  };
+}
+
+/** The portal never sees half a file under the name that it reads. */
+async function replaceFile(session, { name, content }) {
+  const partial = `${name}.part`;
+  await session.put(content, partial);
+  // Some servers refuse to rename over a file.
+  await session.rename(partial, name).catch(async () => {
+    await session.remove(name);
+    await session.rename(partial, name);
+  });
+}
+
+function failureOf(error, password) {
+  if (['private_host', 'timeout', 'host_key_changed'].includes(error.code))
+    return { code: error.code, detail: error.detail };
+  const said = error.message.replace(/[\p{Cc}\s]+/gu, ' ');
+  const detail = (password ? said.replaceAll(password, '…') : said).slice(0, MAX_DETAIL).toWellFormed();
+  if (error instanceof FTPError)
+    return { code: error.code === FTP_NOT_LOGGED_IN ? 'login_refused' : 'refused', detail };
+  if (/authentication methods failed/.test(said)) return { code: 'login_refused' };
+  if (/time(d )?out/i.test(said)) return { code: 'timeout' };
+  if (/certificate/i.test(said)) return { code: 'bad_certificate', detail };
+  // An SFTP server's own refusals have numbers, except "no such file".
+  if (typeof error.code === 'number' || error.code === 'ENOENT') return { code: 'refused', detail };
+  return { code: 'unreachable', detail: /^E[A-Z]+$|^EAI_/.test(error.code) ? error.code : detail };
+}
+
+export function createFileTransfer(guard) {
+  return {
+    /**
+     * Signs in to an `ftp:`, `ftps:` or `sftp:` address, and uploads `{name, content}` if given, where the content is
+     * a stream. Gives `{hostKey}`, or `{failure: {code, detail}}`.
+     */
+    async send({ url, ...login }, file) {
+      const { protocol, hostname, port, pathname } = new URL(url);
+      let abort;
+      const aborted = new Promise((resolve) => (abort = (error) => resolve({ error })));
+      const timer = setTimeout(() => abort(coded('timeout')), DEADLINE_MS);
+      let session;
+
+      async function transfer() {
+        const address = await guard.resolve(hostname);
+        const folder = unescape(pathname).replace(/\/$/, '');
+        const server = { ...login, protocol, hostname, address, folder, port: Number(port) || undefined };
+        session = (protocol === 'sftp:' ? sftpSession : ftpSession)(server, abort);
+        const opened = await session.open();
+        if (file) await replaceFile(session, file);
+        return opened;
+      }
+
+      const { error, hostKey } = await Promise.race([transfer().catch((cause) => ({ error: cause })), aborted]);
+      clearTimeout(timer);
+      session?.close();
+      file?.content.destroy();
+      return error ? { failure: failureOf(error, login.password) } : { hostKey };
+    },
+  };
+}
