@@ -1,0 +1,78 @@
+import { startFtpPortal } from '../../dev/servers/ftpPortal.js';
+import { PORTAL_PASSWORD } from '../../dev/servers/portalFiles.js';
+import { startSftpPortal } from '../../dev/servers/sftpPortal.js';
+import { addPushAccount, FEE_SCHEDULE, LAWFUL, receivedBy } from '../support/publishing.js';
+import { addAvailableFlat } from '../support/records.js';
+import { expect, test } from './support/fixtures.js';
+
+const UPLOAD = { timeout: 20_000 };
+let ftp;
+let sftp;
+
+test.beforeAll(async () => ([ftp, sftp] = await Promise.all([startFtpPortal(0), startSftpPortal(0)])));
+test.afterAll(() => Promise.all([ftp.close(), sftp.close()]));
+
+test('7. Removing a sold property from portals', async ({ phone, people }) => {
+  const manager = await people.newManager(FEE_SCHEDULE);
+  const property = await addAvailableFlat(manager, { ...LAWFUL, title: 'Graslin' });
+  const places = [];
+  for (const [portal, server] of Object.entries({ seloger: ftp, leboncoin: ftp, jinka: sftp })) {
+    places.push([server, await addPushAccount(manager, server, { portal })]);
+  }
+  const received = () => places.map((place) => receivedBy(...place).map(({ key }) => key));
+  const pills = (state) => phone.page.getByText(state, { exact: true });
+
+  await phone.signIn(manager);
+  await phone.openTab('Properties');
+  await phone.tap(/Graslin/);
+  await phone.openTab('Publishing');
+  // The website is the fourth.
+  await expect(pills('Live')).toHaveCount(4, UPLOAD);
+  expect(received()).toEqual(places.map(() => [property.reference]));
+
+  await phone.tap(phone.t('properties.changeStatus'));
+  await phone.tap(/^Sold/);
+  await expect(pills('Removed')).toHaveCount(4, UPLOAD);
+  expect(received()).toEqual([[], [], []]);
+});
+
+test('a manager adds a portal, tests it, confirms the first upload, and prints the stock', async ({
+  phone,
+  people,
+  context,
+}) => {
+  const manager = await people.newManager(FEE_SCHEDULE);
+  await addAvailableFlat(manager, { ...LAWFUL, title: 'Graslin' });
+  await addAvailableFlat(manager, { title: 'Sans DPE' });
+  await phone.signIn(manager);
+  await phone.openTab('More');
+  await phone.tap('Settings');
+  await phone.tap(/^Portals/);
+  await phone.tap('Add a portal');
+  await phone.tap(/^Superimmo/);
+  await phone.fill({
+    'Agency id at the portal': 'port44',
+    'Server address': ftp.url,
+    'User name': 'journey',
+    Password: PORTAL_PASSWORD,
+  });
+  await phone.tap('Save');
+  await phone.sees('1 ad in the file');
+  await phone.sees('1 ad left out');
+  await phone.tap('Test');
+  await phone.sees('The connection works');
+  expect(ftp.filesOf('journey')).toEqual([]);
+  await phone.tap('Start publishing');
+  await expect.poll(() => ftp.filesOf('journey'), UPLOAD).toEqual(['linteau_port44.zip']);
+
+  for (let step = 0; step < 3; step += 1) await phone.back();
+  await phone.tap('Print ads');
+  await phone.sees('Graslin');
+  await phone.tap('Choose all');
+  await phone.tap('Choose the layout');
+  await phone.tap('Make the PDF');
+  await phone.sees('1 ad cannot be printed');
+  const [printed] = await Promise.all([context.waitForEvent('page'), phone.tap('Go on with the others')]);
+  await expect(printed.getByRole('heading')).toHaveText(['Graslin']);
+  await expect.poll(() => manager.list('/publications?target=print&state=live')).toHaveLength(1);
+});
