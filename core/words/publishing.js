@@ -51,7 +51,7 @@ export default {
     propertyIds: ['Properties', 'Biens'],
   },
   labels: {
-    ownTarget: { website: ['Website', 'Site de l’agence'], print: ['Print', 'Affiche imprimée'] },
+    ownTarget: { website: ['Website', 'Site de l’agence'], print: ['Print', 'Affiche'] },
     publicationState: {
       pending: ['Pending', 'En attente'],
       live: ['Live', 'En ligne'],

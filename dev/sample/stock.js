@@ -36,6 +36,7 @@ export async function seedStock(world, sample) {
         feePayer,
       });
       await agent.patch(`/properties/${id}`, { status: 'available' });
+      await world.settle();
     }
     sample.sellers[key] = seller;
     sample.properties[key] = await agent.patch(`/properties/${id}`, { status });

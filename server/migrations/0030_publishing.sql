@@ -60,7 +60,7 @@ create table portal_accounts (
   unique (agency_id, id),
   check ((url is null) <> (feed_token is null))
 );
-create index on portal_accounts (due_at) where due_at is not null;
+create index on portal_accounts (agency_id, due_at) where due_at is not null;
 
 create table publications (
   id uuid primary key default gen_random_uuid(),
@@ -127,4 +127,4 @@ create table webhook_calls (
   due_at timestamptz not null,
   created_at timestamptz not null
 );
-create index on webhook_calls (due_at);
+create index on webhook_calls (agency_id, due_at);

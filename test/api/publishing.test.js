@@ -1,43 +1,31 @@
 import assert from 'node:assert/strict';
 import { once } from 'node:events';
 import { createServer } from 'node:net';
-import { afterEach, beforeEach, describe, test } from 'node:test';
+import { describe, test } from 'node:test';
 import { PORTAL_PASSWORD } from '../../dev/servers/portalFiles.js';
 import { startSftpPortal } from '../../dev/servers/sftpPortal.js';
 import { uploadQueue } from '../../server/features/publishing/uploads.js';
 import { sql } from '../../server/platform/sql.js';
-import { assertHas, assertInvalid, assertRefused } from '../support/assertions.js';
-import { addPushAccount, FEE_SCHEDULE, LAWFUL, LEASE, READERS, receivedBy } from '../support/publishing.js';
-import { addAvailableFlat, addFlat, makeAvailable } from '../support/records.js';
-import { openTestWorld } from '../support/world.js';
+import { assertHas, assertRefused } from '../support/assertions.js';
+import { addPushAccount, FEE_SCHEDULE, LAWFUL, LEASE, receivedBy } from '../support/publishing.js';
+import { openPublishingWorld } from '../support/publishingWorld.js';
+import { addFlat, makeAvailable } from '../support/records.js';
 
-const world = await openTestWorld();
+const {
+  world,
+  manager,
+  after,
+  addAd,
+  change,
+  publicationsOf,
+  statesOf,
+  publicationOn,
+  keysAt,
+  uploadsOf,
+  pathOf,
+  collect,
+} = await openPublishingWorld();
 const { ftpPortal, sftpPortal } = world;
-let manager;
-
-beforeEach(async () => {
-  world.setClock('2027-03-02T09:00:00Z');
-  manager = await world.newManager(FEE_SCHEDULE);
-});
-afterEach(() => world.db.run(sql`delete from portal_accounts`));
-
-async function after(amount = 3, unit = 'second') {
-  await world.settle();
-  world.advance(amount, unit);
-  await world.settle();
-}
-
-const addAd = (facts, terms) => addAvailableFlat(manager, { ...LAWFUL, ...facts }, terms).finally(world.settle);
-const change = ({ id }, changes) => manager.patch(`/properties/${id}`, changes);
-const publicationsOf = ({ id }) => manager.list(`/publications?propertyId=${id}`);
-const statesOf = async (property) =>
-  Object.fromEntries((await publicationsOf(property)).map(({ name, state }) => [name, state]));
-const publicationOn = async (account, property) =>
-  (await publicationsOf(property)).find(({ portalAccountId }) => portalAccountId === account.id);
-const keysAt = (portal, account) => receivedBy(portal, account).map(({ key }) => key);
-const uploadsOf = ({ username }) => ftpPortal.uploads.filter((user) => user === username).length;
-const pathOf = (account, action = '') => `/portal-accounts/${account.id}${action}`;
-const collect = async ({ feedUrl, format }) => READERS[format](await world.stranger.get(new URL(feedUrl).pathname));
 
 test('7. Removing a sold property from portals', async () => {
   const [sold, kept] = [await addAd(), await addAd({ price: 199000 })];
@@ -291,90 +279,5 @@ describe('delivery', () => {
     assert.match((await manager.list('/tasks'))[0].title, /^Vérifier que Kyero a retiré/);
     await manager.delete(pathOf(account));
     await assertRefused(world.stranger.attempt.get(new URL(account.feedUrl).pathname), 404, 'not_found');
-  });
-});
-
-describe('portal accounts', () => {
-  test('a first upload can wait until the manager has seen what it holds', async () => {
-    await Promise.all([addAd(), addAd(), addAd({ energyClass: null })]);
-    const account = await addPushAccount(manager, ftpPortal, { portal: 'superimmo', confirmed: false });
-    assertHas(account, { held: 2, leftOut: 1, shown: 0, options: { version: '4.11', encoding: 'windows-1252' } });
-    await manager.post(pathOf(account, '/retry'));
-    await after();
-    assert.equal(uploadsOf(account), 0);
-    await manager.patch(pathOf(account), { confirmed: true }).then(world.settle);
-    assert.equal(keysAt(ftpPortal, account).length, 2);
-  });
-
-  test('pausing takes the ads down, and only then can the account go', async () => {
-    const property = await addAd();
-    const account = await addPushAccount(manager, ftpPortal);
-    await after();
-    await assertRefused(manager.attempt.delete(pathOf(account)), 409, 'portal_still_shows_ads');
-    for (const [paused, keys] of [
-      [true, []],
-      [false, [property.reference]],
-      [true, []],
-    ]) {
-      await manager.patch(pathOf(account), { paused }).then(world.settle);
-      assert.deepEqual(keysAt(ftpPortal, account), keys);
-    }
-    await manager.delete(pathOf(account));
-    assert.deepEqual(await statesOf(property), { Website: 'live' });
-  });
-
-  test('a login typed in the address works, and its password is neither stored in clear nor sent back', async () => {
-    const url = `${sftpPortal.url.replace('//', `//moi%40port:${PORTAL_PASSWORD}@`)}/`;
-    const account = await manager.post(
-      '/portal-accounts',
-      { name: 'Portail', format: 'kyero', url },
-      { 'x-request-id': crypto.randomUUID() },
-    );
-    assertHas(account, { url: sftpPortal.url, username: 'moi@port', hasPassword: true });
-    assertHas(await manager.post(pathOf(account, '/test')), { ok: true });
-    assert.match((await manager.get(pathOf(account))).hostKey, /^SHA256:/);
-    const stored = await world.db.all(
-      sql`select a::text from portal_accounts a union all select answer from request_answers`,
-    );
-    assert.ok(!JSON.stringify([account, stored]).includes(PORTAL_PASSWORD));
-    await assertInvalid(manager.attempt.patch(pathOf(account), { url: ftpPortal.url }), 'password');
-  });
-
-  test('a test names what is wrong, and FTPS never falls back to plain FTP', async () => {
-    const outcomeAt = async (url, password = PORTAL_PASSWORD) =>
-      (await manager.post(pathOf(await addPushAccount(manager, { url }, { portal: 'jinka', password }), '/test')))
-        .errorCode;
-    assert.equal(await outcomeAt(ftpPortal.url), null);
-    assert.equal(await outcomeAt(sftpPortal.url, 'mauvais'), 'login_refused');
-    for (const url of [`${ftpPortal.url}/absent`, `${sftpPortal.url}/absent`, ftpPortal.url.replace('ftp', 'ftps')]) {
-      assert.equal(await outcomeAt(url), 'refused', url);
-    }
-  });
-
-  test('an address is checked when it is saved, and again at each connection', async (t) => {
-    const account = await addPushAccount(manager, ftpPortal);
-    const allowed = world.services.settings.allowedPrivateHosts;
-    const hosts = allowed.splice(0);
-    t.after(() => allowed.push(...hosts));
-    assertHas(await manager.post(pathOf(account, '/test')), { errorCode: 'private_host' });
-    await assertInvalid(manager.attempt.post('/portal-accounts', { portal: 'seloger', url: ftpPortal.url }), 'url');
-  });
-
-  test('bad settings are refused by field, as is a second account that would overwrite the first’s file', async () => {
-    const attempt = (input) => manager.attempt.post('/portal-accounts', { portal: 'seloger', ...input });
-    for (const url of [
-      'transferts.portail.example',
-      ftpPortal.url.replace('ftp', 'http'),
-      `${ftpPortal.url}/a%0Db`,
-      `${ftpPortal.url}999`,
-    ]) {
-      await assertInvalid(attempt({ url }), 'url');
-    }
-    await assertInvalid(attempt({ portal: 'nulle-part' }), 'portal');
-    await assertInvalid(attempt({ portal: undefined, name: 'Portail', format: 'csv' }), 'format');
-    await assertInvalid(attempt({ options: { version: '5' } }), 'options.version');
-    await assertInvalid(attempt({ fileName: '../annonces.zip' }), 'fileName');
-    await attempt({ url: ftpPortal.url });
-    await assertRefused(attempt({ portal: 'belles-demeures', url: ftpPortal.url }), 409, 'same_portal_file');
   });
 });

@@ -1,8 +1,8 @@
 import { later } from '@linteau/core/dates.js';
 import { BURST, nextUploadAt, REFRESH_DAYS, retryAt, uploadsToday } from '@linteau/core/listing/delivery.js';
 import { inAgency } from '../../platform/context.js';
-import { leaseNext } from '../../platform/queues.js';
 import { assignmentsOf, sql } from '../../platform/sql.js';
+import { leaseInTurns } from '../../platform/turns.js';
 import { portalOf } from './catalogue.js';
 import { takePublishingTurn } from './engine.js';
 import { fileFor, fileNameOf, streamOf, versionsFor } from './feeds.js';
@@ -122,6 +122,7 @@ async function upload(services, account) {
 /** A lane that waits on a portal holds no database connection, so there can be many. */
 export const uploadQueue = {
   name: UPLOAD_QUEUE,
-  lanes: 32,
-  runNext: (services) => leaseNext(services, 'portal_accounts', (account) => upload(services, account)),
+  lanes: 40,
+  sends: true,
+  runNext: leaseInTurns('portal_accounts', upload, { lanesPerAgency: 24 }),
 };

@@ -1,8 +1,9 @@
 import { createHmac, randomUUID } from 'node:crypto';
 import { retryAt } from '@linteau/core/listing/delivery.js';
 import { Refusal } from '@linteau/core/refusal.js';
-import { leaseNext, nudge } from '../../platform/queues.js';
+import { nudge } from '../../platform/queues.js';
 import { sql } from '../../platform/sql.js';
+import { leaseInTurns } from '../../platform/turns.js';
 
 const QUEUE = 'webhooks';
 // With the waits between them, about a day.
@@ -61,5 +62,6 @@ async function deliver(services, message) {
 export const webhookQueue = {
   name: QUEUE,
   lanes: 8,
-  runNext: (services) => leaseNext(services, 'webhook_calls', (message) => deliver(services, message)),
+  sends: true,
+  runNext: leaseInTurns('webhook_calls', deliver, { lanesPerAgency: 1 }),
 };

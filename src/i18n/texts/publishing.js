@@ -29,6 +29,7 @@ export default {
       printed: ['PDF of {{when}}', 'PDF du {{when}}'],
     },
     paper: {
+      live: ['Up to date', 'À jour'],
       none: ['Not printed', 'Pas encore imprimée'],
       pending: ['The ad has changed: print it again', 'L’annonce a changé : à réimprimer'],
       removed: ['Take it out of the window', 'À enlever de la vitrine'],

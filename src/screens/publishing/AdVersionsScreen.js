@@ -30,7 +30,7 @@ function VersionSheet({ version, onClose }) {
         <Heading version={version} />
         {version.description ? <Text selectable>{version.description}</Text> : null}
         <Text as="detail" selectable>
-          {version.mentions.join('\n')}
+          {version.mentions.join('\n\n')}
         </Text>
       </Card>
     </Sheet>

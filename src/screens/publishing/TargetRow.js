@@ -1,14 +1,21 @@
 import { useNavigation } from '@react-navigation/native';
+import { StyleSheet } from 'react-native';
 import { ADVERTISED_STATUSES } from '@linteau/core/listing/ads.js';
 import { PRINT } from '@linteau/core/listing/schemas.js';
 import { isManager } from '@linteau/core/permissions.js';
-import { Button, IconButton, ListRow, Pill, Row, Text, useAction, useChoose } from '../../components/index.js';
+import { Button, IconButton, IconTile, Pill, Row, Stack, Text, useAction, useChoose } from '../../components/index.js';
+import { space } from '../../constants/theme.js';
 import { useWords } from '../../i18n/useWords.js';
 import { useMe } from '../../queries/session.js';
 import { useSend } from '../../queries/useSend.js';
 import { usePrintSheet } from '../printing/PrintSheet.js';
 import { useFixOf } from './Checklist.js';
 import { STATE_TONES } from './looks.js';
+
+const styles = StyleSheet.create({
+  row: { paddingVertical: space.md, paddingLeft: space.lg, paddingRight: space.sm },
+  remedy: { paddingRight: space.xs },
+});
 
 /** What is known beyond the state: why nothing goes out, when it next will, or how the last change was taken. */
 function noteOf({ key, account }, publication, { t, moment }) {
@@ -56,17 +63,17 @@ function Remedy({ property, publication: { id, error, missing, removing } }) {
   const [retry, busy] = useAction(() => send('POST', `/publications/${id}/retry`));
   const fix = missing.map(fixOf).find(Boolean);
   return (
-    <>
-      <Text as="caption" ink="red" lines={missing.length > 0 ? 2 : undefined}>
+    <Row style={styles.remedy}>
+      <Text as="caption" ink="red" lines={missing.length > 0 ? 3 : undefined} grow>
         {error}
       </Text>
-      <Row wrap>
+      <Stack gap="none">
         {fix ? <Button small kind="outline" title={t('publishing.fix')} onPress={fix} /> : null}
         {missing.length === 0 || removing ? (
           <Button small kind="outline" icon="refresh" title={t('common.retry')} busy={busy} onPress={retry} />
         ) : null}
-      </Row>
-    </>
+      </Stack>
+    </Row>
   );
 }
 
@@ -89,15 +96,24 @@ export default function TargetRow({ property, target, publication }) {
     <TargetMenu property={property} target={target} enabled={publication?.enabled ?? true} />
   ) : null;
 
+  const state = publication?.state;
+  const stateText =
+    state && (target.key === PRINT && state === 'live' ? t('publishing.paper.live') : label('publicationState', state));
+
   return (
-    <ListRow {...target.look} title={target.name} action={target.key === PRINT ? printButton : menu}>
-      <Row wrap gap="xs">
-        {publication ? (
-          <Pill tone={STATE_TONES[publication.state]} text={label('publicationState', publication.state)} />
-        ) : null}
-        {note ? <Text as="caption">{note}</Text> : null}
+    <Stack gap="xs" style={styles.row}>
+      <Row gap="md">
+        <IconTile {...target.look} />
+        <Stack gap="hair" grow>
+          <Row wrap gap="xs">
+            <Text as="name">{target.name}</Text>
+            {state ? <Pill tone={STATE_TONES[state]} text={stateText} /> : null}
+          </Row>
+          {note ? <Text as="caption">{note}</Text> : null}
+        </Stack>
+        {target.key === PRINT ? printButton : menu}
       </Row>
       {publication?.error ? <Remedy property={property} publication={publication} /> : null}
-    </ListRow>
+    </Stack>
   );
 }

@@ -127,7 +127,7 @@ function entry(ad, settings) {
 
 export const poliris = {
   code: 'poliris',
-  name: 'Poliris (SeLoger)',
+  name: 'Poliris',
   usuallyPushed: true,
   choices: { version: Object.keys(POLIRIS_COLUMN_COUNTS), encoding: ['windows-1252', 'iso-8859-1', 'utf-8'] },
   faults: ({ city, postcode, transaction, tenantFee, rentCharges, rentChargesMode, agency }) => ({

@@ -3,7 +3,7 @@ import { trusted } from '@linteau/core/html.js';
 
 export const STYLE = trusted(`
 * { box-sizing: border-box; margin: 0 }
-body { display: flex; flex-direction: column; min-height: 100vh; background: ${BRAND.page}; color: ${BRAND.ink}; font: 16px/1.55 Inter, system-ui, -apple-system, Roboto, Arial, sans-serif; overflow-wrap: anywhere }
+body { display: flex; flex-direction: column; min-height: 100vh; background: ${BRAND.page}; color: ${BRAND.ink}; font: 16px/1.55 Inter, -apple-system, 'Segoe UI', Roboto, Arial, sans-serif; overflow-wrap: anywhere }
 a { color: inherit }
 img { display: block }
 .wrap { width: 100%; max-width: 1160px; margin: 0 auto; padding: 0 20px }
