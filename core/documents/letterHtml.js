@@ -4,7 +4,7 @@ import { LETTER_PAGE } from './letter.js';
 
 const { margin, top, address, textTop } = LETTER_PAGE;
 
-// The first page has no margin of the engine's, so that the address is placed from the paper's own corner.
+// The page has no margin of its own, so that the address is placed from the paper's own corner.
 const STYLE = trusted(`
   @page { size: A4; margin: 0 }
   * { box-sizing: border-box; -webkit-print-color-adjust: exact; print-color-adjust: exact }

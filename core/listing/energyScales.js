@@ -3,7 +3,7 @@ import { fieldName } from '../language.js';
 import { ENERGY_CLASSES } from '../properties/schemas.js';
 
 // The colours of the certificate's two scales, from A to G, and the classes that are dark enough for white letters.
-const SCALES = {
+export const SCALES = {
   energyClass: { colours: ['#009C6D', '#52B153', '#A5CC74', '#F4E70F', '#F0B50F', '#EB8235', '#D7221F'], dark: 'G' },
   climateClass: {
     colours: ['#A4DBF8', '#8CB4D3', '#7792B1', '#606F8F', '#4D5271', '#393551', '#281B35'],

@@ -3,6 +3,8 @@ import { Liquid, LiquidError } from 'liquidjs';
 const TAGS = ['if', 'unless'];
 const FILTERS = ['default', 'upcase', 'downcase', 'capitalize'];
 const PARSED_KEPT = 200;
+// An escape in a quoted text can make these, which PostgreSQL refuses.
+const UNSTORABLE = /[\0\p{Cs}]/gu;
 
 const engine = new Liquid({
   templates: {},
@@ -53,7 +55,7 @@ export function templateProblems(template, allowed) {
 
 /** `{subject, body}` filled in, or `{stop}` with the reason why not. Values are never read as template text. */
 export function fillTemplate({ subject, body }, values) {
-  const fill = (source) => engine.renderSync(parse(source), values).trim();
+  const fill = (source) => engine.renderSync(parse(source), values).replace(UNSTORABLE, '').trim();
   try {
     return {
       subject: subject ? fill(subject).replace(/\s*\n\s*/g, ' ') : null,

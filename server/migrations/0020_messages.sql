@@ -47,6 +47,7 @@ create index on messages (agency_id, due_at) where due_at is not null;
 create unique index on messages (agency_id, source_ref) where source_ref is not null;
 create index on messages (agency_id, status, created_at, id) where status <> 'sent';
 create index on messages (agency_id, channel, created_at, id) where channel <> 'email';
+create index on messages (agency_id, purpose, created_at, id) where purpose <> 'alert';
 create index on messages (agency_id, hold_reason, created_at, id) where hold_reason is not null;
 create index on messages (property_id, created_at, id) where property_id is not null;
 create index on messages (template_id) where template_id is not null;

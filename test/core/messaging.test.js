@@ -56,6 +56,10 @@ test('a template cannot read a file, loop, or reach past its placeholders', () =
     assert.ok(problemOf(body), body);
 });
 
+test('a template cannot make a character that the database refuses', () => {
+  assert.equal(write('a{{ "\\u0000\\ud800" }}b').body, 'ab');
+});
+
 test('an empty placeholder blocks, unless the template provides for it', () => {
   assert.deepEqual(write('{{ agent.phone }}').stop, { reason: 'unfilled', detail: 'agent.phone' });
   assert.equal(

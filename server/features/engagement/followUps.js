@@ -18,6 +18,8 @@ const TASK = [
 const taskRefOf = (contactId) => `contacts:${contactId}:followUp`;
 
 function askAgent(ctx, { contactId, name, channel, memberId }, stop) {
+  // Whoever a send check bars, such as someone on a do-not-contact list, is not to be chased by hand either.
+  if (ctx.offered('sendChecks').some(({ reason }) => reason === stop.reason)) return null;
   const { language } = ctx.agency;
   const title = say(TASK, language, { name, reason: wordReason({ ...ctx, language }, stop, channel) });
   return ensureTask(

@@ -35,8 +35,8 @@ export async function listMessages(ctx) {
     from: sql`messages g where agency_id = ${ctx.agency.id} ${filtersOf('g', filters)}`,
     orderBy: ['g.created_at', 'g.id'],
     descending: true,
-    // The rare statuses and channels have indexes of their own.
-    replan: Boolean(filters.status ?? filters.channel),
+    // The rarer values have indexes of their own.
+    replan: Boolean(filters.status ?? filters.channel ?? filters.purpose),
   });
   return { items: items.map((message) => toAnswer(ctx, message)), nextCursor };
 }

@@ -182,9 +182,10 @@ export default {
       'Tant que l’exploitant du réseau n’a pas validé votre agence, ce quota est partagé avec les autres nouvelles agences. Votre propre serveur n’en a pas.',
     ],
     inboundHint: [
-      'Have the gateway send replies and STOP to this secret address:',
-      'La passerelle doit envoyer les réponses et les STOP à cette adresse secrète :',
+      'Have the gateway send replies and STOP to your agency’s secret address.',
+      'La passerelle doit envoyer les réponses et les STOP à l’adresse secrète de votre agence.',
     ],
+    shareInbound: ['Copy or share the address', 'Copier ou partager l’adresse'],
     sendTest: ['Send the test', 'Envoyer le test'],
     tested: ['Test sent to {{to}}', 'Test envoyé à {{to}}'],
     passwordKept: ['One is saved. Leave this empty to keep it.', 'Déjà enregistré. Laissez vide pour le conserver.'],

@@ -16,10 +16,11 @@ export function StatusPill({ message: { status, channel, holdReason = 'toPost' }
 
 /** In a contact's own list, `nameless` leads with what the message is for. */
 export default function MessageCard({ message, nameless }) {
-  const { label, moment } = useWords();
+  const { label, day, time } = useWords();
   const navigation = useNavigation();
   const { id, name, channel, purpose, subject, body, status, holdReason, holdText, error } = message;
   const reason = holdReason ? holdReason !== 'toPost' && holdText : error;
+  const at = message.sentAt ?? message.createdAt;
   const kind = label('messagePurpose', purpose);
   const gist = subject ?? body ?? (nameless ? null : kind);
 
@@ -28,6 +29,7 @@ export default function MessageCard({ message, nameless }) {
       <ListRow
         leading={<IconTile round size={42} {...CHANNEL_LOOKS[channel]} />}
         title={nameless ? kind : name}
+        trailing={null}
         onPress={() => navigation.push('Message', { id })}
       >
         {gist ? (
@@ -42,7 +44,7 @@ export default function MessageCard({ message, nameless }) {
         ) : null}
         <Row wrap>
           <StatusPill message={message} />
-          <Text as="caption">{`${label('channel', channel)} · ${moment(message.sentAt ?? message.createdAt)}`}</Text>
+          <Text as="caption">{`${label('channel', channel)} · ${day(at) === day(new Date()) ? time(at) : day(at)}`}</Text>
         </Row>
       </ListRow>
     </Card>

@@ -22,10 +22,12 @@ export default function ReportContent({ report }) {
       <Grid>
         {figures.map(({ name, value, known }) => (
           <Stack key={name} gap="none" pad="md" style={styles.tile}>
+            <Text as="label" ink="text">
+              {name}
+            </Text>
             <Text as={known ? 'figure' : 'detail'} ink={known ? 'brand' : 'muted'} style={styles.figure}>
               {value}
             </Text>
-            <Text as="label">{name}</Text>
           </Stack>
         ))}
       </Grid>

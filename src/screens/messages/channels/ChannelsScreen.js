@@ -19,6 +19,7 @@ import {
 } from '../../../components/index.js';
 import { FormSheet, TextField, useAppForm } from '../../../forms/index.js';
 import { useWords } from '../../../i18n/useWords.js';
+import { useDevice } from '../../../lib/device.js';
 import { useChannels } from '../../../queries/messages.js';
 import { useMe } from '../../../queries/session.js';
 import { useSend } from '../../../queries/useSend.js';
@@ -51,6 +52,17 @@ function Quota({ quota: { approved, limit, used } }) {
       <Text as="caption">{words}</Text>
       {approved ? null : <Notice tone="orange" text={t('channels.unapproved')} />}
     </Stack>
+  );
+}
+
+function InboundAddress({ url }) {
+  const { t } = useWords();
+  const { links } = useDevice();
+  const [share] = useAction(() => links.share(url));
+  return (
+    <Notice icon="key-outline" text={t('channels.inboundHint')}>
+      <Button small kind="plain" icon="share-outline" title={t('channels.shareInbound')} onPress={share} />
+    </Notice>
   );
 }
 
@@ -117,15 +129,7 @@ export default function ChannelsScreen({ navigation }) {
                 test={() => show((close) => <SmsTestSheet onClose={close} />)}
                 onEdit={onEdit}
               >
-                {sms ? (
-                  <Notice icon="key-outline" text={t('channels.inboundHint')}>
-                    <Row>
-                      <Text as="label" ink="text" selectable grow>
-                        {sms.inboundUrl}
-                      </Text>
-                    </Row>
-                  </Notice>
-                ) : null}
+                {sms ? <InboundAddress url={sms.inboundUrl} /> : null}
               </ChannelCard>
               <ChannelCard channel="fax" server={fax?.faxDomain} onEdit={onEdit} />
             </Stack>
