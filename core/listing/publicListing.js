@@ -70,11 +70,7 @@ const CELLS_PER_DEGREE = 200;
 // A cell's centre, not a random shift, which many readings would average away.
 const blur = (degrees) => (Math.floor(degrees * CELLS_PER_DEGREE) + 0.5) / CELLS_PER_DEGREE;
 
-function pick(record, fields) {
-  const picked = {};
-  for (const field of fields) picked[field] = record[field] ?? null;
-  return picked;
-}
+const pick = (record, fields) => Object.fromEntries(fields.map((field) => [field, record[field] ?? null]));
 
 function placeOf({ showExactAddress, address, lat, lng, precision }) {
   const placed = typeof lat === 'number';
@@ -92,13 +88,10 @@ function feesOf({ transaction, price }, mandate) {
 
 /** The one view of a property that alerts, portals, the website, print and partners get. `mandate` and `agent` may be null. */
 export function publicListing({ property, mandate, agency, agent }) {
-  return {
-    ...pick(property, PUBLIC_FACTS),
-    ...placeOf(property),
-    ...feesOf(property, mandate),
+  return Object.assign(pick(property, PUBLIC_FACTS), placeOf(property), feesOf(property, mandate), {
     mandateNumber: mandate?.number ?? null,
     exclusive: mandate?.kind === 'exclusive',
     agency: pick(agency, PUBLIC_AGENCY_FACTS),
     agent: agent ? pick(agent, PUBLIC_AGENT_FACTS) : null,
-  };
+  });
 }

@@ -1,3 +1,4 @@
+import { later } from '@linteau/core/dates.js';
 import { ADVERTISED_STATUSES } from '@linteau/core/listing/ads.js';
 import { PRINT, WEBSITE } from '@linteau/core/listing/schemas.js';
 import { inAgency, takeTurn } from '../../platform/context.js';
@@ -8,7 +9,7 @@ import { watchLastAd } from './lastAd.js';
 import { scheduleUploads } from './schedule.js';
 import { reviseAds } from './versions.js';
 
-const BATCH = 250;
+const BATCH = 100;
 const REVIEW_QUEUE = 'adReviews';
 const UNPUBLISHED = { enabled: true, versionId: null, shownVersionId: null, missing: [], lastPushAt: null };
 
@@ -136,18 +137,27 @@ export async function reviewStock(ctx) {
   if (due > 0) await nudge(ctx.db, REVIEW_QUEUE);
 }
 
+async function reviewDue(ctx) {
+  await takePublishingTurn(ctx);
+  const due = await ctx.db.all(sql`
+    select property_id from listings where agency_id = ${ctx.agency.id} and due_at <= ${ctx.now} order by due_at limit ${BATCH}`);
+  await publish(
+    ctx,
+    due.map(({ propertyId }) => propertyId),
+  );
+}
+
 async function reviewNext(services) {
   const first = await services.db.one(
     sql`select agency_id from listings where due_at <= ${services.clock()} order by due_at limit 1`,
   );
   if (!first) return false;
-  await inAgency(services, first.agencyId, async (ctx) => {
-    await takePublishingTurn(ctx);
-    const due = await ctx.db.all(sql`
-      select property_id from listings where agency_id = ${ctx.agency.id} and due_at <= ${ctx.now} order by due_at limit ${BATCH}`);
-    await publish(
-      ctx,
-      due.map(({ propertyId }) => propertyId),
+  await inAgency(services, first.agencyId, reviewDue).catch((err) => {
+    services.log.error({ err, agencyId: first.agencyId }, 'review of ads failed');
+    // To the back of the line, so that other agencies go on.
+    const now = services.clock();
+    return services.db.run(
+      sql`update listings set due_at = ${later(now, 1, 'minute')} where agency_id = ${first.agencyId} and due_at <= ${now}`,
     );
   });
   return true;
