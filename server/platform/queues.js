@@ -7,7 +7,7 @@ import { empty, raw, sql } from './sql.js';
 const LEASE_SECONDS = 30;
 
 export const nudgeCall = (queueName, afterSeconds = 0) =>
-  sql`(graphile_worker.add_job(${queueName}, max_attempts => 1, run_at => now() + make_interval(secs => ${afterSeconds}))).id`;
+  sql`(graphile_worker.add_job(${queueName}, max_attempts => 1, run_at => clock_timestamp() + make_interval(secs => ${afterSeconds}))).id`;
 
 /** Wakes a queue once the transaction has committed. */
 export const nudge = (db, queueName, afterSeconds) => db.run(sql`select ${nudgeCall(queueName, afterSeconds)}`);

@@ -5,11 +5,8 @@ import { sql } from '../../platform/sql.js';
 
 export const UPLOAD_QUEUE = 'uploads';
 
-// A nudge counts from the start of its transaction, and one that comes early finds nothing due.
-const NUDGE_MARGIN_SECONDS = 0.1;
-
 export const wakeUploadsAt = ({ db, now }, dueAt) =>
-  nudge(db, UPLOAD_QUEUE, (Date.parse(dueAt) - Date.parse(now)) / 1000 + NUDGE_MARGIN_SECONDS);
+  nudge(db, UPLOAD_QUEUE, (Date.parse(dueAt) - Date.parse(now)) / 1000);
 
 /** Books an upload for these accounts. One that is uploading now looks for more work when it has done. */
 export async function scheduleUploads(ctx, accountIds, { afterSeconds = BURST.quietSeconds } = {}) {
