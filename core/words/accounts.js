@@ -2,6 +2,11 @@ export default {
   refusals: {
     wrong_credentials: [401, 'Wrong e-mail or password.', 'E-mail ou mot de passe incorrect.'],
     agency_required: [403, 'Create or join an agency first.', 'Créez ou rejoignez d’abord une agence.'],
+    domain_not_allowed: [
+      403,
+      'Only an address of this network can create an agency. Ask a manager for an invite instead.',
+      'Seule une adresse de ce réseau peut créer une agence. Demandez plutôt une invitation à un responsable.',
+    ],
     already_member: [409, 'You already belong to an agency.', 'Vous appartenez déjà à une agence.'],
     last_manager: [
       409,

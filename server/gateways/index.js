@@ -1,3 +1,4 @@
+import { createDatabaseDump } from './databaseDump.js';
 import { createFileTransfer } from './fileTransfer.js';
 import { createGuard } from './guard.js';
 import { createHttpGateway } from './http.js';
@@ -17,6 +18,7 @@ export async function createGateways(settings) {
     mail: createMailGateway(settings, guard),
     sms: createSmsGateway(http),
     pdf: createPdfGateway(),
+    databaseDump: createDatabaseDump(settings),
     media: await openMediaStore(settings),
   };
 }

@@ -66,6 +66,7 @@ export function createMailGateway({ smtpUrl, mailFrom }, guard) {
         throw error;
       }
     },
+    isReachable: () => network.verify().catch(() => false),
     close() {
       network.close();
       [...ownPools.keys()].forEach(closePool);

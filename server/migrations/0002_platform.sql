@@ -30,12 +30,13 @@ create index on events (subject_id, id) where subject_id is not null;
 
 create table pending_reactions (
   id bigint generated always as identity primary key,
+  agency_id uuid not null,
   event_id bigint not null,
   reaction text not null,
   attempts integer not null default 0,
   due_at timestamptz not null
 );
-create index on pending_reactions (due_at, id);
+create index on pending_reactions (agency_id, due_at, id);
 
 create table daily_runs (
   agency_id uuid primary key references agencies,

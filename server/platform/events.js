@@ -2,6 +2,7 @@ import { later } from '@linteau/core/dates.js';
 import { agencyContext } from './context.js';
 import { nudgeCall } from './queues.js';
 import { sql, valuesOf } from './sql.js';
+import { inTurns } from './turns.js';
 
 const MAX_RETRY_SECONDS = 3600;
 
@@ -24,8 +25,8 @@ export function recordEvent(ctx, kind, { subjectId = null, propertyId = null, co
   const names = ctx.reactions.startedBy(event);
   if (names.length === 0) return ctx.db.run(insert);
   return ctx.db.run(sql`
-    with event as (${insert} returning id, at),
-    pending as (insert into pending_reactions (event_id, reaction, due_at) select id, unnest(${names}::text[]), at from event)
+    with event as (${insert} returning agency_id, id, at),
+    pending as (insert into pending_reactions (agency_id, event_id, reaction, due_at) select agency_id, id, unnest(${names}::text[]), at from event)
     select ${nudgeCall('reactions')}`);
 }
 
@@ -45,13 +46,13 @@ export const touches =
     !data.changes || fields.some((field) => field in data.changes);
 
 // A reaction commits together with the removal of its row, so it happens exactly once, whatever is killed when.
-const runNextReaction = (services) =>
+const runNextReaction = (services, agencyId) =>
   services.db.transaction(async (db) => {
     const now = services.clock();
     const pending = await db.one(sql`
       select r.id as pending_id, r.reaction, r.attempts,
         e.id, e.agency_id, e.kind, e.subject_id, e.property_id, e.contact_id, e.member_id, e.data, e.at
-      from (select * from pending_reactions where due_at <= ${now} order by due_at, id limit 1 for update skip locked) r
+      from (select * from pending_reactions where agency_id = ${agencyId} and due_at <= ${now} order by due_at, id limit 1 for update skip locked) r
       join events e on e.id = r.event_id`);
     if (!pending) return false;
 
@@ -71,4 +72,8 @@ const runNextReaction = (services) =>
     return true;
   });
 
-export const reactionQueue = { name: 'reactions', lanes: 3, runNext: runNextReaction };
+export const reactionQueue = {
+  name: 'reactions',
+  lanes: 3,
+  runNext: inTurns('pending_reactions', runNextReaction, { lanesPerAgency: 2 }),
+};

@@ -25,6 +25,10 @@ const SETTINGS = {
   MAIL_DAILY_QUOTA: [count(1, 10_000_000).default(2000), 'a number of e-mails a day, from 1'],
   MEDIA_DIR: [z.string().transform((path) => resolve(path)), 'a folder for photos and PDFs'],
   ALLOWED_PRIVATE_HOSTS: [commaList.default([]), 'a comma-separated list of hosts'],
+  AGENCY_EMAIL_DOMAINS: [
+    commaList.pipe(z.array(z.hostname())).default([]),
+    'a comma-separated list of domains, such as example.fr',
+  ],
   TRUSTED_PROXIES: [
     commaList.pipe(z.array(z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()]))).default(['127.0.0.1', '::1']),
     'a comma-separated list of IP addresses or ranges',

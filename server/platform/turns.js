@@ -7,7 +7,7 @@ const LOWEST_ID = '00000000-0000-0000-0000-000000000000';
  * A queue's `runNext` that serves agencies in rotation, and lets none take every lane, so that neither a long backlog
  * nor a dead server holds up the others. The table needs an index on `(agency_id, due_at)`.
  */
-export function leaseInTurns(table, work, { lanesPerAgency }) {
+export function inTurns(table, runNextOf, { lanesPerAgency }) {
   const lanesOf = new Map();
   let lastServed = LOWEST_ID;
   const isFull = (agencyId) => lanesOf.get(agencyId) >= lanesPerAgency;
@@ -28,7 +28,7 @@ export function leaseInTurns(table, work, { lanesPerAgency }) {
     lastServed = agencyId;
     count(agencyId, 1);
     try {
-      return await leaseNext(services, table, (row) => work(services, row), sql`and agency_id = ${agencyId}`);
+      return await runNextOf(services, agencyId);
     } finally {
       count(agencyId, -1);
     }
@@ -44,3 +44,11 @@ export function leaseInTurns(table, work, { lanesPerAgency }) {
     }
   };
 }
+
+/** The same rotation for rows that are leased, each handed to `work(services, row)`. */
+export const leaseInTurns = (table, work, options) =>
+  inTurns(
+    table,
+    (services, agencyId) => leaseNext(services, table, (row) => work(services, row), sql`and agency_id = ${agencyId}`),
+    options,
+  );

@@ -32,6 +32,9 @@ export async function readMe(ctx) {
 
 export async function createAgency(ctx) {
   if (ctx.member) throw new Refusal('already_member');
+  const { agencyEmailDomains: domains } = ctx.settings;
+  if (domains.length > 0 && !domains.includes(ctx.user.email.split('@').at(-1)))
+    throw new Refusal('domain_not_allowed');
   const values = valuesOf({ ...ctx.body, websiteFeedToken: randomToken(), createdAt: ctx.now });
   const agency = await ctx.db.one(sql`insert into agencies as a ${values} returning ${COLUMNS}`);
   await addMember(ctx, { agencyId: agency.id, role: 'manager' });

@@ -12,5 +12,13 @@ export const jsonAnswer = (body, status) =>
 export const toAnswer = (result, { status = 200 }) =>
   result instanceof RawAnswer ? result : jsonAnswer(JSON.stringify(result ?? {}), status);
 
+/** A page loosens the first of these for itself. */
+const SAFE_HEADERS = {
+  'content-security-policy': "default-src 'none'; frame-ancestors 'none'",
+  'referrer-policy': 'no-referrer',
+  'strict-transport-security': 'max-age=31536000',
+  'x-content-type-options': 'nosniff',
+};
+
 export const sendAnswer = (reply, { status, type, headers, body }) =>
-  reply.code(status).type(type).header('x-content-type-options', 'nosniff').headers(headers).send(body);
+  reply.code(status).type(type).headers(SAFE_HEADERS).headers(headers).send(body);
