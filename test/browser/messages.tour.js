@@ -60,20 +60,9 @@ test('templates and channels', async ({ phone }) => {
   await phone.picture('channels-sms-other');
 });
 
-test('a contact’s messages and the seller report', async ({ phone }) => {
+test('the seller report, and a contact’s messages', async ({ phone }) => {
   const { t } = phone;
   const toTop = (locator) => locator.evaluate((node) => node.scrollIntoView());
-  await phone.openTab(t('contacts.title'));
-  await phone.fill({ [t('contacts.search')]: 'faure' });
-  await phone.tap(/^Juliette Faure/);
-  await phone.tap(t('replies.log'));
-  await phone.picture('messages-log-reply');
-  await phone.tap(t('common.close'));
-  await phone.openTab(t('messages.title'));
-  await toTop(phone.button(/Votre visite/));
-  await phone.picture('messages-of-contact');
-  await phone.back();
-
   await phone.openTab(t('properties.title'));
   await phone.fill({ [t('properties.search')]: 'crebillon' });
   await phone.tap(/Graslin/);
@@ -83,4 +72,16 @@ test('a contact’s messages and the seller report', async ({ phone }) => {
   await phone.picture('report');
   await phone.tap(new RegExp(t('reports.byHand')));
   await phone.picture('report-past');
+  await phone.tap(t('common.close'));
+  await phone.back();
+
+  await phone.openTab(t('contacts.title'));
+  await phone.fill({ [t('contacts.search')]: 'faure' });
+  await phone.tap(/^Juliette Faure/);
+  await phone.tap(t('replies.log'));
+  await phone.picture('messages-log-reply');
+  await phone.tap(t('common.close'));
+  await phone.openTab(t('messages.title'));
+  await toTop(phone.button(/Votre visite/));
+  await phone.picture('messages-of-contact');
 });

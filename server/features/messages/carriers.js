@@ -23,9 +23,11 @@ const inlinePhoto = async (ctx, key) => ({
   content: await readPhoto(ctx, key, 'thumb'),
 });
 
+export const dataAddressOf = async (ctx, key) =>
+  key && `data:image/jpeg;base64,${(await readPhoto(ctx, key, 'thumb')).toString('base64')}`;
+
 export async function renderLetter(ctx, parcel) {
-  const { logoKey } = parcel.agency;
-  const logo = logoKey && `data:image/jpeg;base64,${(await readPhoto(ctx, logoKey, 'thumb')).toString('base64')}`;
+  const logo = await dataAddressOf(ctx, parcel.agency.logoKey);
   return ctx.gateways.pdf.render(letterPdf(letterOf(parcel), logo));
 }
 

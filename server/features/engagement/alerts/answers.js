@@ -5,10 +5,10 @@ import { label, say } from '@linteau/core/language.js';
 import { takeTurn } from '../../../platform/context.js';
 import { sql } from '../../../platform/sql.js';
 import { setMatchState } from '../../matching/answers.js';
+import { dataAddressOf } from '../../messages/carriers.js';
 import { signedPage } from '../../messages/links.js';
 import { logReply } from '../../messages/replies.js';
 import { readListings } from '../../portfolio/listings.js';
-import { readPhoto } from '../../portfolio/photos/service.js';
 import { ensureTask } from '../../tasks/automatic.js';
 
 const ANSWERS = ['interested', 'rejected'];
@@ -74,8 +74,7 @@ async function pageOf(ctx, listing, state, { offered, main }) {
     main: answer === main,
   }));
   if (!isOnOffer(listing)) return { title, text, buttons };
-  const [key] = listing.photoKeys;
-  const photo = key && `data:image/jpeg;base64,${(await readPhoto(ctx, key, 'thumb')).toString('base64')}`;
+  const photo = await dataAddressOf(ctx, listing.photoKeys[0]);
   return { title, text, buttons, below: listingMarkup(listing, photo) };
 }
 
