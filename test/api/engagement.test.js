@@ -191,3 +191,24 @@ test('a report counts what happened, names no visitor, and never passes off an u
   );
   assertHas(await manager.get(`/properties/${propertyId}/seller-report`), { enquiries: 3 });
 });
+
+test('a report gives views and where the ad is shown, once the ad has a page', async () => {
+  const { id } = await addAvailableFlat(manager, { type: 'land' });
+  const preview = () => world.settle().then(() => manager.get(`/properties/${id}/seller-report`));
+  assertHas(await preview(), { views: null, shownOn: [] });
+  await manager.patch('/agency', { feeScheduleUrl: 'https://port.example/honoraires' });
+  assertHas(await preview(), { views: 0, shownOn: ['Site de l’agence'] });
+});
+
+test('no agent is asked to chase a buyer whom a send check bars', async (t) => {
+  const barred = {
+    reason: 'barred',
+    words: ['barred', 'exclu'],
+    appliesTo: (ctx, messages) => messages.map(() => true),
+  };
+  t.mock.method(world.services, 'offered', (key) => (key === 'sendChecks' ? [barred] : offered(key)));
+  const buyer = await addSilent(31, byMail('barred'));
+  await world.runDaily();
+  assertHas((await messagesOf(buyer))[0], { status: 'failed', error: 'barred' });
+  assert.deepEqual(await openTasksOf(buyer), []);
+});
