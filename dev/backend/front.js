@@ -23,10 +23,9 @@ export async function startFront({ port, environment, standIns, app }) {
       .type('text/html; charset=utf-8')
       .send(String(markup`<!doctype html><title>Stand-ins</title><ul>${links}</ul>`));
   });
+  const towns = gazetteer().all();
   front.get('/dev/towns', ({ query }) =>
-    gazetteer()
-      .communes.filter((town) => town.precision === 'commune' && isWithin(town, query))
-      .slice(0, TOWNS_NAMED),
+    towns.filter((town) => town.precision === 'commune' && isWithin(town, query)).slice(0, TOWNS_NAMED),
   );
   front.post('/dev/daily', () => runNode(['server/admin.js', 'daily'], { env: environment }).then(() => ({})));
 

@@ -8,6 +8,7 @@ import { useField } from './Field.js';
 import { TextField } from './TextField.js';
 
 const SUGGESTIONS_SHOWN = 4;
+const HOUSE_NUMBER = /^\d{1,4}( ?(bis|ter|[a-c]))?(?=[\s,])/i;
 
 /** Chips for the places that `typed` may mean. One that it already spells out is left out, unless `keepTyped`. */
 export function PlaceSuggestions({ typed, keepTyped, onPick }) {
@@ -29,8 +30,10 @@ export function PlaceSuggestions({ typed, keepTyped, onPick }) {
   );
 }
 
-/** A town completes the street that was typed before it. A street replaces the whole. */
+/** A town completes the street that was typed before it, and a street keeps the number. A house replaces the whole. */
 export function completeAddress(typed, place) {
+  if (place.precision === 'street')
+    return [HOUSE_NUMBER.exec(typed.trim())?.[0], place.label].filter(Boolean).join(' ');
   if (!isApproximate(place)) return place.label;
   const townWords = fold(place.label).split(' ');
   const isOfTown = (word) =>

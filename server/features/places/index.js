@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { latitude, line, longitude, pageOf } from '@linteau/core/fields.js';
 import { PRECISIONS } from '@linteau/core/geo.js';
 import { suggestPlaces } from './geocoder.js';
+import { importAddresses } from './importAddresses.js';
 
 const placeAnswer = z.object({
   label: z.string(),
@@ -14,6 +15,7 @@ const placeAnswer = z.object({
 });
 
 export default {
+  commands: [importAddresses],
   routes: [
     {
       method: 'GET',

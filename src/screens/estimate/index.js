@@ -1,1 +1,10 @@
-export default {};
+import EstimateFormScreen from './EstimateFormScreen.js';
+import EstimateScreen from './EstimateScreen.js';
+import PropertyEstimate from './PropertyEstimate.js';
+import { ESTIMATE_LOOK } from './Valuation.js';
+
+export default {
+  screens: { EstimateForm: EstimateFormScreen, Estimate: EstimateScreen },
+  moreTiles: [{ order: 30, title: 'estimate.title', hint: 'estimate.hint', ...ESTIMATE_LOOK, opens: ['EstimateForm'] }],
+  propertyTabs: [{ order: 40, name: 'estimate', title: 'estimate.title', Pane: PropertyEstimate }],
+};

@@ -1,0 +1,115 @@
+// Chosen on the sales of one city, and checked on others by `npm run test:reference`. Nothing here belongs to a town.
+
+/** A comparable's weight halves at `nearKm`, and falls to a quarter at a log ratio of surfaces of `sizeGap`. */
+const WEIGHT = {
+  nearKm: 0.04,
+  distancePower: 1.6,
+  sameBuilding: 4,
+  sizeGap: 0.5,
+  aRoomApart: 0.94,
+  halfLifeYears: 0.8,
+};
+/** Slopes are read from a wider circle. A prior is how much evidence it takes to halve the pull of the usual slope. */
+const SLOPES = { nearKm: 0.65, sizeGap: 0.5, outlier: 0.3, usualBySize: -0.15, sizePrior: 1.5, agePrior: 10 };
+/** In log ratios of prices. The range runs from `below` mean errors under the figure to `above` over it. */
+const ERRORS = { outlier: 0.3, usual: 0.18, prior: 2, below: 1.55, above: 1.5 };
+
+const YEAR_MS = 365.25 * 86_400_000;
+const ROUNDS = 4;
+
+const fading = (gap, scale) => 1 / (1 + (gap / scale) ** 2);
+
+function weightedMean(points, valueOf, weightOf) {
+  let [sum, total] = [0, 0];
+  for (const point of points) {
+    const weight = weightOf(point);
+    sum += weight * valueOf(point);
+    total += weight;
+  }
+  return sum / total;
+}
+
+/** How much a comparable counts: more when it is near, in the same building, of the same size and recent. */
+function weightOf({ km, sameBuilding, rooms }, { size, age }, subject) {
+  const roomsApart = subject.rooms && rooms ? Math.min(2, Math.abs(subject.rooms - rooms)) : 0;
+  return (
+    ((sameBuilding ? WEIGHT.sameBuilding : 1 / (1 + (km / WEIGHT.nearKm) ** WEIGHT.distancePower)) *
+      fading(size, WEIGHT.sizeGap) ** 2 *
+      WEIGHT.aRoomApart ** roomsApart) /
+    2 ** (age / WEIGHT.halfLifeYears)
+  );
+}
+
+/** Comparables with their `weight`, and in logarithms their price per m² (`level`) and `size` against the subject's. */
+export function weigh(comparables, subject) {
+  const [now, ages] = [Date.parse(subject.date), new Map()];
+  return comparables.map((comparable) => {
+    const { date, price, surfaceM2 } = comparable;
+    if (!ages.has(date)) ages.set(date, (now - Date.parse(date)) / YEAR_MS);
+    const point = {
+      comparable,
+      level: Math.log(price / surfaceM2),
+      size: Math.log(surfaceM2 / subject.surfaceM2),
+      age: ages.get(date),
+      weight: 0,
+    };
+    point.weight = weightOf(comparable, point, subject);
+    return point;
+  });
+}
+
+/** How the price per m² moves with size and with time here, by ridge regression. Few comparables give the usual slopes. */
+function slopesOf(points, median) {
+  const sums = { total: 0, size: 0, age: 0, level: 0, sizes: 0, ages: 0, sizeLevel: 0, ageLevel: 0, sizeAge: 0 };
+  for (const { comparable, size, age, level } of points) {
+    const weight =
+      fading(comparable.km, SLOPES.nearKm) *
+      fading(size, SLOPES.sizeGap) *
+      Math.min(1, SLOPES.outlier / Math.abs(level - median));
+    sums.total += weight;
+    sums.size += weight * size;
+    sums.age += weight * age;
+    sums.level += weight * level;
+    sums.sizes += weight * size * size;
+    sums.ages += weight * age * age;
+    sums.sizeLevel += weight * size * level;
+    sums.ageLevel += weight * age * level;
+    sums.sizeAge += weight * size * age;
+  }
+  const centred = (product, left, right) => sums[product] - (sums[left] * sums[right]) / sums.total;
+  const bySize =
+    (centred('sizeLevel', 'size', 'level') + SLOPES.sizePrior * SLOPES.usualBySize) /
+    (centred('sizes', 'size', 'size') + SLOPES.sizePrior);
+  const byAge =
+    (centred('ageLevel', 'age', 'level') - bySize * centred('sizeAge', 'size', 'age')) /
+    (centred('ages', 'age', 'age') + SLOPES.agePrior);
+  return { bySize, byAge };
+}
+
+/**
+ * The refined `{price, low, high}` from weighed comparables and their median price per m². Each is brought to the
+ * subject's size and date, and those far from the rest fade. Eight prices in ten should fall within the range.
+ */
+export function refine(points, medianPerM2, { surfaceM2 }) {
+  const median = Math.log(medianPerM2);
+  const { bySize, byAge } = slopesOf(points, median);
+  const adjusted = ({ level, size, age }) => level - bySize * size - byAge * age;
+
+  let centre = weightedMean(points, adjusted, ({ weight }) => weight);
+  for (let round = 0; round < ROUNDS; round += 1) {
+    const last = centre;
+    centre = weightedMean(points, adjusted, (point) => point.weight * fading(adjusted(point) - last, ERRORS.outlier));
+  }
+
+  const total = points.reduce((sum, { weight }) => sum + weight, 0);
+  const worth = total ** 2 / points.reduce((sum, { weight }) => sum + weight ** 2, 0);
+  const seen = weightedMean(
+    points,
+    (point) => Math.min(3 * ERRORS.usual, Math.abs(adjusted(point) - centre)),
+    ({ weight }) => weight,
+  );
+  // A few comparables may agree by chance, so their spread is drawn towards the usual one.
+  const error = (seen * worth + ERRORS.usual * ERRORS.prior) / (worth + ERRORS.prior - 1);
+  const priceAt = (errors) => Math.round(Number((Math.exp(centre + errors * error) * surfaceM2).toPrecision(4)));
+  return { price: priceAt(0), low: priceAt(-ERRORS.below), high: priceAt(ERRORS.above) };
+}
