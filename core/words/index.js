@@ -5,8 +5,9 @@ import messages from './messages.js';
 import portfolio from './portfolio.js';
 import prospecting from './prospecting.js';
 import publishing from './publishing.js';
+import sharing from './sharing.js';
 
-export const WORD_LISTS = [common, accounts, portfolio, messages, agenda, publishing, prospecting];
+export const WORD_LISTS = [common, accounts, portfolio, messages, agenda, publishing, prospecting, sharing];
 
 const gather = (part) => Object.assign({}, ...WORD_LISTS.map((list) => list[part]));
 

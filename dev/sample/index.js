@@ -6,6 +6,7 @@ import { seedEstimate } from './estimate.js';
 import { seedMessages } from './messages.js';
 import { seedProspecting } from './prospecting.js';
 import { seedPublishing } from './publishing.js';
+import { seedSharing } from './sharing.js';
 import { seedStock } from './stock.js';
 
 const TIME_ZONE = 'Europe/Paris';
@@ -20,6 +21,7 @@ const STEPS = [
   seedPublishing,
   seedEstimate,
   seedProspecting,
+  seedSharing,
 ];
 
 /** Two agencies in Nantes, entered through the API over the past weeks. Every person in them is invented. */

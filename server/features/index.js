@@ -11,6 +11,7 @@ import places from './places/index.js';
 import portfolio from './portfolio/index.js';
 import prospecting from './prospecting/index.js';
 import publishing from './publishing/index.js';
+import sharing from './sharing/index.js';
 import tasks from './tasks/index.js';
 import todayOf from './today/index.js';
 import website from './website/index.js';
@@ -27,6 +28,7 @@ const LAYERS = [
   estimates,
   publishing,
   website,
+  sharing,
   matching,
   engagement,
   prospecting,

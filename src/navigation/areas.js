@@ -16,6 +16,7 @@ import publishing from '../screens/publishing/index.js';
 import reports from '../screens/reports/index.js';
 import searches from '../screens/searches/index.js';
 import settings from '../screens/settings/index.js';
+import sharing from '../screens/sharing/index.js';
 import sync from '../screens/sync/index.js';
 import tasks from '../screens/tasks/index.js';
 import today from '../screens/today/index.js';
@@ -42,6 +43,7 @@ const AREAS = [
   histories,
   estimate,
   prospecting,
+  sharing,
 ];
 
 /** All that the areas list under one key, by their `order`. docs/architecture.md lists the keys. */

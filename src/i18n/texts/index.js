@@ -14,6 +14,7 @@ import prospecting from './prospecting.js';
 import publishing from './publishing.js';
 import reports from './reports.js';
 import settings from './settings.js';
+import sharing from './sharing.js';
 import sync from './sync.js';
 import tasks from './tasks.js';
 import today from './today.js';
@@ -38,6 +39,7 @@ export const TEXT_FILES = [
   histories,
   estimate,
   prospecting,
+  sharing,
 ];
 
 /** Every text of the app, as `[English, French]`. What the server also says is in core/words. */
