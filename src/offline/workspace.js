@@ -10,6 +10,9 @@ import { serverShelf } from './shelf.js';
 // Matches, alerts and tasks are made by jobs just after a write, so screens look a second time.
 const SECOND_LOOK_MS = 1200;
 
+/** All that a queued edit or a job can change. */
+const RECORDS = { predicate: ({ queryKey }) => queryKey[0] !== 'members' };
+
 const QUERY_DEFAULTS = {
   networkMode: 'always',
   gcTime: Infinity,
@@ -32,10 +35,10 @@ export async function openWorkspace({ device, token, member, language, onUnautho
   let secondLook;
   let changed = false;
 
-  function refresh() {
+  function refresh(filters = {}) {
     clearTimeout(secondLook);
-    secondLook = setTimeout(() => queryClient.invalidateQueries({}, { cancelRefetch: false }), SECOND_LOOK_MS);
-    return queryClient.invalidateQueries();
+    secondLook = setTimeout(() => queryClient.invalidateQueries(RECORDS, { cancelRefetch: false }), SECOND_LOOK_MS);
+    return queryClient.invalidateQueries(filters);
   }
 
   async function onApplied(entry, answer) {
@@ -45,7 +48,7 @@ export async function openWorkspace({ device, token, member, language, onUnautho
   }
 
   function refreshIfChanged() {
-    if (changed) refresh();
+    if (changed) refresh(RECORDS);
     changed = false;
   }
 

@@ -1,3 +1,4 @@
+import { TeamReader } from '../../queries/team.js';
 import AgencyFormScreen from './AgencyFormScreen.js';
 import { ContactOwnerRow, PropertyOwnerRow } from './OwnerRows.js';
 import PasswordScreen from './PasswordScreen.js';
@@ -62,6 +63,7 @@ export default {
       opens: ['Team'],
     },
   ],
+  backgroundWork: [{ order: 0, Worker: TeamReader }],
   propertyRows: [{ order: 90, Row: PropertyOwnerRow }],
   contactRows: [{ order: 80, Row: ContactOwnerRow }],
 };
