@@ -9,9 +9,9 @@ const SUFFIX_WORDS = { bis: 'b', ter: 't', quater: 'q', quinquies: 'c' };
 
 /** What finds a door inside a building, and says nothing of where the building is. */
 const INDOORS = [
+  /\b(\d+ ?(er|ere|e|eme|ieme) (etage|etg)|rdc|rez de chaussee)( porte)?( gauche| droite| face)?\b/g,
   /\b(appartement|appart|appt|apt|app|logement|lgt|studio|chambre|bureau|boite|porte|lot|etage|etg) (no? )?[a-z]?\d+[a-z]?\b/g,
   /(?<!\b(?:de|du|l) )\b(batiment|bat|bt|escalier|esc|entree|hall|bloc) (no? )?([a-z]?\d+|[a-z])\b/g,
-  /\b(\d+ ?(er|ere|e|eme|ieme)? (etage|etg)|rdc|rez de chaussee)( porte)?( gauche| droite| face)?\b/g,
 ];
 
 /** "12 bis" and "12 B" are one house. */
