@@ -53,6 +53,8 @@ export const contactAnswer = z.object({
   consentProofs,
   lastActivityAt: instant,
   inactive: z.boolean(),
+  /** Their number or their e-mail is on the do-not-contact list. */
+  doNotContact: z.boolean(),
   createdAt: instant,
   updatedAt: instant,
 });
@@ -74,6 +76,7 @@ export function newContact({ consentSource: source, ...input }, { member, now })
     ...withConsentProofs({}, input, { source, now }),
     lastActivityAt: input.lastActivityAt && input.lastActivityAt < now ? input.lastActivityAt : now,
     inactive: false,
+    doNotContact: false,
     createdAt: now,
     updatedAt: now,
   };

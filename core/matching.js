@@ -93,5 +93,11 @@ export const matchAnswer = z.object({
   alert: z.enum(ALERT_STATES),
   createdAt: instant,
   property: propertySummary,
-  contact: z.object({ id, name: z.string(), phone: z.string().nullable(), ownerMemberId: id }),
+  contact: z.object({
+    id,
+    name: z.string(),
+    phone: z.string().nullable(),
+    ownerMemberId: id,
+    doNotContact: z.boolean(),
+  }),
 });

@@ -5,7 +5,12 @@ import { propertySummary } from '../properties/schemas.js';
 /** The contact and the property that a task or an appointment may be about. */
 export const linkFields = { contactId: optional(id), propertyId: optional(id) };
 
-export const linkedContact = z.object({ id, name: z.string(), phone: z.string().nullable() });
+export const linkedContact = z.object({
+  id,
+  name: z.string(),
+  phone: z.string().nullable(),
+  doNotContact: z.boolean(),
+});
 export const linkedProperty = propertySummary
   .pick({ id: true, reference: true, title: true, type: true, rooms: true, surfaceM2: true })
   .extend({ address: z.string() });

@@ -1,9 +1,55 @@
 export default {
+  refusals: {
+    ad_converted: [409, 'This ad has already been converted.', 'Cette annonce a déjà été convertie.'],
+    ad_objected: [409, 'This seller has asked not to be contacted.', 'Ce vendeur a demandé à ne plus être contacté.'],
+    ad_needs_address: [
+      409,
+      'A letter needs the number, the street and the town. Add them to the ad first.',
+      'Un courrier demande le numéro, la rue et la ville. Ajoutez-les d’abord à l’annonce.',
+    ],
+    ad_has_no_details: [
+      409,
+      'This ad has no phone number and no street to put on the list.',
+      'Cette annonce n’a ni numéro de téléphone ni rue à inscrire sur la liste.',
+    ],
+    ad_letter_waiting: [
+      409,
+      'A letter to this seller is already waiting to be posted.',
+      'Un courrier à ce vendeur attend déjà d’être posté.',
+    ],
+    too_many_feeds: [
+      409,
+      'An agency can have {{max}} ad feeds at most.',
+      'Une agence peut avoir {{max}} flux de pige au plus.',
+    ],
+  },
   problems: {
     address_not_found: [
       'No such place is known. Add the postcode and the town',
       'Lieu introuvable. Ajoutez le code postal et la ville',
     ],
+    callback_needs_date: ['A callback needs a date', 'Un rappel demande une date'],
+    needs_street_and_town: ['Give the street and the town', 'Indiquez la rue et la ville'],
+    not_a_json_object: ['Enter a JSON object, between braces', 'Saisissez un objet JSON, entre accolades'],
+    one_detail_needed: ['Give a number, an e-mail or an address', 'Indiquez un numéro, un e-mail ou une adresse'],
+  },
+  fields: {
+    asOf: ['Value at a past date', 'Valeur à une date passée'],
+    nextFollowUp: ['Next follow-up', 'Prochaine relance'],
+    sellerName: ['Seller’s name', 'Nom du vendeur'],
+    sourceName: ['Source', 'Source'],
+    externalId: ['Reference', 'Référence'],
+    postedAt: ['Posted on', 'Date de parution'],
+    everyHours: ['Pull every', 'Relever toutes les'],
+    apiKey: ['Access key', 'Clé d’accès'],
+    keyName: ['Name of the key', 'Nom de la clé'],
+    keyPlace: ['Send the key as', 'Envoyer la clé en'],
+    requestBody: ['JSON request', 'Requête JSON'],
+    itemsPath: ['Path to the list', 'Chemin de la liste'],
+    fieldMap: ['Field map', 'Correspondance des champs'],
+    paging: ['Paging', 'Pagination'],
+    pageParameter: ['Paging parameter', 'Paramètre de pagination'],
+    cursorPath: ['Path to the next cursor', 'Chemin du curseur suivant'],
   },
   labels: {
     comparableSource: {
@@ -11,8 +57,19 @@ export default {
       sold: ['Our own deal', 'Affaire de l’agence'],
       available: ['Asking price', 'Prix affiché'],
     },
-  },
-  fields: {
-    asOf: ['Value at a past date', 'Valeur à une date passée'],
+    adState: {
+      new: ['New', 'Nouvelle'],
+      contacted: ['Contacted', 'Contacté'],
+      callback: ['Callback', 'À rappeler'],
+      refused: ['Refused', 'Refus'],
+      converted: ['Converted', 'Convertie'],
+    },
+    paging: {
+      none: ['None', 'Aucune'],
+      page: ['Page', 'Page'],
+      offset: ['Offset', 'Décalage'],
+      cursor: ['Cursor', 'Curseur'],
+    },
+    keyPlace: { header: ['A header', 'En-tête'], parameter: ['A parameter', 'Paramètre'] },
   },
 };

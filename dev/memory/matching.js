@@ -58,7 +58,7 @@ function readMatches(ctx, filters) {
       return {
         ...match,
         property: propertySummary.parse(property),
-        contact: { id, name, phone, ownerMemberId },
+        contact: { id, name, phone, ownerMemberId, doNotContact: contact.doNotContact },
         alert: alertState({ match, message, contact, property, windowStart }),
       };
     });

@@ -1,3 +1,4 @@
+import { startAdFeeds } from './adFeeds.js';
 import { startFtpPortal } from './ftpPortal.js';
 import { startMailbox } from './mailbox.js';
 import { startSftpPortal } from './sftpPortal.js';
@@ -9,6 +10,7 @@ const STAND_INS = {
   smsGateway: startSmsGateway,
   ftpPortal: startFtpPortal,
   sftpPortal: startSftpPortal,
+  adFeeds: startAdFeeds,
 };
 
 export async function startStandIns(portAt = () => 0) {

@@ -14,11 +14,16 @@ import {
   valuesOf,
   when,
 } from '../../platform/sql.js';
+import { hasObjected } from './fingerprints.js';
 
 const LOOKALIKES_SHOWN = 3;
 const COLUMNS = columnsOf(contactAnswer, 'c');
 const ANSWER = answerColumnsOf(contactAnswer, 'c');
-const searchColumns = (contact) => ({ sortName: fold(contact.name), searchText: contactSearchText(contact) });
+const derivedColumns = (ctx, contact) => ({
+  sortName: fold(contact.name),
+  searchText: contactSearchText(contact),
+  doNotContact: hasObjected(ctx, contact),
+});
 
 export const findContact = ({ db, agency }, id, { lock = false } = {}) =>
   db.one(
@@ -50,10 +55,12 @@ export function findLookalikes({ db, agency }, { name, phone, email }) {
     order by created_at limit ${LOOKALIKES_SHOWN}`);
 }
 
-export const insertContact = ({ db }, contact) =>
-  db.one(sql`insert into contacts as c ${valuesOf({ ...contact, ...searchColumns(contact) })} returning ${COLUMNS}`);
+export const insertContact = (ctx, contact) =>
+  ctx.db.one(
+    sql`insert into contacts as c ${valuesOf({ ...contact, ...derivedColumns(ctx, contact) })} returning ${COLUMNS}`,
+  );
 
-export const writeContact = ({ db, agency, now }, before, changes) =>
-  db.one(sql`
-    update contacts c set ${assignmentsOf({ ...changes, ...searchColumns({ ...before, ...changes }), updatedAt: now })}
-    where agency_id = ${agency.id} and id = ${before.id} returning ${COLUMNS}`);
+export const writeContact = (ctx, before, changes) =>
+  ctx.db.one(sql`
+    update contacts c set ${assignmentsOf({ ...changes, ...derivedColumns(ctx, { ...before, ...changes }), updatedAt: ctx.now })}
+    where agency_id = ${ctx.agency.id} and id = ${before.id} returning ${COLUMNS}`);

@@ -8,7 +8,7 @@ import { countUpTo100, filtersOf, objectOf, sql, when } from '../../platform/sql
 
 const COLUMNS = sql`m.id, m.property_id, m.contact_id, m.score, m.misses, m.state, m.created_at,
   ${objectOf(propertySummary, 'p')} as property, p.available_since,
-  c.name, c.phone, c.email, c.consent_email, c.owner_member_id,
+  c.name, c.phone, c.email, c.consent_email, c.owner_member_id, c.do_not_contact,
   (select json_build_object('status', g.status, 'holdReason', g.hold_reason) from messages g
     where g.purpose = 'alert' and g.property_id = m.property_id and g.contact_id = m.contact_id) as message`;
 
@@ -24,9 +24,19 @@ async function readMatches(ctx, conditions, orderBy) {
     descending: true,
   });
   const windowStart = alertWindowStart(ctx.today, ctx.agency.timeZone);
-  const toAnswer = ({ name, phone, email, consentEmail, ownerMemberId, availableSince, message, ...match }) => ({
+  const toAnswer = ({
+    name,
+    phone,
+    email,
+    consentEmail,
+    ownerMemberId,
+    doNotContact,
+    availableSince,
+    message,
+    ...match
+  }) => ({
     ...match,
-    contact: { id: match.contactId, name, phone, ownerMemberId },
+    contact: { id: match.contactId, name, phone, ownerMemberId, doNotContact },
     alert: alertState({
       match,
       message,

@@ -32,16 +32,35 @@ const MISSES = raw(
 );
 
 // `offset 0` keeps the planner from copying the geometry into each place that reads its verdict.
-const bestScores = (agencyId, { propertyId, contactId }) => sql`
+const bestScores = (agencyId, { propertyId, contactId }, properties = raw('properties')) => sql`
   select distinct on (s.contact_id, p.id)
     p.id as property_id, s.contact_id, p.status = any (${MATCHABLE_STATUSES}) as matchable, ${SCORE} as score, ${MISSES} as misses
-  from properties p
+  from ${properties} p
   join criteria s on s.agency_id = ${agencyId} and s.transaction = p.transaction and (cardinality(s.types) = 0 or p.type = any (s.types))
   cross join lateral (${VERDICTS} offset 0) v
   where p.agency_id = ${agencyId} ${filtersOf('p', { id: propertyId })} ${filtersOf('s', { contactId })}
     and s.contact_id not in (select id from contacts c where agency_id = ${agencyId} and kind = 'seller' ${filtersOf('c', { id: contactId })})
     and (v.budget is null or not s.only_within_budget) and (v.location or not s.only_in_areas)
   order by s.contact_id, p.id, score desc, s.id`;
+
+/** How many buyers would match a home that is no property of ours. A fact that is not known meets no criterion. */
+export async function countMatchingBuyers({ db, agency }, { type, transaction, price, surfaceM2, rooms, lat, lng }) {
+  const row = {
+    agency_id: agency.id,
+    type,
+    transaction,
+    price,
+    surface_m2: surfaceM2 ?? 0,
+    rooms: rooms ?? 0,
+    lat,
+    lng,
+  };
+  const scores = bestScores(agency.id, {}, sql`json_populate_record(null::properties, ${row})`);
+  const { count } = await db.one(sql`select count(*) from (${scores}) b where score >= ${MATCH_THRESHOLD}`, {
+    replan: true,
+  });
+  return count;
+}
 
 /** Brings the matches of one property, or of one contact, in line with their scores. States are kept. */
 export async function recomputeMatches(ctx, scope) {

@@ -1,1 +1,14 @@
-export default {};
+import { adsToday } from './ads/queries.js';
+import { adRoutes } from './ads/routes.js';
+import { handOverAds } from './ads/service.js';
+import { feedQueue } from './feeds/pulling.js';
+import { feedRoutes } from './feeds/routes.js';
+import { objectionCheck, objectionRoutes } from './objections.js';
+
+export default {
+  routes: [...adRoutes, ...feedRoutes, ...objectionRoutes],
+  queues: [feedQueue],
+  today: [adsToday],
+  handover: [handOverAds],
+  sendChecks: [objectionCheck],
+};

@@ -41,6 +41,7 @@ export default {
     sources: {
       mandates: ['Open the mandate', 'Ouvrir le mandat'],
       appointments: ['Open the appointment', 'Ouvrir le rendez-vous'],
+      ads: ['Open the ad', 'Ouvrir l’annonce'],
       other: ['Open the record behind it', 'Ouvrir la fiche d’origine'],
     },
     history: ['History', 'Historique'],

@@ -1,6 +1,7 @@
 import { IconButton, QuickAction, useAction, useOverlay } from '../../components/index.js';
 import { useWords } from '../../i18n/useWords.js';
 import { useDevice } from '../../lib/device.js';
+import { Hindrance } from '../../lib/failures.js';
 import LogCallSheet from './LogCallSheet.js';
 
 function useLogCall(contact) {
@@ -12,16 +13,19 @@ function useLogCall(contact) {
 function useCall(contact) {
   const { links } = useDevice();
   const logCall = useLogCall(contact);
-  return useAction(() => links.open(`tel:${contact.phone}`).then(logCall))[0];
+  return useAction(async () => {
+    if (contact.doNotContact) throw new Hindrance('doNotContact.barred');
+    await links.open(`tel:${contact.phone}`).then(logCall);
+  })[0];
 }
 
-/** `contact` needs only its id, name and phone. */
+/** `contact` needs only its id, name, phone and `doNotContact`. */
 export function CallButton({ contact }) {
   const { t } = useWords();
   return (
     <IconButton
       icon="call"
-      tone="green"
+      tone={contact.doNotContact ? 'grey' : 'green'}
       label={t('calls.callName', { name: contact.name })}
       onPress={useCall(contact)}
     />
@@ -30,7 +34,15 @@ export function CallButton({ contact }) {
 
 export function CallAction({ contact }) {
   const { t } = useWords();
-  return <QuickAction icon="call-outline" tone="green" title={t('calls.call')} onPress={useCall(contact)} />;
+  return (
+    <QuickAction
+      icon="call-outline"
+      tone="green"
+      disabled={contact.doNotContact}
+      title={t('calls.call')}
+      onPress={useCall(contact)}
+    />
+  );
 }
 
 export function LogCallAction({ contact }) {

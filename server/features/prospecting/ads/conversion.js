@@ -1,0 +1,26 @@
+import { AD_CONSENTS, liveConsents } from '@linteau/core/prospecting/canvassing.js';
+import { conversionChanges } from '@linteau/core/prospecting/followUp.js';
+import { Refusal } from '@linteau/core/refusal.js';
+import { recordEvent } from '../../../platform/events.js';
+import { changeContact, createContact } from '../../contacts/service.js';
+import { createProperty } from '../../portfolio/properties/service.js';
+import { changeAd, lockAd } from './service.js';
+
+/** Consent goes with the number that it was given for, and keeps its own date. */
+function carryConsents(ctx, ad, contact) {
+  const given = AD_CONSENTS.filter((name) => contact.phone === ad.phone && liveConsents(ad, ctx.now)[name]);
+  if (given.length === 0) return null;
+  const from = (record) => Object.fromEntries(given.map((name) => [name, record[name]]));
+  return changeContact(ctx, contact, { ...from(ad), consentProofs: from(ad.consentProofs) });
+}
+
+export async function convertAd(ctx) {
+  const ad = await lockAd(ctx);
+  if (ad.state === 'converted') throw new Refusal('ad_converted');
+  const { name, phone, email, ...facts } = ctx.body;
+  const contact = await createContact(ctx, { kind: 'seller', name, phone, email });
+  await carryConsents(ctx, ad, contact);
+  const links = { contactId: contact.id, propertyId: (await createProperty(ctx, facts)).id };
+  await recordEvent(ctx, 'ad.converted', { ...links, subjectId: ad.id });
+  return changeAd(ctx, ad, conversionChanges(ad, links, ctx));
+}
