@@ -4,7 +4,7 @@ import { propertySummary, TRANSACTIONS } from '../properties/schemas.js';
 
 export const WEBSITE = 'website';
 export const PRINT = 'print';
-export const PUBLICATION_STATES = ['pending', 'live', 'error', 'removed'];
+const PUBLICATION_STATES = ['pending', 'live', 'error', 'removed'];
 export const PUBLISHING_LIMITS = { accounts: 200, printBatch: 100 };
 export const VIEW_DAYS = 30;
 

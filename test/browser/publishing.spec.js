@@ -54,11 +54,18 @@ test('a manager adds a portal, tests it, confirms the first upload, and prints t
     'Agency id at the portal': 'port44',
     'Server address': ftp.url,
     'User name': 'journey',
-    Password: PORTAL_PASSWORD,
+    Password: 'mistyped',
   });
   await phone.tap('Save');
   await phone.sees('1 ad in the file');
   await phone.sees('1 ad left out');
+  await phone.tap('Test');
+  await phone.sees(/530 Login incorrect/);
+  await phone.tap('Edit');
+  await phone.fill({ Password: PORTAL_PASSWORD });
+  await phone.tap('utf-8', 'radio');
+  await phone.tap('Save');
+  await phone.sees('Poliris · 4.11 · utf-8');
   await phone.tap('Test');
   await phone.sees('The connection works');
   expect(ftp.filesOf('journey')).toEqual([]);

@@ -42,6 +42,12 @@ test('a published property, and the settings', async ({ phone }) => {
   await phone.tap(/^Superimmo/);
   await phone.picture('portals-form');
   await phone.back();
+  await phone.tap(t('portals.add'));
+  await phone.tap(t('portals.other'));
+  await phone.tap(t('portals.collected'), 'radio');
+  await phone.picture('portals-form-own');
+  await phone.tap(t('portals.pushed'), 'radio');
+  await phone.back();
   await phone.back();
   await phone.tap(t('publishing.optionsOf', { name: phone.label('ownTarget', 'website') }));
   await phone.tap(t('publishing.openSettings'));

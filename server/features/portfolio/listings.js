@@ -20,7 +20,7 @@ const MANDATE = objectOf(fieldsOf(mandateAnswer, ['number', 'kind', 'feePct', 'f
 const AGENT = objectOf(fieldsOf(memberAnswer, PUBLIC_AGENT_FACTS), 'o');
 export const PUBLIC_AGENCY_COLUMNS = columnsOf(fieldsOf(agencyAnswer, PUBLIC_AGENCY_FACTS), 'a');
 
-export const readPublicAgency = ({ db, agency }) =>
+const readPublicAgency = ({ db, agency }) =>
   db.one(sql`select ${PUBLIC_AGENCY_COLUMNS} from agencies a where a.id = ${agency.id}`);
 
 /** The public view of the agency's properties with these ids, whatever their status, in the order of `ids`. */

@@ -5,14 +5,14 @@ import { xmlEntry, xmlFile } from './xml.js';
 
 const MAX = { photos: 50, price: 99_999_999, title: 255 };
 
-export const KYERO_TYPES = {
+const KYERO_TYPES = {
   flat: 'apartment',
   house: 'house',
   land: 'land',
   commercial: 'commercial',
   other: 'other',
 };
-export const KYERO_PRICE_PERIODS = { sale: 'sale', rent: 'month' };
+const KYERO_PRICE_PERIODS = { sale: 'sale', rent: 'month' };
 
 const { feature } = flagsWith('1', '0');
 const rating = (field) => (ad) => (isExempt(ad) ? 'X' : ad[field]);

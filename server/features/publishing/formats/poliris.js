@@ -16,20 +16,20 @@ import {
 
 const APP_VERSION = JSON.parse(readFileSync(new URL('../../../package.json', import.meta.url))).version;
 
-export const POLIRIS_COLUMN_COUNTS = { 4.12: 334, 4.11: 333, '4.10': 330, 4.09: 329, '4.08-007': 323 };
-export const POLIRIS_TRANSACTIONS = { sale: 'vente', rent: 'location' };
-export const POLIRIS_TYPES = {
+const POLIRIS_COLUMN_COUNTS = { 4.12: 334, 4.11: 333, '4.10': 330, 4.09: 329, '4.08-007': 323 };
+const POLIRIS_TRANSACTIONS = { sale: 'vente', rent: 'location' };
+const POLIRIS_TYPES = {
   flat: 'Appartement',
   house: 'maison/villa',
   land: 'terrain',
   commercial: 'local',
   other: 'inconnu',
 };
-export const POLIRIS_FEE_PAYERS = { buyer: 1, seller: 2 };
-export const POLIRIS_CHARGES_MODES = { flatRate: 1, provision: 2, actual: 3 };
+const POLIRIS_FEE_PAYERS = { buyer: 1, seller: 2 };
+const POLIRIS_CHARGES_MODES = { flatRate: 1, provision: 2, actual: 3 };
 
 const span = (first, last) => Array.from({ length: last - first + 1 }, (_, index) => first + index);
-export const POLIRIS_PHOTO_COLUMNS = [...span(85, 93), ...span(164, 174), ...span(264, 273)];
+const POLIRIS_PHOTO_COLUMNS = [...span(85, 93), ...span(164, 174), ...span(264, 273)];
 
 const MAX_URL = 256;
 
@@ -49,7 +49,7 @@ const inCoOwnership = (cell) => (ad) => ad.coOwnership && valueOf(cell, ad);
 const underRentControl = (field) => ofRental((ad) => ad.rentControlled && ad[field]);
 
 /** By rank in SeLoger's specification 4.12. Columns 114 to 122, which name the seller, stay empty. */
-export const POLIRIS_COLUMNS = {
+const POLIRIS_COLUMNS = {
   1: text((_, { accountId }) => accountId),
   2: text('reference', 20),
   3: ({ transaction }) => POLIRIS_TRANSACTIONS[transaction],
