@@ -20,6 +20,8 @@ export const PUBLIC_FACTS = [
   'features',
   'title',
   'description',
+  'titleEn',
+  'descriptionEn',
   'photoKeys',
   'postcode',
   'city',

@@ -63,6 +63,8 @@ export const detailFields = {
   lng: longitude.nullish(),
   title: optional(line(200)),
   description: optional(paragraph(10_000)),
+  titleEn: optional(line(200)),
+  descriptionEn: optional(paragraph(10_000)),
   bedrooms: optional(wholeNumber(0, MAX.rooms)),
   bathrooms: optional(wholeNumber(0, MAX.rooms)),
   floor: optional(wholeNumber(-5, 100)),

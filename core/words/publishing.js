@@ -49,6 +49,8 @@ export default {
     webhookUrl: ['Address to call', 'Adresse à appeler'],
     overrideReason: ['Why this home may be let', 'Motif de la dérogation'],
     propertyIds: ['Properties', 'Biens'],
+    titleEn: ['Title in English', 'Titre en anglais'],
+    descriptionEn: ['Description in English', 'Description en anglais'],
   },
   labels: {
     ownTarget: { website: ['Website', 'Site de l’agence'], print: ['Print', 'Affiche'] },

@@ -18,6 +18,7 @@ export const localEnvironment = ({ databaseUrl, mediaDir, standIns, port = 0 }) 
   MAIL_FROM: 'bonjour@linteau.example',
   MEDIA_DIR: mediaDir,
   ALLOWED_PRIVATE_HOSTS: '127.0.0.1',
+  OPENIMMO_SENDER_ID: 'DEV',
   LOG_LEVEL: 'error',
 });
 

@@ -29,6 +29,13 @@ const SETTINGS = {
     commaList.pipe(z.array(z.hostname())).default([]),
     'a comma-separated list of domains, such as example.fr',
   ],
+  OPENIMMO_SENDER_ID: [
+    z
+      .string()
+      .regex(/^[A-Za-z\d]{1,20}$/)
+      .optional(),
+    'the id that the OpenImmo association issued',
+  ],
   TRUSTED_PROXIES: [
     commaList.pipe(z.array(z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()]))).default(['127.0.0.1', '::1']),
     'a comma-separated list of IP addresses or ranges',

@@ -9,6 +9,10 @@ export default {
       noMandate: ['With no active mandate, the ad stays down.', 'Sans mandat actif, l’annonce n’est plus diffusée.'],
       over: ['This property is no longer advertised.', 'Ce bien n’est plus diffusé.'],
     },
+    englishHint: [
+      'Optional. Foreign portals get the English texts.',
+      'Facultatif. Les textes anglais vont aux portails étrangers.',
+    ],
     checklist: ['What the ad still lacks', 'Ce qui manque à l’annonce'],
     complete: ['The ad has all its legal mentions.', 'L’annonce comporte toutes ses mentions légales.'],
     required: ['Required before the ad can go out', 'Obligatoire pour diffuser'],

@@ -28,6 +28,8 @@ function AdFields() {
       <TextField name="title" hint={t('details.titleHint')} />
       <TextField name="description" multiline rows={8} />
       <SwitchField name="showExactAddress" hint={t('details.exactAddressHint')} />
+      <TextField name="titleEn" hint={t('publishing.englishHint')} />
+      <TextField name="descriptionEn" multiline rows={5} />
     </>
   );
 }

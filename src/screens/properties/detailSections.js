@@ -1,7 +1,7 @@
 const isBuilt = ({ type }) => type !== 'land';
 
 const SECTIONS = [
-  { name: 'ad', fields: ['title', 'description', 'showExactAddress'] },
+  { name: 'ad', fields: ['title', 'description', 'showExactAddress', 'titleEn', 'descriptionEn'] },
   { name: 'layout', fields: ['bedrooms', 'bathrooms', 'floor', 'lift', 'plotM2', 'yearBuilt', 'features'] },
   {
     name: 'energy',
