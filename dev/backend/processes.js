@@ -9,6 +9,11 @@ import { SetupError } from '../../server/platform/settings.js';
 export const ROOT = fileURLToPath(new URL('../..', import.meta.url));
 export const EXPO_CLI = createRequire(import.meta.url).resolve('expo/bin/cli');
 
+/** What `npm run server` gives to Node. */
+export const SERVER_ARGUMENTS = createRequire(import.meta.url)('../../package.json')
+  .scripts.server.split(' ')
+  .slice(1);
+
 /** Keeps Expo's tools off the network: Linteau needs no Expo account or service. */
 export const EXPO_ENVIRONMENT = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
 
@@ -54,8 +59,8 @@ export async function untilAnswering(url, { child }) {
 }
 
 /** Production's own entry point, in a process of its own. */
-export async function startServer(environment) {
-  const server = startNode(['server/main.js'], { env: environment });
+export async function startServer(environment, options) {
+  const server = startNode(SERVER_ARGUMENTS, { env: environment, ...options });
   await untilAnswering(`${environment.PUBLIC_URL}/health`, server);
   return server;
 }

@@ -31,15 +31,6 @@ const styles = StyleSheet.create({
     borderRadius: radius.small,
   },
   thumb: { backgroundColor: color.card, boxShadow: shadow.light },
-  tabs: { flexGrow: 1, paddingHorizontal: space.xs, borderBottomWidth: 1, borderColor: color.divider },
-  tab: {
-    minHeight: size.touch,
-    justifyContent: 'center',
-    paddingHorizontal: space.md,
-    borderBottomWidth: 2,
-    borderColor: color.clear,
-  },
-  tabOn: { borderColor: color.selected },
 });
 
 /** `dot` names a tone, for a chip that is also a legend. */
@@ -104,31 +95,5 @@ export function Segmented({ options, value, label, onChange }) {
         </Press>
       ))}
     </View>
-  );
-}
-
-export function Tabs({ options, value, onChange }) {
-  return (
-    <ScrollView
-      horizontal
-      role="tablist"
-      showsHorizontalScrollIndicator={false}
-      style={styles.strip}
-      contentContainerStyle={styles.tabs}
-    >
-      {options.map((option) => (
-        <Press
-          key={option.label}
-          role="tab"
-          aria-selected={option.value === value}
-          onPress={() => onChange(option.value)}
-          style={[styles.tab, option.value === value && styles.tabOn]}
-        >
-          <Text as="control" ink={option.value === value ? 'blue' : 'muted'}>
-            {option.label}
-          </Text>
-        </Press>
-      ))}
-    </ScrollView>
   );
 }

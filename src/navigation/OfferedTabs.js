@@ -14,6 +14,7 @@ export default function OfferedTabs({ of, record, paneProps }) {
   return (
     <Stack gap="lg">
       <Tabs
+        ground="page"
         options={tabs.map(({ name, title }) => ({ value: name, label: t(title) }))}
         value={open.name}
         onChange={(tab) => navigation.setParams({ tab })}

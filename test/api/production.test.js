@@ -1,12 +1,9 @@
 import assert from 'node:assert/strict';
 import { spawnSync } from 'node:child_process';
 import { test } from 'node:test';
-import { setTimeout as sleep } from 'node:timers/promises';
-import { httpTransport } from '../../dev/backend/client.js';
-import { peopleOf } from '../../dev/backend/people.js';
-import { freePort, ROOT, startServer } from '../../dev/backend/processes.js';
+import { ROOT } from '../../dev/backend/processes.js';
 import { ROUTES } from '../../server/app.js';
-import { addAvailableFlat, addBuyer } from '../support/records.js';
+import { runMainJob } from '../support/mainJob.js';
 import { openTestWorld } from '../support/world.js';
 
 const world = await openTestWorld();
@@ -27,20 +24,9 @@ test('the server refuses to start on a missing or bad setting, and names it', ()
   );
 });
 
-test('the production entry runs the main job by itself, and stops cleanly', { timeout: 60_000 }, async (t) => {
-  const port = await freePort();
-  const url = `http://127.0.0.1:${port}`;
-  const server = await startServer({ ...world.environment, PORT: String(port), PUBLIC_URL: url });
-  t.after(server.stop);
-  const nextMail = async (address) =>
-    world.mailbox.takeUnread(address) ?? sleep(20, address, { signal: t.signal }).then(nextMail);
-
-  const manager = await peopleOf({ transport: httpTransport(url), nextMail }).newManager();
-  const buyer = await addBuyer(manager);
-  await addAvailableFlat(manager);
-  assert.match((await nextMail(buyer.email)).subject, /Appartement 3\spièces/);
-  assert.equal(await server.stop(), 0);
-});
+test('the production entry runs the main job by itself, and stops cleanly', { timeout: 60_000 }, (t) =>
+  runMainJob(t, world),
+);
 
 test('the daily command succeeds, and an unknown command lists the known ones', () => {
   assert.equal(run(['server/admin.js', 'daily']).status, 0);

@@ -97,6 +97,7 @@ test('register and settings', async ({ phone }) => {
     profile: 'profile.title',
     password: 'profile.password',
     agency: 'agencyForm.title',
+    health: 'health.title',
   })) {
     await phone.tap(new RegExp(`^${t(key)}`));
     await phone.picture(`settings-${name}`);

@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { httpTransport } from '../../dev/backend/client.js';
-import { freePort, ROOT } from '../../dev/backend/processes.js';
+import { freePort, ROOT, SERVER_ARGUMENTS } from '../../dev/backend/processes.js';
 
 /** Production servers on one database. Each is started again whenever it ends, as a service manager would. */
 export async function startCluster(environment, size) {
@@ -15,7 +15,7 @@ export async function startCluster(environment, size) {
   function start(index) {
     // Its own process group, so that a kill takes its job runner too.
     const env = { ...process.env, ...environment, PORT: String(ports[index]), PGAPPNAME: 'soak' };
-    servers[index] = spawn(process.execPath, ['server/main.js'], { cwd: ROOT, env, stdio: 'ignore', detached: true });
+    servers[index] = spawn(process.execPath, SERVER_ARGUMENTS, { cwd: ROOT, env, stdio: 'ignore', detached: true });
     servers[index].once('exit', () => stopping || start(index));
   }
   ports.forEach((port, index) => start(index));

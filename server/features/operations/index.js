@@ -2,5 +2,10 @@ import { backup } from './backup.js';
 import { mailRecoveryQueue } from './mailRecovery.js';
 import { pruningQueue } from './pruning.js';
 import { release, restore } from './restore.js';
+import { serviceHealthRoute } from './serviceHealth.js';
 
-export default { queues: [pruningQueue, mailRecoveryQueue], commands: [backup, restore, release] };
+export default {
+  routes: [serviceHealthRoute],
+  queues: [pruningQueue, mailRecoveryQueue],
+  commands: [backup, restore, release],
+};

@@ -38,6 +38,22 @@ export default {
     passwordChanged: ['Password changed', 'Mot de passe modifié'],
     othersSignedOut: ['You will be signed out of your other phones.', 'Vos autres téléphones seront déconnectés.'],
   },
+  health: {
+    title: ['Service status', 'État du service'],
+    hint: ['The last success of each automation', 'Le dernier succès de chaque automatisme'],
+    never: ['Never so far', 'Jamais pour l’instant'],
+    held: [
+      'The server was restored from a backup. Messages and ads wait until its operator releases them.',
+      'Le serveur a été restauré depuis une sauvegarde. Messages et annonces attendent le feu vert de son exploitant.',
+    ],
+    services: {
+      email: ['E-mail sent', 'E-mail envoyé'],
+      sms: ['Text message sent', 'SMS envoyé'],
+      portals: ['Portal updated', 'Portail mis à jour'],
+      adFeeds: ['Private ads collected', 'Pige relevée'],
+      dailyJob: ['Daily follow-ups and reports', 'Relances et comptes rendus du jour'],
+    },
+  },
   agencyForm: {
     title: ['Agency details', 'Fiche de l’agence'],
     hint: ['Logo, legal details and time zone', 'Logo, mentions légales et fuseau'],

@@ -3,6 +3,7 @@ import AgencyFormScreen from './AgencyFormScreen.js';
 import { ContactOwnerRow, PropertyOwnerRow } from './OwnerRows.js';
 import PasswordScreen from './PasswordScreen.js';
 import ProfileScreen from './ProfileScreen.js';
+import ServiceHealthScreen from './ServiceHealthScreen.js';
 import SettingsScreen from './SettingsScreen.js';
 import TeamScreen from './TeamScreen.js';
 
@@ -13,6 +14,7 @@ export default {
     Password: PasswordScreen,
     AgencyForm: AgencyFormScreen,
     Team: TeamScreen,
+    ServiceHealth: ServiceHealthScreen,
   },
   moreTiles: [
     {
@@ -61,6 +63,16 @@ export default {
       icon: 'people-outline',
       tone: 'purple',
       opens: ['Team'],
+    },
+    {
+      order: 90,
+      group: 'agency',
+      title: 'health.title',
+      hint: 'health.hint',
+      icon: 'pulse-outline',
+      tone: 'green',
+      opens: ['ServiceHealth'],
+      managersOnly: true,
     },
   ],
   backgroundWork: [{ order: 0, Worker: TeamReader }],
