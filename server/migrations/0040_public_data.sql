@@ -14,7 +14,7 @@ create table streets (
   -- [number, suffix, lat, lng] of each house, in order. A place with no numbers has one entry, numbered 0.
   houses json not null
 );
-create index on streets (city_code) include (id, spelling);
+create index on streets (city_code, key) include (id, spelling);
 create index on streets (postcode);
 create index on streets (key, population desc);
 

@@ -22,19 +22,24 @@ export class TableError extends Error {
   }
 }
 
+// Papa Parse takes one kind of line end, and files that were joined together have several.
 async function* decode(chunks) {
   let decoder;
-  for await (const bytes of chunks) yield (decoder ??= iconv.getDecoder(encodingOf(bytes))).write(bytes);
+  for await (const bytes of chunks) {
+    decoder ??= iconv.getDecoder(encodingOf(bytes));
+    yield decoder.write(bytes).replace(/\r\n?/g, '\n');
+  }
 }
 
 /** The rows of a CSV file, as batches of `{line, cells}`, less the blank ones. `chunks` is a stream or a list of buffers. */
-export async function* readRows(chunks) {
+async function* readRows(chunks) {
   const text = Readable.from(decode(chunks), { highWaterMark: 1 });
   const parsed = new Readable({ objectMode: true, highWaterMark: 1, read: () => text.resume() });
   let [characters, line] = [0, 0];
   text.on('data', (part) => (characters += part.length));
   Papa.parse(text, {
     delimitersToGuess: [',', ';', '\t', '|'],
+    newline: '\n',
     skipEmptyLines: true,
     chunk: (result) => parsed.push({ ...result, unread: characters - result.meta.cursor }) || text.pause(),
     complete: () => parsed.push(null),

@@ -103,7 +103,12 @@ test('a file that a spreadsheet has saved again loads alike', async () => {
     '\r\n',
   );
   const windows = Buffer.from(text.replace('€', '\x80'), 'latin1');
-  for (const bytes of [Buffer.from(`\ufeff${text}`), Buffer.from(`\ufeff${text}`, 'utf16le'), windows]) {
+  for (const bytes of [
+    Buffer.from(`\ufeff${text}`),
+    Buffer.from(`\ufeff${text}`, 'utf16le'),
+    windows,
+    Buffer.from(text.replace('latitude\r', 'latitude')),
+  ]) {
     await load([bytes]);
     assert.deepEqual(await storedSales(), clean);
   }

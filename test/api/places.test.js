@@ -25,6 +25,7 @@ for (const [address, city, postcode] of [
   ['1 place du Peuple, St-Etienne', 'Saint-Étienne', '42000'],
   ['2 rue du Port, 44230 St Sébastien', 'Saint-Sébastien-sur-Loire', '44230'],
   ['5 rue de Paris, 97400 Saint-Denis', 'Saint-Denis', '97400'],
+  ['52 rue Lamartine 10420 Les Noës-près-Troyes', 'Les Noës-près-Troyes', '10420'],
   ['9 cours Napoléon, 20000 Ajaccio', 'Ajaccio', '20000'],
   ['7 rue Victor Hugo, Fort-de-France', 'Fort-de-France', '97200'],
 ]) {
@@ -88,6 +89,7 @@ describe('with address files loaded', () => {
     [1, '', 'Rue de l’Église', { ...MAUGES, nom_ancienne_commune: 'Andrezé' }],
     [4, '', 'Rue du Lavoir', { code_insee: '72153', code_postal: '72500' }],
     [8, '', 'Rue Duguesclin', { code_insee: '69386', code_postal: '69006' }],
+    [6, '', 'Grande Rue'],
   ].map(([numero, rep, street, town = ANGERS], index) =>
     addressRow({ numero, rep, nom_voie: street, ...town, lat: 47 + index / 100, lon: -0.55 }),
   );
@@ -121,6 +123,7 @@ describe('with address files loaded', () => {
     [5, 'housenumber', '7 r Voltaire Angers', 'rue Voltaire 7, Angers'],
     [7, 'street', 'rue Victor-Hugo, Angers'],
     [10, 'housenumber', '1 rue de l’église, Andrezé', '1 rue de l eglise, Andrezé, 49600 Beaupréau-en-Mauges'],
+    [13, 'housenumber', '6 Grande Rue Angers', '6 gde rue, Angers'],
     [11, 'housenumber', '4 rue du Lavoir Jupilles'],
     [12, 'housenumber', '8 rue Duguesclin Lyon', '8 rue Duguesclin, Lyon VIe', '8 rue Duguesclin 69003 Lyon'],
   ]) {
@@ -138,6 +141,9 @@ describe('with address files loaded', () => {
       '7 impasse Voltaire, Angers',
       '9 rue Adèle Hugo, Angers',
       '2 rue Saint-Martin, Angers',
+      '2 rue Paul Martel, Angers',
+      '2 rue Paul Marin, Angers',
+      '2 rue du Moulin Martin, Angers',
       '5 rue du 9 Mai, Angers',
       '9 rue Victor Hugo, Saumur',
       '1 rue de l’Église, Beaupréau-en-Mauges',

@@ -1,10 +1,18 @@
 import { doorOf } from '@linteau/core/estimates/estimate.js';
 import { MAX } from '@linteau/core/properties/schemas.js';
-import { readNumber } from '@linteau/core/typed.js';
 import { isMonthFirst, readDate } from '@linteau/core/typedDates.js';
 import { SetupError } from '../../platform/settings.js';
 import { sql } from '../../platform/sql.js';
-import { bytesOfFile, cellReader, counted, leftOutLines, readPoint, stageFile, tidy } from '../places/publicFiles.js';
+import {
+  bytesOfFile,
+  cellReader,
+  counted,
+  leftOutLines,
+  readFigure,
+  readPoint,
+  stageFile,
+  tidy,
+} from '../places/publicFiles.js';
 import { cellOf } from './cells.js';
 
 const COLUMNS = {
@@ -31,6 +39,7 @@ const DETAIL_COLUMNS = {
 };
 const WANTED =
   'a file of “Demandes de valeurs foncières géolocalisées”. Get full.csv.gz, or a department’s file, from https://files.data.gouv.fr/geo-dvf/latest/csv/';
+const DATE_ADVICE = 'Save dates as 2024-01-31 or 31/01/2024.';
 const STAGED = `deed text collate "C", sold_on date, price float8, is_plain boolean, type text collate "C",
   dwelling text collate "C", land text collate "C", surface_m2 float8, rooms integer, parcel text collate "C",
   address text collate "C", door text collate "C", lat float8, lng float8, cell bigint`;
@@ -49,13 +58,16 @@ const REASONS = {
 };
 
 function readAmount(text) {
-  const amount = /^\d+$/.test(text) ? Number(text) : text && readNumber(text, { whole: true });
+  const amount = readFigure(text);
   return amount > 0 ? amount : null;
 }
 
 function dwellingValues(row, type) {
   const [surface, rooms, point] = [readAmount(row.surface), readAmount(row.rooms), readPoint(row)];
-  const address = [`${row.number}${row.suffix} ${row.street}`, row.city.replace(/\sArrondissement$/, '')]
+  const address = [
+    `${readAmount(row.number) ?? ''}${row.suffix} ${row.street}`,
+    row.city.replace(/\sArrondissement$/, ''),
+  ]
     .map(tidy)
     .filter(Boolean)
     .join(', ');
@@ -87,7 +99,7 @@ function saleReader(header, unreadable) {
     const date = readDate(row.date);
     if (!date && isMonthFirst(row.date))
       throw new SetupError(
-        `Nothing was loaded: the date ${row.date} on line ${line} has its month first. Save dates as 2024-01-31 or 31/01/2024.`,
+        `Nothing was loaded: the date ${row.date} on line ${line} has its month first. ${DATE_ADVICE}`,
       );
     if (!date || !row.deed || cells.slice(width).some(Boolean)) {
       unreadable.count += 1;
@@ -134,7 +146,8 @@ export async function loadSales(services, chunks, print) {
     await db.all(KEEP_PLAIN_SALES, { replan: true }),
   ]);
   const unread = `rows whose id, date or cells cannot be read, the first on line ${unreadable.firstLine}`;
-  if (rows > 0 && unreadable.count === rows) throw new SetupError(`Nothing was loaded: it holds only ${unread}.`);
+  if (rows > 0 && unreadable.count === rows)
+    throw new SetupError(`Nothing was loaded: it holds only ${unread}. ${DATE_ADVICE}`);
   // Estimates read the index alone, which takes a fresh visibility map.
   await services.db.run(sql`vacuum analyze public_sales`);
 

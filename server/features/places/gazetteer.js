@@ -25,13 +25,12 @@ function parseCommune(row) {
   };
 }
 
-/** Gives a function from the start of a key to the ranks filed under it, in order. It holds one string and two typed arrays. */
+/** From `key.rank` entries, gives a function from the start of a key to its ranks, in order. It keeps one string. */
 function indexOf(entries) {
-  entries.sort(([left], [right]) => (left < right ? -1 : Number(left > right)));
-  const keys = entries.map(([key]) => key).join('');
-  const ranks = Uint16Array.from(entries, ([, rank]) => rank);
+  const keys = entries.sort().join('');
+  const ranks = Uint16Array.from(entries, (entry) => entry.slice(entry.indexOf('.') + 1));
   const starts = new Uint32Array(ranks.length + 1);
-  for (const [at, [key]] of entries.entries()) starts[at + 1] = starts[at] + key.length;
+  entries.forEach((entry, at) => (starts[at + 1] = starts[at] + entry.length));
 
   function firstFrom(key) {
     let [low, high] = [0, ranks.length];
@@ -54,7 +53,7 @@ function load() {
   const ranksUnder = indexOf(
     starts.flatMap((_, rank) => {
       const { key, code, postcodes } = communeAt(rank);
-      return [`n${key}.`, `c${code}.`, ...postcodes.map((postcode) => `p${postcode}.`)].map((entry) => [entry, rank]);
+      return [`n${key}.`, `c${code}.`, ...postcodes.map((postcode) => `p${postcode}.`)].map((entry) => entry + rank);
     }),
   );
   const under = (start, limit) => Array.from(ranksUnder(start).subarray(0, limit), communeAt);

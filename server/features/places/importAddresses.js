@@ -1,7 +1,16 @@
 import { SetupError } from '../../platform/settings.js';
 import { sql } from '../../platform/sql.js';
 import { gazetteer, townKey } from './gazetteer.js';
-import { bytesOfFile, cellReader, counted, leftOutLines, readPoint, stageFile, tidy } from './publicFiles.js';
+import {
+  bytesOfFile,
+  cellReader,
+  counted,
+  leftOutLines,
+  readFigure,
+  readPoint,
+  stageFile,
+  tidy,
+} from './publicFiles.js';
 import { readStreetName, spellOut } from './streetNames.js';
 
 /** As the Base Adresse Nationale names them, then as the versions of the BAL format do. */
@@ -35,7 +44,10 @@ const STAGED = `city_code text collate "C", city text collate "C", population in
 const NO_NUMBER = 99999;
 
 // A spreadsheet drops the zero that opens a code.
-const readCode = (text) => (/^(\d{4,5}|2[AB]\d{3})$/i.test(text) ? text.toUpperCase().padStart(5, '0') : null);
+function readCode(text) {
+  const code = String(readFigure(text) || text.toUpperCase());
+  return /^(\d{4,5}|2[AB]\d{3})$/.test(code) ? code.padStart(5, '0') : null;
+}
 
 function townValues(code, { city, postcode, locality }) {
   const known = gazetteer().coded(code);
@@ -49,8 +61,8 @@ function addressReader(read, leftOut) {
   return ({ cells }) => {
     const row = read(cells);
     const [idCode, streetId, idNumber] = row.id.split('_');
-    const [code, point] = [readCode(row.cityCode || idCode), readPoint(row)];
-    if (!code || !/^\d{0,5}$/.test(row.number)) return void (leftOut.unreadable += 1);
+    const [code, number, point] = [readCode(row.cityCode || idCode), readFigure(row.number), readPoint(row)];
+    if (!code || !Number.isInteger(number) || number < 0) return void (leftOut.unreadable += 1);
     if (!point) return void (leftOut.unplaced += 1);
 
     const identity = [code, row.postcode, row.locality, streetId, row.street].join();
@@ -61,7 +73,7 @@ function addressReader(read, leftOut) {
       last = { identity, key, values: [...townValues(code, row), ...street] };
     }
     if (!last.key) return void (leftOut.unreadable += 1);
-    return [...last.values, Number(row.number) % NO_NUMBER, row.suffix.toLowerCase(), point.lat, point.lng];
+    return [...last.values, number % NO_NUMBER, row.suffix.toLowerCase(), point.lat, point.lng];
   };
 }
 
@@ -79,9 +91,9 @@ function postReader(read, leftOut) {
 async function replaceStreets(db) {
   await db.run(sql`delete from streets where city_code = any (array(select distinct city_code from staged))`);
   return db.run(sql`insert into streets (city_code, postcode, locality, name, city, population, spelling, key, houses)
-    select city_code, postcode, locality, name, min(city), min(population), min(spelling), min(key),
+    select city_code, postcode, locality, max(name), min(city), min(population), spelling, min(key),
       json_agg(json_build_array(number, coalesce(suffix, ''), lat, lng) order by number, suffix nulls first, lat, lng)
-    from staged group by city_code, name, street_id, postcode, locality`);
+    from staged group by city_code, spelling, street_id, postcode, locality`);
 }
 
 async function replaceLocalities(db, source) {

@@ -1,12 +1,24 @@
 import { isKind, isQualifier, readStreetName } from './streetNames.js';
 
 /** What each difference between a typed name and a street's own costs. */
-const COSTS = { linkWords: 0.1, typo: 1, shortened: 2, kindLeftOut: 2, wordLeftOut: 2.5, otherKind: 6, unfinished: 7 };
+const COSTS = {
+  linkWords: 0.1,
+  typo: 1.4,
+  shortened: 1.2,
+  kindLeftOut: 2,
+  firstNameLeftOut: 2.2,
+  doubtful: 4,
+  unfinished: 5,
+};
 
-/** Up to `close`, a name is believed. Up to `loose`, it is if the street has the house number. Beyond, it is only offered. */
-export const LIKENESS = { same: COSTS.linkWords, close: 1.5, loose: 5.5, offered: 8 };
+/**
+ * Up to `close`, a name is believed. Up to `loose`, it is if the street has the house number. Beyond, it is only offered:
+ * two differences together mostly make another street's name.
+ */
+export const LIKENESS = { same: COSTS.linkWords, close: 1.55, loose: 2.45, offered: 7 };
 
-const LETTERS_FOR = { oneTypo: 4, twoTypos: 9, shortening: 3 };
+// The land registry cuts the end off a name only when it is long.
+const LETTERS_FOR = { oneTypo: 4, twoTypos: 9, cutName: 20 };
 const digitsOf = (text) => text.replace(/\D/g, '');
 
 /** An edit adds, drops or changes a letter, or swaps two neighbours. */
@@ -29,24 +41,33 @@ function isShortFor(short, word) {
 function wordCost(typed, own, { mayBeShort }) {
   if (typed === own) return 0;
   if (/\d/.test(typed + own)) return Infinity;
-  const edits = Number(own.length >= LETTERS_FOR.oneTypo) + Number(own.length >= LETTERS_FOR.twoTypos);
-  if (isWithinEdits(typed, own, edits)) return COSTS.typo * (isWithinEdits(typed, own, 1) ? 1 : 2);
-  return mayBeShort && isShortFor(typed, own) ? COSTS.shortened : Infinity;
+  if (own.length >= LETTERS_FOR.oneTypo && isWithinEdits(typed, own, 1)) return COSTS.typo;
+  if (mayBeShort && isShortFor(typed, own)) return COSTS.shortened;
+  return own.length >= LETTERS_FOR.twoTypos && isWithinEdits(typed, own, 2) ? COSTS.doubtful : Infinity;
 }
 
-// Compared from the end: a first name or a title may be left out, of one side only, but never the last word.
+function omissionCost(words, { isOfPerson }) {
+  if (words.length === 0) return 0;
+  if (words.some((word) => isQualifier(word) || isKind(word) || /\d/.test(word))) return Infinity;
+  return isOfPerson ? COSTS.firstNameLeftOut : COSTS.doubtful;
+}
+
+// Compared from the end: first names and titles may be left out, of one side only, but never the last word.
 function wordsCost(typed, own) {
-  const omission = (word) => (isQualifier(word) || isKind(word) || /\d/.test(word) ? Infinity : COSTS.wordLeftOut);
-  let [left, right] = [typed.length - 1, own.length - 1];
-  const mayBeShort = typed.length > 1 && typed[left].length >= LETTERS_FOR.shortening;
-  let cost = wordCost(typed[left], own[right], { mayBeShort });
-  for (left -= 1, right -= 1; cost < Infinity && (left >= 0 || right >= 0);) {
-    const paired = left >= 0 && right >= 0 ? wordCost(typed[left], own[right], { mayBeShort: true }) : Infinity;
-    if (paired < Infinity || left === right) [cost, left, right] = [cost + paired, left - 1, right - 1];
-    else if (left > right) [cost, left] = [cost + omission(typed[left]), left - 1];
-    else [cost, right] = [cost + omission(own[right]), right - 1];
+  const [left, right] = [[...typed.words], [...own.words]];
+  const [longer, longerName] = left.length > right.length ? [left, typed] : [right, own];
+  const omitted = [];
+  let cost = wordCost(left.pop(), right.pop(), { mayBeShort: typed.whole.length >= LETTERS_FOR.cutName });
+  while (cost < Infinity && left.length > 0 && right.length > 0) {
+    const paired = wordCost(left.at(-1), right.at(-1), { mayBeShort: true });
+    if (paired === Infinity && left.length !== right.length) omitted.push(longer.pop());
+    else {
+      cost += paired;
+      left.pop();
+      right.pop();
+    }
   }
-  return cost;
+  return cost + omissionCost([...omitted, ...longer], longerName);
 }
 
 function nameCost(typed, own) {
@@ -55,14 +76,15 @@ function nameCost(typed, own) {
   if (pairs.some(([text, other]) => text === other)) return COSTS.linkWords;
   const isTypo = ([text, other]) => isWithinEdits(text, other, 1) && digitsOf(text) === digitsOf(other);
   if (own.key.length >= LETTERS_FOR.oneTypo && pairs.some(isTypo)) return COSTS.typo;
-  return Math.min(wordsCost(typed.words, own.words), own.key.startsWith(typed.key) ? COSTS.unfinished : Infinity);
+  return Math.min(wordsCost(typed, own), own.key.startsWith(typed.key) ? COSTS.unfinished : Infinity);
 }
 
 /** How far a typed street's name is from a real one, from 0 for the same to Infinity. Both come from `readStreetName`. */
 export function costOfName(typed, own) {
   if (typed.kind === own.kind) return nameCost(typed, own);
   if (typed.kind && own.kind)
-    return nameCost(typed, own) + (isWithinEdits(typed.kind, own.kind, 1) ? COSTS.typo : COSTS.otherKind);
+    return nameCost(typed, own) + (isWithinEdits(typed.kind, own.kind, 1) ? COSTS.typo : COSTS.doubtful);
+  if (own.kind && isWithinEdits(typed.whole, own.kind + own.whole, 1)) return COSTS.typo;
   const [first, ...rest] = typed.words;
   const isKindMisspelled = own.kind && rest.length > 0 && isWithinEdits(first, own.kind, 1);
   return isKindMisspelled

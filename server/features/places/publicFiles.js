@@ -5,6 +5,7 @@ import { pipeline } from 'node:stream/promises';
 import { createGunzip } from 'node:zlib';
 import { from as copyFrom } from 'pg-copy-streams';
 import { formatNumber } from '@linteau/core/language.js';
+import { readNumber } from '@linteau/core/typed.js';
 import { SetupError } from '../../platform/settings.js';
 import { raw, sql } from '../../platform/sql.js';
 import { columnKey, readTable, TableError } from '../../platform/tables.js';
@@ -54,8 +55,15 @@ export function readPoint(cells) {
   return Math.abs(lat) <= 90 && Math.abs(lng) <= 180 && (lat !== 0 || lng !== 0) ? { lat, lng } : null;
 }
 
+/** A cell's number, 0 for an empty cell, or NaN. */
+export const readFigure = (text) => (/^\d*$/.test(text) ? Number(text) : readNumber(text, { whole: true }));
+
 /** A name on one line, with single spaces. */
-export const tidy = (text) => text.replace(/\s+/g, ' ').normalize('NFC').trim();
+export const tidy = (text) =>
+  text
+    .replace(/[\s\p{Cc}]+/gu, ' ')
+    .normalize('NFC')
+    .trim();
 
 // COPY's text format gives a meaning to backslashes and control characters, and no address needs either.
 const copyCell = (value) =>

@@ -31,7 +31,7 @@ function withoutTown({ segments, postcode, name }) {
 
 /** The ways to read words that may open with a house number. The R of "12 R Crébillon" could be a suffix, or "rue". */
 function linesFrom(words) {
-  const [, digits, attached] = /^(\d{1,4})(bis|ter|quater|[a-z])?$/.exec(words[0]) ?? [];
+  const [, digits, attached] = /^(\d{1,4})(bis|ter|quater|[a-z]{1,2}\d{0,2})?$/.exec(words[0]) ?? [];
   if (!digits) {
     const isNumberLast = words.length > 2 && isKind(words[0]) && /^\d{1,3}$/.test(words.at(-1));
     const asTyped = { number: null, suffix: '', words };
@@ -44,8 +44,9 @@ function linesFrom(words) {
   if (/^\d/.test(next))
     return RANGE_STEPS.includes(next - digits) ? [line(attached ?? '', 2)] : linesFrom(words.slice(1));
   if (attached) return [line(attached, 1)];
-  if (Object.hasOwn(SUFFIX_WORDS, next) || (/^[a-z]\d?$/.test(next) && isKind(afterNext))) return [line(next, 2)];
-  return next.length === 1 ? [line('', 1), line(next, 2)] : [line('', 1)];
+  if (Object.hasOwn(SUFFIX_WORDS, next) || (/^[a-k]\d?$/.test(next) && isKind(afterNext))) return [line(next, 2)];
+  const mayBeSuffix = next.length <= (isKind(afterNext) ? 2 : 1) && !/^(l|le|la)$/.test(next);
+  return mayBeSuffix ? [line('', 1), line(next, 2)] : [line('', 1)];
 }
 
 // A street may follow the name of a residence or of a person with no comma between them.

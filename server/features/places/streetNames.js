@@ -8,7 +8,7 @@ const tableOf = (text) =>
 const setOf = (text) => new Set(text.split(/\s+/));
 
 /** Each kind of street, then its abbreviations: La Poste's, the land registry's and people's own. */
-const KINDS = tableOf(`rue r, avenue av ave aven, boulevard bd bld blvd boul bvd, place pl plc, impasse imp,
+const KINDS = tableOf(`rue r, avenue av ave aven, boulevard bd bld blvd boul bvd, place pl pla plc, impasse imp,
   chemin ch che chem chm, route rte, allee all allees, quai qu qua, cours crs, cour, square sq, passage pas pass psg,
   villa vla vil, cite, ruelle rle, venelle ven, sentier sen sent, sente, traverse tra trav, montee mte, descente dsc,
   corniche cor, promenade prom, esplanade esp, parvis prv, carrefour car carr, rondpoint rpt rdpt, chaussee chs,
@@ -40,6 +40,10 @@ const PHRASES = [
 export const LINK_WORDS = setOf('de du des d la le les l a au aux et en sur dit dite');
 const MONTHS = setOf('janvier fevrier mars avril mai juin juillet aout septembre octobre novembre decembre');
 
+const TITLES =
+  setOf(`general marechal amiral colonel commandant capitaine lieutenant sergent docteur professeur president
+  abbe cardinal chanoine monseigneur`);
+
 /** Words that make another street of a name: the rue Saint-Martin is not the rue Martin. */
 const QUALIFIERS = setOf(`saint sainte faubourg porte pont petit petite petits petites grand grande grands grandes vieux
   vieille ancien ancienne neuf neuve nouveau nouvelle haut haute bas basse`);
@@ -54,12 +58,13 @@ export function spellOut(words) {
   return [KINDS.get(first) ?? spelled(first), ...rest.map(spelled)];
 }
 
-/** `{kind, words, key, whole}` of a name that is spelled out. `words` are those that tell it from other streets. */
+/** `{kind, words, key, whole, isOfPerson}` of a name that is spelled out. `words` are those that tell it from other streets. */
 export function readStreetName(spelled) {
   const kind = spelled.length > 1 && isKind(spelled[0]) ? spelled[0] : null;
   const rest = kind ? spelled.slice(1) : spelled;
   // The "rue du 8 Mai" is the "rue du 8 Mai 1945".
   const telling = rest.filter((word, index) => !LINK_WORDS.has(word) && !(MONTHS.has(rest[index - 1]) && word > 0));
   const words = telling.length > 0 ? telling : rest;
-  return { kind, words, key: words.join(''), whole: rest.join('') };
+  const isOfPerson = kind !== null && (!LINK_WORDS.has(rest[0]) || TITLES.has(words[0]));
+  return { kind, words, key: words.join(''), whole: rest.join(''), isOfPerson };
 }

@@ -3,10 +3,9 @@ import { sql, when } from '../../platform/sql.js';
 import { codesOfCity, gazetteer, townKey } from './gazetteer.js';
 import { costOfName, LIKENESS } from './likeness.js';
 import { readStreetLines, shortSuffix } from './streetLines.js';
-import { isQualifier, readStreetName } from './streetNames.js';
+import { readStreetName } from './streetNames.js';
 
 const MAX_STREETS = 16;
-const WORDS_SOUGHT = 3;
 const SHORT_WORD = 6;
 // Two entries this close are one house, or two stretches of one street.
 const SAME_KM = { housenumber: 0.15, street: 2.5 };
@@ -15,18 +14,12 @@ const FIRST_MADE_UP_NUMBER = 5000;
 /** What ranks streets whose names are equally alike. */
 const DOUBTS = { numberMissing: 0.4, lineWithoutNumber: 2, otherPostcode: 0.2, otherLocality: 0.5 };
 
-/** LIKE patterns, of which a name has at least one even when a word of it is shortened or has a typo. */
+/** LIKE patterns, of which a street's name has at least one even when its last word is cut short or has a typo. */
 function patternsOf({ name: { words } }) {
-  const telling = words.filter((word) => !isQualifier(word) && word.length > 1);
-  return (telling.length > 0 ? telling : words).slice(-WORDS_SOUGHT).flatMap((word) => {
-    if (word.length < 3) return `% ${word} %`;
-    const gaps = word.length > SHORT_WORD ? [] : [3, 2, 1].map((less) => '_'.repeat(word.length - less));
-    return [
-      `% ${word.slice(0, 3)}%`,
-      `%${word.slice(-3)} %`,
-      ...gaps.map((gap) => `% ${word[0]}${gap}${word.at(-1)} %`),
-    ];
-  });
+  const word = words.findLast(({ length }) => length > 2);
+  if (!word) return [`% ${words.at(-1)}%`];
+  const gaps = word.length > SHORT_WORD ? [] : [3, 2, 1].map((less) => '_'.repeat(word.length - less));
+  return [`% ${word.slice(0, 3)}%`, `%${word.slice(-3)} %`, ...gaps.map((gap) => `% ${word[0]}${gap}${word.at(-1)} %`)];
 }
 
 /** `{line, cost, doubt}` for the typed line that is most like a street. */
@@ -43,11 +36,15 @@ function closestLine(lines, { spelling }) {
 
 const byDoubt = (left, right) => left.doubt - right.doubt;
 
-async function streetsInTowns({ db }, { towns, postcode, byPostcodeAlone }, lines) {
-  const codes = towns.flatMap(({ code }) => codesOfCity(code));
+const isInTowns = ({ towns, postcode, byPostcodeAlone }) =>
+  sql`(city_code = any (${towns.flatMap(({ code }) => codesOfCity(code))}) ${when(byPostcodeAlone, sql`or postcode = ${postcode}`)})`;
+
+const streetsNamed = ({ db }, reading, lines) =>
+  db.all(sql`select * from streets where ${isInTowns(reading)} and key = any (${lines.map(({ name }) => name.key)})`);
+
+async function streetsNamedAlike({ db }, reading, lines) {
   const names = await db.all(sql`select id, spelling from streets
-    where (city_code = any (${codes}) ${when(byPostcodeAlone, sql`or postcode = ${postcode}`)})
-      and spelling like any (${[...new Set(lines.flatMap(patternsOf))]})`);
+    where ${isInTowns(reading)} and spelling like any (${[...new Set(lines.flatMap(patternsOf))]})`);
   const ids = names
     .map((street) => ({ id: street.id, ...closestLine(lines, street) }))
     .filter(({ cost }) => cost <= LIKENESS.offered)
@@ -112,13 +109,14 @@ function weigh(streets, lines, { towns, postcode, segments }) {
       namesLocality && !isLocalityTyped(street) && DOUBTS.otherLocality,
     ];
     // One letter makes another name of a short one, and a whole city has too many names that are nearly alike.
-    const believedAlone = isInTown && street.key.length > SHORT_WORD ? LIKENESS.close : LIKENESS.same;
+    const leewayAlone = street.key.length > SHORT_WORD ? LIKENESS.close : LIKENESS.same;
+    const leeway = hasNumber ? LIKENESS.loose : leewayAlone;
     return {
       street,
       place,
       cost,
       doubt: doubts.reduce((sum, more) => sum + Number(more), doubt),
-      isBelieved: cost <= (hasNumber ? LIKENESS.loose : believedAlone),
+      isBelieved: cost <= (isInTown ? leeway : LIKENESS.same),
     };
   });
 }
@@ -138,12 +136,18 @@ async function areAllLoaded({ db }, towns) {
   return loaded;
 }
 
+async function findMatches(ctx, reading, lines) {
+  if (reading.towns.length === 0) return weigh(await streetsAnywhere(ctx, lines), lines, reading);
+  const exact = weigh(await streetsNamed(ctx, reading, lines), lines, reading);
+  const isUnbeatable = exact.some(({ doubt }) => doubt <= DOUBTS.numberMissing + LIKENESS.same);
+  return isUnbeatable ? exact : weigh(await streetsNamedAlike(ctx, reading, lines), lines, reading);
+}
+
 /** `{places, sure}`: the houses and streets that an address may mean, best first, and the first if no doubt is left. */
 export async function findStreets(ctx, reading) {
   const lines = readStreetLines(reading);
   if (lines.length === 0) return { places: [] };
-  const streets = await (reading.towns.length > 0 ? streetsInTowns(ctx, reading, lines) : streetsAnywhere(ctx, lines));
-  const matches = weigh(streets, lines, reading)
+  const matches = (await findMatches(ctx, reading, lines))
     .filter(({ cost }) => cost <= LIKENESS.offered)
     .sort((left, right) => byDoubt(left, right) || right.street.houses.length - left.street.houses.length);
   const [best, ...others] = matches;

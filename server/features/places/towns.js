@@ -8,7 +8,7 @@ const TOWN_POPULATION = 5000;
 const ROMAN = 'i ii iii iv v vi vii viii ix x xi xii xiii xiv xv xvi xvii xviii xix xx'.split(' ');
 const MISSPELLING = { letters: 5, townsTried: 40 };
 const LEADS_A_STREET_NAME =
-  /^(de|du|des|d|la|le|les|l|en|sur|sous|saint|sainte|rue|r|avenue|av|boulevard|bd|place|pl|route|rte|chemin|quai|allee|impasse|cours|square|porte|faubourg)$/;
+  /^(de|du|des|d|la|le|les|l|en|sur|sous|pres|saint|sainte|rue|r|avenue|av|boulevard|bd|place|pl|route|rte|chemin|quai|allee|impasse|cours|square|porte|faubourg)$/;
 
 /** Each name of a town that a run of words may end in, longest first. */
 const namesEnding = (words) =>
@@ -73,7 +73,8 @@ function townsByName(segments) {
   const believed = firstNamed([...names.filter(isBelieved), ...(opensWithTown ? [segments[0]] : [])], named);
   if (believed) return believed;
   const opening = segments[0].split(/ (?=\d)/)[0];
-  const hunch = firstNamed([...names, opening], named) ?? firstNamed(names, townsSpelledLike);
+  const anyEnding = lastWords.map((_, index) => lastWords.slice(index).join(' ')).slice(-MAX_NAME_WORDS);
+  const hunch = firstNamed([...anyEnding, opening], named) ?? firstNamed(names, townsSpelledLike);
   return { towns: [], hunch, unknownNames: names };
 }
 
