@@ -5,7 +5,7 @@ import { markup, trusted } from '../html.js';
 import { fieldName, label, say } from '../language.js';
 import { printFacts, printLayout, printSection } from './printLayout.js';
 
-const ROWS_PRINTED = 8;
+const ROWS_PRINTED = 10;
 
 const TEXTS = {
   title: ['Valuation', 'Avis de valeur'],

@@ -40,12 +40,12 @@ export function ownComparables(properties, subject, { timeZone }) {
 
 /** The candidates within a radius of the subject, each with its distance. */
 function within(radiusKm, candidates, subject) {
-  const near = [];
+  const [near, centre, isCentreVague] = [[], { lat: subject.lat, lng: subject.lng }, isApproximate(subject)];
   for (const candidate of candidates) {
-    const km = distanceKm(subject, candidate);
+    const km = distanceKm(centre, candidate);
     if (km > radiusKm) continue;
     // A town's centre says nothing of who is whose neighbour.
-    const isVague = isApproximate(subject) || isApproximate(candidate);
+    const isVague = isCentreVague || isApproximate(candidate);
     const sameBuilding = Boolean(candidate.sameDoor) || (!isVague && km <= SAME_BUILDING_KM);
     const { date, price, surfaceM2, rooms } = candidate;
     near.push({ candidate, date, price, surfaceM2, rooms, km: isVague ? radiusKm / 2 : km, isVague, sameBuilding });

@@ -30,8 +30,8 @@ function weightedMean(points, valueOf, weightOf) {
 }
 
 /** How much a comparable counts: more when it is near, in the same building, of the same size and recent. */
-function weightOf({ km, sameBuilding, rooms }, { size, age }, subject) {
-  const roomsApart = subject.rooms && rooms ? Math.min(2, Math.abs(subject.rooms - rooms)) : 0;
+function weightOf({ km, sameBuilding, rooms }, { size, age }, ownRooms) {
+  const roomsApart = ownRooms && rooms ? Math.min(2, Math.abs(ownRooms - rooms)) : 0;
   return (
     ((sameBuilding ? WEIGHT.sameBuilding : 1 / (1 + (km / WEIGHT.nearKm) ** WEIGHT.distancePower)) *
       fading(size, WEIGHT.sizeGap) ** 2 *
@@ -41,19 +41,19 @@ function weightOf({ km, sameBuilding, rooms }, { size, age }, subject) {
 }
 
 /** Comparables with their `weight`, and in logarithms their price per m² (`level`) and `size` against the subject's. */
-export function weigh(comparables, subject) {
-  const [now, ages] = [Date.parse(subject.date), new Map()];
+export function weigh(comparables, { date: today, surfaceM2: ownSurface, rooms: ownRooms }) {
+  const [now, ages] = [Date.parse(today), new Map()];
   return comparables.map((comparable) => {
     const { date, price, surfaceM2 } = comparable;
     if (!ages.has(date)) ages.set(date, (now - Date.parse(date)) / YEAR_MS);
     const point = {
       comparable,
       level: Math.log(price / surfaceM2),
-      size: Math.log(surfaceM2 / subject.surfaceM2),
+      size: Math.log(surfaceM2 / ownSurface),
       age: ages.get(date),
       weight: 0,
     };
-    point.weight = weightOf(comparable, point, subject);
+    point.weight = weightOf(comparable, point, ownRooms);
     return point;
   });
 }

@@ -1,15 +1,17 @@
 import { startAdFeeds } from '../../dev/servers/adFeeds.js';
-import { addFlat, FLAT } from '../support/records.js';
+import { addFlat } from '../support/records.js';
 import { expect, test } from './support/fixtures.js';
 
 test('6. Estimating with too few comparables', async ({ phone, people, context }) => {
   const manager = await people.newManager();
-  const addSold = (price) => addFlat(manager, { status: 'sold', surfaceM2: 50, price });
+  // Away from the sample's public sales, which every agency sees.
+  const angers = { address: '3 rue Saint-Aubin, 49100 Angers', lat: 47.4695, lng: -0.553 };
+  const addSold = (price) => addFlat(manager, { ...angers, status: 'sold', surfaceM2: 50, price });
   await Promise.all([200_000, 250_000].map(addSold));
   await phone.signIn(manager);
   await phone.openTab('More');
   await phone.tap('Estimate');
-  await phone.fill({ Address: FLAT.address, Surface: '50' });
+  await phone.fill({ Address: angers.address, Surface: '50' });
   await phone.tap('Get the estimate');
   await phone.sees('Not enough data');
   await expect(phone.text(/€/)).toHaveCount(0);

@@ -29,13 +29,26 @@ async function ownAround({ db, agency }, subject, radiusKm) {
   return ownComparables(properties, subject, agency);
 }
 
-const salesAround = ({ db }, subject, radiusKm) =>
-  subject.transaction === 'sale'
-    ? db.all(sql`
-      select id, 'public' as source, lat, lng, sold_on as date, price, surface_m2, rooms, door = ${subject.door} as same_door
-      from public_sales where cell = any (${cellsAround(subject, radiusKm)}) and type = ${subject.type}
-        and sold_on between ${subject.from} and ${subject.to} and ${isAround(subject, radiusKm)}`)
-    : [];
+// A dense city gives thousands of rows. As one JSON list a column, they come several times faster.
+async function salesAround({ db }, subject, radiusKm) {
+  if (subject.transaction !== 'sale') return [];
+  const { ids, lats, lngs, dates, prices, surfaces, rooms, sameDoors } = await db.one(sql`
+    select json_agg(id) as ids, json_agg(lat) as lats, json_agg(lng) as lngs, json_agg(sold_on) as dates, json_agg(price) as prices,
+      json_agg(surface_m2) as surfaces, json_agg(rooms) as rooms, json_agg(door = ${subject.door}) as same_doors
+    from public_sales where cell = any (${cellsAround(subject, radiusKm)}) and type = ${subject.type}
+      and sold_on between ${subject.from} and ${subject.to} and ${isAround(subject, radiusKm)}`);
+  return (ids ?? []).map((id, at) => ({
+    id,
+    source: 'public',
+    lat: lats[at],
+    lng: lngs[at],
+    date: dates[at],
+    price: prices[at],
+    surfaceM2: surfaces[at],
+    rooms: rooms[at],
+    sameDoor: sameDoors[at],
+  }));
+}
 
 async function estimateWithin(ctx, subject, radiusKm) {
   const [own, sales] = await Promise.all([ownAround, salesAround].map((read) => read(ctx, subject, radiusKm)));

@@ -15,7 +15,7 @@ const COLUMNS = columnsOf(objectionAnswer, 'o');
 const HINTS = {
   phone: (number) => formatPhone(number).replace(/(?<=.{3})\d(?=.{2})/g, '•'),
   email: (address) => address.replace(/^(.).*@(.).*$/, '$1•••@$2•••'),
-  postalAddress: (address) => identifyAddress(address).town,
+  postalAddress: (address) => `••• ${identifyAddress(address).town ?? ''}`,
 };
 
 const allFingerprints = (ctx, person) =>

@@ -10,9 +10,7 @@ export default {
     valuedOn: ['Value on {{date}}', 'Valeur au {{date}}'],
     range: ['From {{low}} to {{high}}', 'De {{low}} à {{high}}'],
     perM2: ['{{price}}/m²', '{{price}}/m²'],
-    count_one: ['{{number}} comparable', '{{number}} référence'],
-    count_other: ['{{number}} comparables', '{{number}} références'],
-    radius: ['Within {{radiusKm}} km', 'À moins de {{radiusKm}} km'],
+    basis: ['{{number}} comparables within {{radiusKm}} km', '{{number}} références sur {{radiusKm}} km'],
     refined: ['Refined estimate', 'Estimation affinée'],
     refinedHint: [
       'Near, recent and similar homes count for more. About eight prices in ten fall in this range.',

@@ -25,7 +25,7 @@ export default {
     priceDrop: ['Price drop', 'Baisse de prix'],
     wasPrice: ['Was {{price}}', 'Avant : {{price}}'],
     twin: ['On another source', 'Sur une autre source'],
-    alsoOn: ['Same home? {{source}}', 'Même bien ? {{source}}'],
+    sameHome: ['Probably the same home', 'Sans doute le même bien'],
     noAgencies: ['No agencies', 'Agences s’abstenir'],
     link: ['Link to the ad', 'Lien de l’annonce'],
     unassigned: ['Nobody yet', 'Personne'],

@@ -15,7 +15,7 @@ import { useWords } from '../../i18n/useWords.js';
 import { useOpenRecord } from '../../navigation/offered.js';
 
 const SHOWN_AT_FIRST = 5;
-const MAP_MARGIN_KM = 0.06;
+const MAP_MARGIN_KM = 0.15;
 const DECIMALS_UNDER = 100;
 
 export function usePerM2() {

@@ -51,13 +51,7 @@ function Figures({ query, answer }) {
   return (
     <Card>
       <Figure as="display" title={title} figure={estimate} transaction={query.transaction} />
-      <FactChips
-        facts={[
-          perM2({ ...query, ...estimate }),
-          t('estimate.count', { count, number: number(count) }),
-          t('estimate.radius', { radiusKm }),
-        ]}
-      />
+      <FactChips facts={[perM2({ ...query, ...estimate }), t('estimate.basis', { number: number(count), radiusKm })]} />
       <Divider />
       <Figure as="figure" title={t('estimate.refined')} figure={refined} transaction={query.transaction} />
       <Text as="caption">{t('estimate.refinedHint')}</Text>

@@ -33,8 +33,8 @@ export function InsightRows({ ad }) {
           key={twin.id}
           icon="copy-outline"
           tone="purple"
-          title={t('prospecting.alsoOn', { source: sourceName(twin) })}
-          detail={[twin.title, twin.price && money(twin.price)].filter(Boolean).join(' · ')}
+          title={t('prospecting.sameHome')}
+          detail={[sourceName(twin), twin.title, twin.price && money(twin.price)].filter(Boolean).join(' · ')}
           onPress={() => open('ads', twin.id)}
         />
       ))}

@@ -21,7 +21,7 @@ import { useOutcome } from './OutcomeSheet.js';
 import ReachCard from './ReachCard.js';
 
 function Summary({ ad }) {
-  const { field, money, day, surface, rooms } = useWords();
+  const { field, money, day, surface } = useWords();
   const sourceName = useSourceName();
   return (
     <Card>
@@ -40,10 +40,8 @@ function Summary({ ad }) {
       <Facts
         facts={[
           [field('address'), ad.address],
-          [
-            field('surfaceM2'),
-            [ad.surfaceM2 && surface(ad.surfaceM2), ad.rooms && rooms(ad.rooms)].filter(Boolean).join(' · '),
-          ],
+          [field('surfaceM2'), ad.surfaceM2 && surface(ad.surfaceM2)],
+          [field('rooms'), ad.rooms],
           [field('sellerName'), ad.sellerName],
           [field('phone'), ad.phone && formatPhone(ad.phone)],
           [field('sourceName'), `${sourceName(ad)} · ${day(ad.postedAt)}`],

@@ -86,7 +86,7 @@ export default function ObjectionsScreen({ route }) {
               icon={ICONS[entry.kind]}
               tone="grey"
               title={entry.hint ?? field(entry.kind)}
-              detail={[field(entry.kind), entry.authorName, day(entry.createdAt)].filter(Boolean).join(' · ')}
+              detail={[entry.authorName, day(entry.createdAt)].filter(Boolean).join(' · ')}
               action={
                 mayRemove ? (
                   <IconButton
