@@ -7,6 +7,7 @@ import { distanceKm, isInside } from './geo.js';
 import { canEdit } from './permissions.js';
 import { propertySummary } from './properties/schemas.js';
 import { Refusal } from './refusal.js';
+import { sharedFacts } from './sharing/listings.js';
 
 export const WEIGHTS = { withinBudget: 40, nearBudget: 20, location: 30, surface: 15, rooms: 15 };
 export const NEAR_BUDGET_PERCENT = 110;
@@ -92,7 +93,10 @@ export const matchAnswer = z.object({
   state: z.enum(MATCH_STATES),
   alert: z.enum(ALERT_STATES),
   createdAt: instant,
-  property: propertySummary,
+  /** True for another agency's listing, which `holderName` shares. */
+  shared: z.boolean(),
+  holderName: z.string().nullable(),
+  property: z.union([propertySummary, sharedFacts]),
   contact: z.object({
     id,
     name: z.string(),

@@ -76,9 +76,19 @@ const accountFields = {
   paused: z.boolean(),
 };
 
-/** `confirmed: false` holds the first upload back until a manager has seen what it holds. */
+/**
+ * `confirmed: false` holds the first upload back until a manager has seen what it holds.
+ * An account `forGrouping` gets only the properties that are shared with groupings.
+ */
 export const portalAccountInput = z
-  .object({ id, portal: line(60), format: line(40), ...accountFields, confirmed: z.boolean() })
+  .object({
+    id,
+    portal: line(60),
+    format: line(40),
+    ...accountFields,
+    confirmed: z.boolean(),
+    forGrouping: z.boolean(),
+  })
   .partial()
   .refine(({ portal, name }) => portal ?? name, { path: ['name'], error: 'required' })
   .refine(({ portal, format }) => portal ?? format, { path: ['format'], error: 'required' });
@@ -101,6 +111,7 @@ export const portalAccountAnswer = z.object({
   fileName: text,
   hostKey: text,
   feedUrl: text,
+  forGrouping: z.boolean(),
   paused: z.boolean(),
   confirmed: z.boolean(),
   error: text,

@@ -170,6 +170,7 @@ export default {
     changeReason: {
       mandateCancelled: ['Its mandate was cancelled', 'Son mandat a été annulé'],
       mandateExpired: ['Its mandate expired', 'Son mandat a expiré'],
+      sharingDefault: ['The agency’s sharing default', 'Partage par défaut de l’agence'],
       mandateAmended: ['Its mandate was amended', 'Suite à un avenant au mandat'],
     },
     mandateStatus: {

@@ -57,6 +57,8 @@ function readMatches(ctx, filters) {
       const { id, name, phone, ownerMemberId } = contact;
       return {
         ...match,
+        shared: false,
+        holderName: null,
         property: propertySummary.parse(property),
         contact: { id, name, phone, ownerMemberId, doNotContact: contact.doNotContact },
         alert: alertState({ match, message, contact, property, windowStart }),

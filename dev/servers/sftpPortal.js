@@ -1,11 +1,11 @@
 import { createECDH, createPrivateKey, hash } from 'node:crypto';
 import { once } from 'node:events';
-import { closeSync, existsSync, openSync, renameSync, statSync, unlinkSync, writeSync } from 'node:fs';
+import { closeSync, existsSync, openSync, readSync, renameSync, statSync, unlinkSync, writeSync } from 'node:fs';
 import { join } from 'node:path';
 import ssh2 from 'ssh2';
 import { PORTAL_PASSWORD, portalFiles } from './portalFiles.js';
 
-const { OK, FAILURE, NO_SUCH_FILE } = ssh2.utils.sftp.STATUS_CODE;
+const { OK, EOF, FAILURE, NO_SUCH_FILE } = ssh2.utils.sftp.STATUS_CODE;
 
 // The same seed gives the same key, so that accounts still know this server after a restart.
 function hostKeyFrom(seed) {
@@ -23,7 +23,13 @@ function hostKeyFrom(seed) {
 function serveFiles(sftp, home, onUpload) {
   const pathOf = (name) => join(home, join('/', name));
   const requests = {
-    OPEN: (id, name) => sftp.handle(id, Buffer.from(String(openSync(pathOf(name), 'w')))),
+    OPEN: (id, name, flags) =>
+      sftp.handle(id, Buffer.from(String(openSync(pathOf(name), ssh2.utils.sftp.flagsToString(flags))))),
+    READ(id, handle, offset, length) {
+      const bytes = Buffer.alloc(length);
+      const count = readSync(Number(handle), bytes, 0, length, offset);
+      return count > 0 ? sftp.data(id, bytes.subarray(0, count)) : sftp.status(id, EOF);
+    },
     STAT: (id, name) => sftp.attrs(id, statSync(pathOf(name))),
     FSETSTAT: (id) => sftp.status(id, OK),
     WRITE(id, handle, offset, bytes) {

@@ -3,6 +3,8 @@ import { once } from 'node:events';
 import { connect, isIP } from 'node:net';
 import { posix } from 'node:path';
 import { unescape } from 'node:querystring';
+import { Writable } from 'node:stream';
+import { pipeline } from 'node:stream/promises';
 import { Client as FtpClient, FTPError } from 'basic-ftp';
 import SftpClient from 'ssh2-sftp-client';
 
@@ -14,7 +16,7 @@ const MAX_DETAIL = 300;
 
 const coded = (code) => Object.assign(new Error(code), { code });
 
-/** Each gives `{open, put, rename, remove, close}` for one connection. `abort(error)` ends the whole transfer. */
+/** Each gives `{open, get, put, rename, remove, close}` for one connection. `abort(error)` ends the whole transfer. */
 function ftpSession({ protocol, hostname, address, port = 21, folder, username, password }) {
   // Otherwise the server could name any host for the data connection, past the guard.
   const client = new FtpClient(SILENCE_MS, { allowSeparateTransferHost: false });
@@ -31,6 +33,7 @@ function ftpSession({ protocol, hostname, address, port = 21, folder, username, 
       if (folder) await client.cd(folder);
       return {};
     },
+    get: (name, sink) => client.downloadTo(sink, name),
     put: (content, name) => client.uploadFrom(content, name),
     rename: (from, to) => client.rename(from, to),
     remove: (name) => client.remove(name, true),
@@ -60,6 +63,7 @@ function sftpSession({ address, port = 22, folder, username = 'anonymous', passw
       if (folder) await client.stat(folder);
       return { hostKey: seenKey };
     },
+    get: (name, sink) => pipeline(client.createReadStream(pathOf(name)), sink),
     put: (content, name) => client.put(content, pathOf(name)),
     // Only OpenSSH's extension replaces a file in one step.
     rename: (from, to) =>
@@ -81,7 +85,7 @@ async function replaceFile(session, { name, content }) {
 }
 
 function failureOf(error, password) {
-  if (['private_host', 'timeout', 'host_key_changed'].includes(error.code))
+  if (['private_host', 'timeout', 'host_key_changed', 'too_large'].includes(error.code))
     return { code: error.code, detail: error.detail };
   const said = error.message.replace(/[\p{Cc}\s]+/gu, ' ');
   const detail = (password ? said.replaceAll(password, '…') : said).slice(0, MAX_DETAIL).toWellFormed();
@@ -95,34 +99,56 @@ function failureOf(error, password) {
   return { code: 'unreachable', detail: /^E[A-Z]+$|^EAI_/.test(error.code) ? error.code : detail };
 }
 
+async function readFile(session, name, maxBytes, abort) {
+  const chunks = [];
+  let size = 0;
+  function write(chunk, _, done) {
+    size += chunk.length;
+    if (size > maxBytes) abort(coded('too_large'));
+    else chunks.push(chunk);
+    done();
+  }
+  await session.get(name, new Writable({ write }));
+  return { bytes: Buffer.concat(chunks) };
+}
+
 export function createFileTransfer(guard) {
+  /** Signs in to an `ftp:`, `ftps:` or `sftp:` folder. Gives `{hostKey}` with what the work gave, or `{failure: {code, detail}}`. */
+  async function inFolder({ url, ...login }, work) {
+    const { protocol, hostname, port, pathname } = new URL(url);
+    let abort;
+    const aborted = new Promise((resolve) => (abort = (error) => resolve({ error })));
+    const timer = setTimeout(() => abort(coded('timeout')), DEADLINE_MS);
+    let session;
+
+    async function transfer() {
+      const address = await guard.resolve(hostname);
+      const folder = unescape(pathname).replace(/\/$/, '');
+      const server = { ...login, protocol, hostname, address, folder, port: Number(port) || undefined };
+      session = (protocol === 'sftp:' ? sftpSession : ftpSession)(server, abort);
+      return { ...(await session.open()), ...(await work(session, abort)) };
+    }
+
+    const { error, ...outcome } = await Promise.race([transfer().catch((cause) => ({ error: cause })), aborted]);
+    clearTimeout(timer);
+    session?.close();
+    return error ? { failure: failureOf(error, login.password) } : outcome;
+  }
+
   return {
-    /**
-     * Signs in to an `ftp:`, `ftps:` or `sftp:` address, and uploads `{name, content}` if given, where the content is
-     * a stream. Gives `{hostKey}`, or `{failure: {code, detail}}`.
-     */
-    async send({ url, ...login }, file) {
-      const { protocol, hostname, port, pathname } = new URL(url);
-      let abort;
-      const aborted = new Promise((resolve) => (abort = (error) => resolve({ error })));
-      const timer = setTimeout(() => abort(coded('timeout')), DEADLINE_MS);
-      let session;
-
-      async function transfer() {
-        const address = await guard.resolve(hostname);
-        const folder = unescape(pathname).replace(/\/$/, '');
-        const server = { ...login, protocol, hostname, address, folder, port: Number(port) || undefined };
-        session = (protocol === 'sftp:' ? sftpSession : ftpSession)(server, abort);
-        const opened = await session.open();
-        if (file) await replaceFile(session, file);
-        return opened;
-      }
-
-      const { error, hostKey } = await Promise.race([transfer().catch((cause) => ({ error: cause })), aborted]);
-      clearTimeout(timer);
-      session?.close();
+    /** Uploads `{name, content}`, where the content is a stream. With no file, it only signs in. */
+    async send(server, file) {
+      const outcome = await inFolder(server, (session) => file && replaceFile(session, file));
       file?.content.destroy();
-      return error ? { failure: failureOf(error, login.password) } : { hostKey };
+      return outcome;
+    },
+
+    /** Downloads the file that the address names, as `bytes`. */
+    fetch(server, maxBytes) {
+      const name = unescape(posix.basename(new URL(server.url).pathname));
+      return inFolder({ ...server, url: new URL('.', server.url) }, (session, abort) =>
+        readFile(session, name, maxBytes, abort),
+      );
     },
   };
 }

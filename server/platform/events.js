@@ -7,10 +7,10 @@ import { inTurns } from './turns.js';
 const MAX_RETRY_SECONDS = 3600;
 
 /**
- * Records a fact, and in the same statement the reactions that it starts.
+ * Records a fact, and in the same statement the reactions that it starts. What features offer as `atOnce` runs right here.
  * `propertyId` and `contactId` name the histories that show it, and `subjectId` any other record that it is about.
  */
-export function recordEvent(ctx, kind, { subjectId = null, propertyId = null, contactId = null, data = {} }) {
+export async function recordEvent(ctx, kind, { subjectId = null, propertyId = null, contactId = null, data = {} }) {
   const event = {
     agencyId: ctx.agency.id,
     kind,
@@ -21,6 +21,11 @@ export function recordEvent(ctx, kind, { subjectId = null, propertyId = null, co
     data,
     at: ctx.now,
   };
+  await storeEvent(ctx, event);
+  for (const { on, run } of ctx.offered('atOnce')) if (on.includes(kind)) await run(ctx, event);
+}
+
+function storeEvent(ctx, event) {
   const insert = sql`insert into events ${valuesOf(event)}`;
   const names = ctx.reactions.startedBy(event);
   if (names.length === 0) return ctx.db.run(insert);

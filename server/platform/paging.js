@@ -8,19 +8,22 @@ const SEPARATOR = '\x1f';
 /**
  * One page of a list, by keyset, so that the last page costs what the first does.
  * `from` runs from the table's name to the end of a `where` clause. `orderBy` lists SQL expressions that are
- * never null and together unique.
+ * never null and together unique. For a union, `from` is a function, and ends each branch with the clauses that it is given.
  */
-export async function readPage({ db, query }, { select, from, orderBy, descending = false, replan }) {
-  const { limit = PAGE_SIZE.usual, cursor } = query;
+export async function readPage(
+  { db, query },
+  { select, from, orderBy, descending = false, replan, usualSize = PAGE_SIZE.usual },
+) {
+  const { limit = usualSize, cursor } = query;
   const keys = raw(orderBy.join(', '));
   const after = cursor && Buffer.from(cursor, 'base64url').toString().split(SEPARATOR);
   if (after && after.length !== orderBy.length) throw invalid({ cursor: 'malformed' });
 
+  const page = sql`${after ? sql`and (${keys}) ${raw(descending ? '<' : '>')} (${join(after)})` : empty}
+    order by ${raw(orderBy.map((key) => (descending ? `${key} desc` : key)).join(', '))}
+    limit ${limit === usualSize ? raw(String(limit + 1)) : limit + 1}`;
   const rows = await db.all(
-    sql`select ${select}, concat_ws(chr(31), ${keys}) as page_key
-      from ${from} ${after ? sql`and (${keys}) ${raw(descending ? '<' : '>')} (${join(after)})` : empty}
-      order by ${raw(orderBy.map((key) => (descending ? `${key} desc` : key)).join(', '))}
-      limit ${limit === PAGE_SIZE.usual ? raw(String(limit + 1)) : limit + 1}`,
+    sql`select ${select}, concat_ws(chr(31), ${keys}) as page_key from ${typeof from === 'function' ? from(page) : from} ${page}`,
     { replan },
   );
   const nextCursor = rows.length > limit ? Buffer.from(rows[limit - 1].pageKey).toString('base64url') : null;

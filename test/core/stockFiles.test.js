@@ -63,7 +63,7 @@ test('a Poliris file reads the same however it was saved', () => {
 });
 
 test('a faulty listing is reported with its line, and the others are read', () => {
-  const lines = [lineOf(sale, { 177: 'Z' }), lineOf(rental, { 11: 'NC' }), lineOf(sale), '"a"!#"b"'];
+  const lines = [lineOf(sale, { 177: 'Z' }), lineOf(rental, { 11: 'NC' }), lineOf(sale), '"a"!#"b"', 'Fatal error'];
   const { listings, problems } = read(lines.join('\n'));
   assert.deepEqual(
     listings.map(({ facts }) => [facts.price, facts.energyClass]),
@@ -73,7 +73,8 @@ test('a faulty listing is reported with its line, and the others are read', () =
     [1, false, 'Energy class: must be one of A, B, C, D, E, F, G.'],
     [2, true, 'Price: enter a number.'],
     [3, true, 'Listing id: already used higher in the file.'],
-    [4, true, 'File: this line has only 2 columns.'],
+    [4, true, 'File: this line has too few columns (2).'],
+    [5, true, 'File: this line has too few columns (1).'],
   ]);
   assert.deepEqual(read(String(XML).replace('EUR', 'GBP')).problems.map(wordsOf), [[3, true, 'Price: not in euros.']]);
 });

@@ -5,8 +5,10 @@ import { sql } from '../../platform/sql.js';
 import { getMatch } from './queries.js';
 
 /** Records what the buyer thinks of a match, whoever reports it. */
-export async function setMatchState(ctx, { id, propertyId, contactId }, state) {
-  await ctx.db.run(sql`update matches set state = ${state} where agency_id = ${ctx.agency.id} and id = ${id}`);
+export async function setMatchState(ctx, { id, contactId, ...match }, state) {
+  // Another agency's property has no history here.
+  const [table, propertyId] = match.shared ? [sql`shared_matches`, null] : [sql`matches`, match.propertyId];
+  await ctx.db.run(sql`update ${table} set state = ${state} where agency_id = ${ctx.agency.id} and id = ${id}`);
   await recordEvent(ctx, 'match.answered', { subjectId: id, propertyId, contactId, data: { state } });
 }
 

@@ -5,6 +5,10 @@ import { touches } from '../../platform/events.js';
 import { updateMatch } from './answers.js';
 import { listMatches, recentMatches } from './queries.js';
 import { recomputeMatches } from './scoring.js';
+import { announceShare, announceStocks, recomputeSharedMatches } from './sharedStock.js';
+
+const SCORED = ['type', 'transaction', 'price', 'surfaceM2', 'rooms', 'lat', 'lng', 'status'];
+const SCORED_ONCE_SHARED = [...SCORED, 'sharedScope', 'showExactAddress'];
 
 export default {
   routes: [
@@ -30,14 +34,29 @@ export default {
     {
       name: 'matchProperty',
       on: ['property.created', 'property.changed'],
-      when: touches('type', 'transaction', 'price', 'surfaceM2', 'rooms', 'lat', 'lng', 'status'),
+      when: touches(...SCORED),
       run: (ctx, { propertyId }) => recomputeMatches(ctx, { propertyId }),
     },
     {
       name: 'matchBuyer',
       on: ['criteria.added', 'criteria.changed', 'criteria.removed', 'contact.changed'],
       when: touches('kind'),
-      run: (ctx, { contactId }) => recomputeMatches(ctx, { contactId }),
+      async run(ctx, { contactId }) {
+        await recomputeMatches(ctx, { contactId });
+        await recomputeSharedMatches(ctx, { contactId });
+      },
+    },
+    {
+      name: 'announceShare',
+      on: ['share.changed'],
+      when: ({ data: { fields } }) => fields?.some((field) => SCORED_ONCE_SHARED.includes(field)) ?? true,
+      run: announceShare,
+    },
+    { name: 'announceStocks', on: ['alliance.changed'], run: announceStocks },
+    {
+      name: 'matchSharedStock',
+      on: ['sharedStock.changed'],
+      run: (ctx, { data }) => recomputeSharedMatches(ctx, data),
     },
   ],
 };

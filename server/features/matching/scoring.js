@@ -2,7 +2,7 @@ import { MATCH_THRESHOLD, MATCHABLE_STATUSES, NEAR_BUDGET_PERCENT, WEIGHTS } fro
 import { takeTurn } from '../../platform/context.js';
 import { recordEvent } from '../../platform/events.js';
 import { distanceKmSql } from '../../platform/geoSql.js';
-import { filtersOf, raw, sql } from '../../platform/sql.js';
+import { empty, filtersOf, raw, sql } from '../../platform/sql.js';
 
 // This is core/matching.js again, set-based because that is nine times faster.
 // test/api/matchingModel.test.js holds the two equal.
@@ -32,13 +32,13 @@ const MISSES = raw(
 );
 
 // `offset 0` keeps the planner from copying the geometry into each place that reads its verdict.
-const bestScores = (agencyId, { propertyId, contactId }, properties = raw('properties')) => sql`
+const bestScores = (agencyId, { propertyId, contactId }, properties, admits = sql`p.agency_id = ${agencyId}`) => sql`
   select distinct on (s.contact_id, p.id)
     p.id as property_id, s.contact_id, p.status = any (${MATCHABLE_STATUSES}) as matchable, ${SCORE} as score, ${MISSES} as misses
   from ${properties} p
   join criteria s on s.agency_id = ${agencyId} and s.transaction = p.transaction and (cardinality(s.types) = 0 or p.type = any (s.types))
   cross join lateral (${VERDICTS} offset 0) v
-  where p.agency_id = ${agencyId} ${filtersOf('p', { id: propertyId })} ${filtersOf('s', { contactId })}
+  where ${admits} ${filtersOf('p', { id: propertyId })} ${filtersOf('s', { contactId })}
     and s.contact_id not in (select id from contacts c where agency_id = ${agencyId} and kind = 'seller' ${filtersOf('c', { id: contactId })})
     and (v.budget is null or not s.only_within_budget) and (v.location or not s.only_in_areas)
   order by s.contact_id, p.id, score desc, s.id`;
@@ -62,8 +62,8 @@ export async function countMatchingBuyers({ db, agency }, { type, transaction, p
   return count;
 }
 
-/** Brings the matches of one property, or of one contact, in line with their scores. States are kept. */
-export async function recomputeMatches(ctx, scope) {
+/** Scores the pairs that `admits` lets in from the table `stock`, and writes them over those of `table` that are `among` them. */
+export async function reconcileMatches(ctx, scope, { table, stock, admits, among = empty }) {
   const { db, agency, now } = ctx;
   // Two recomputations of one pair, from its two sides, must not cross.
   await takeTurn(ctx, 'matches');
@@ -73,17 +73,22 @@ export async function recomputeMatches(ctx, scope) {
         coalesce(b.score, 0) as score, coalesce(b.misses, '{}') as misses,
         coalesce(b.score, 0) >= ${MATCH_THRESHOLD} as qualifies,
         (m.score, m.misses) is distinct from (coalesce(b.score, 0), coalesce(b.misses, '{}')) as differs
-      from (${bestScores(agency.id, scope)}) b
-      full join (select * from matches m where agency_id = ${agency.id} ${filtersOf('m', scope)}) m using (property_id, contact_id)
+      from (${bestScores(agency.id, scope, stock, admits)}) b
+      full join (select * from ${table} m where agency_id = ${agency.id} ${filtersOf('m', scope)} ${among}) m using (property_id, contact_id)
     ),
-    dropped as (delete from matches where id = any (array(select id from pairs where state = 'new' and not qualifies)) and state = 'new'),
+    dropped as (delete from ${table} where id = any (array(select id from pairs where state = 'new' and not qualifies)) and state = 'new'),
     rescored as (
-      update matches m set score = pairs.score, misses = pairs.misses
+      update ${table} m set score = pairs.score, misses = pairs.misses
       from pairs where m.id = pairs.id and differs and (qualifies or pairs.state <> 'new')
     )
-    insert into matches (agency_id, property_id, contact_id, score, misses, created_at)
+    insert into ${table} (agency_id, property_id, contact_id, score, misses, created_at)
     select ${agency.id}, property_id, contact_id, score, misses, ${now} from pairs where id is null and qualifies and matchable`,
     { replan: true },
   );
+}
+
+/** Brings the matches of one property, or of one contact, in line with their scores. States are kept. */
+export async function recomputeMatches(ctx, scope) {
+  await reconcileMatches(ctx, scope, { table: sql`matches`, stock: sql`properties` });
   await recordEvent(ctx, 'matches.recomputed', { data: scope });
 }

@@ -9,6 +9,8 @@ const KEPT = [
   { table: 'mailed_codes', column: 'expires_at', days: 0 },
   { table: 'attempts', column: 'expires_at', days: 0 },
   { table: 'invites', column: 'expires_at', days: 90 },
+  { table: 'sharing_invites', column: 'expires_at', days: 90 },
+  { table: 'shared_listings', column: 'ended_at', days: 90 },
   // Longer than a phone is likely to hold an edit whose answer it lost.
   { table: 'request_answers', column: 'created_at', days: 180 },
 ];

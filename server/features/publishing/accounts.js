@@ -38,6 +38,7 @@ function present({ settings, language }, account) {
       Object.keys(formatOf(account).choices ?? {}).map((option) => [option, written[option]]),
     ),
     hasPassword: account.sealedPassword !== null,
+    forGrouping: account.forGrouping,
     feedUrl: account.feedToken && `${settings.publicUrl}/portal-feeds/${account.feedToken}/${fileNameOf(account)}`,
     deliveredAt: account.deliveredAt,
     nextDeliveryAt: account.behind || account.failures > 0 ? account.dueAt : null,

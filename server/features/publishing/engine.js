@@ -19,10 +19,13 @@ export const takePublishingTurn = (ctx) => takeTurn(ctx, 'publishing');
 export const targetOf = (account) => account.portal ?? account.id;
 
 // A target that reads from us has a change at once. Paper has only a removal at once, and an upload neither.
-async function readTargets({ db, agency }) {
+async function readTargets({ db, agency }, propertyIds) {
   const accounts = await db.all(
-    sql`select id, portal, name, format, paused, url, delivered_at from portal_accounts where agency_id = ${agency.id}`,
+    sql`select id, portal, name, format, paused, for_grouping, url, delivered_at from portal_accounts where agency_id = ${agency.id}`,
   );
+  const pooled = accounts.some(({ forGrouping }) => forGrouping)
+    ? await db.all(sql`select id from properties where id = any(${propertyIds}) and shared_scope = 'grouping'`)
+    : [];
   return [
     { key: WEBSITE, target: WEBSITE, hasAtOnce: () => true },
     { key: PRINT, target: PRINT, onlyOnceShown: true, hasAtOnce: (versionId) => versionId === null },
@@ -32,13 +35,15 @@ async function readTargets({ db, agency }) {
       account,
       format: formatOf(account),
       hasAtOnce: () => !account.url,
+      declines: (listing) => account.paused || (account.forGrouping && !pooled.some(({ id }) => id === listing.id)),
     })),
   ];
 }
 
 /** What a publication becomes, or null when it stays as it is. */
 function changeOf({ listing, advertised, blockers, versionId: current }, to, stored = UNPUBLISHED) {
-  const isWanted = advertised && stored.enabled && !to.account?.paused && !(to.onlyOnceShown && !stored.shownVersionId);
+  const isWanted =
+    advertised && stored.enabled && !to.declines?.(listing) && !(to.onlyOnceShown && !stored.shownVersionId);
   const missing = isWanted ? [...new Set([...blockers, ...(to.format ? faultsIn(to.format, listing) : [])])] : [];
   const versionId = isWanted && missing.length === 0 ? current : null;
   if (versionId === stored.versionId && missing.join() === stored.missing.join()) return null;
@@ -100,7 +105,7 @@ async function announce(ctx, changes) {
 export async function publish(ctx, ids, { portalAccountId } = {}) {
   await takePublishingTurn(ctx);
   const verdicts = await reviseAds(ctx, ids);
-  const targets = (await readTargets(ctx)).filter(({ key }) => !portalAccountId || key === portalAccountId);
+  const targets = (await readTargets(ctx, ids)).filter(({ key }) => !portalAccountId || key === portalAccountId);
   const rows = await ctx.db.all(sql`
     select property_id, target_key, enabled, version_id, shown_version_id, missing
     from publications p where property_id = any(${verdicts.map(({ listing }) => listing.id)}) ${filtersOf('p', { targetKey: portalAccountId })}`);

@@ -21,7 +21,9 @@ export async function versionsFor(ctx, agencyId, targetKey) {
   const { ids } = await ctx.db.one(
     sql`select coalesce(json_agg(p.version_id order by p.version_id), '[]') as ids from publications p
       where p.agency_id = ${agencyId} and p.target_key = ${targetKey} and p.version_id is not null
-        and ${isStillAdvertised(ctx, sql`p.property_id`)}`,
+        and ${isStillAdvertised(ctx, sql`p.property_id`)}
+        and (not exists (select from portal_accounts where agency_id = ${agencyId} and id::text = ${targetKey} and for_grouping)
+          or exists (select from properties where id = p.property_id and shared_scope = 'grouping'))`,
     { replan: true },
   );
   return ids;

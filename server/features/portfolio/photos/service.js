@@ -34,12 +34,15 @@ export async function requireOwnPhotos({ db, agency }, keys, field = 'photoKeys'
 }
 
 export async function servePhoto(ctx) {
-  const { key } = found(
-    await ctx.db.one(sql`select key from media where agency_id = ${ctx.agency.id} and key = ${ctx.params.key}`),
+  const { key, agencyId } = found(
+    await ctx.db.one(sql`select key, agency_id from media where key = ${ctx.params.key}`),
   );
+  const isOwn = agencyId === ctx.agency.id;
+  if (!isOwn) found((await Promise.all(ctx.offered('photoGrants').map((grants) => grants(ctx, key)))).includes(true));
   return new RawAnswer({
     type: 'image/jpeg',
     body: await readPhoto(ctx, key, ctx.query.size),
-    headers: { 'cache-control': 'private, max-age=31536000, immutable', vary: 'authorization' },
+    // Another agency can take its photo back at any moment.
+    headers: { 'cache-control': isOwn ? 'private, max-age=31536000, immutable' : 'no-store', vary: 'authorization' },
   });
 }

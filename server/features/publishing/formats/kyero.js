@@ -12,7 +12,7 @@ const KYERO_TYPES = {
   commercial: 'commercial',
   other: 'other',
 };
-const KYERO_PRICE_PERIODS = { sale: 'sale', rent: 'month' };
+export const KYERO_PRICE_PERIODS = { sale: 'sale', rent: 'month' };
 
 const { feature } = flagsWith('1', '0');
 const rating = (field) => (ad) => (isExempt(ad) ? 'X' : ad[field]);

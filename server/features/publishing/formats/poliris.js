@@ -17,7 +17,7 @@ import {
 const APP_VERSION = JSON.parse(readFileSync(new URL('../../../package.json', import.meta.url))).version;
 
 const POLIRIS_COLUMN_COUNTS = { 4.12: 334, 4.11: 333, '4.10': 330, 4.09: 329, '4.08-007': 323 };
-const POLIRIS_TRANSACTIONS = { sale: 'vente', rent: 'location' };
+export const POLIRIS_TRANSACTIONS = { sale: 'vente', rent: 'location' };
 const POLIRIS_TYPES = {
   flat: 'Appartement',
   house: 'maison/villa',
@@ -25,11 +25,11 @@ const POLIRIS_TYPES = {
   commercial: 'local',
   other: 'inconnu',
 };
-const POLIRIS_FEE_PAYERS = { buyer: 1, seller: 2 };
-const POLIRIS_CHARGES_MODES = { flatRate: 1, provision: 2, actual: 3 };
+export const POLIRIS_FEE_PAYERS = { buyer: 1, seller: 2 };
+export const POLIRIS_CHARGES_MODES = { flatRate: 1, provision: 2, actual: 3 };
 
 const span = (first, last) => Array.from({ length: last - first + 1 }, (_, index) => first + index);
-const POLIRIS_PHOTO_COLUMNS = [...span(85, 93), ...span(164, 174), ...span(264, 273)];
+export const POLIRIS_PHOTO_COLUMNS = [...span(85, 93), ...span(164, 174), ...span(264, 273)];
 
 const MAX_URL = 256;
 

@@ -34,7 +34,10 @@ function* rowsOf(text) {
     line += 1;
     if (line > MAX_LINES) throw new Refusal('too_many_listings', { params: STOCK_FILE_LIMITS });
     const piece = part.trim().replace(/"!#$/, '"');
-    if (!held && !piece.includes('"!#"')) continue;
+    if (!held && !piece.includes('"!#"')) {
+      if (/\w/.test(piece)) yield { line, cells: [piece] };
+      continue;
+    }
     if (!held) first = line;
     held = held ? `${held}\n${piece}` : piece;
     if (!piece.endsWith('"') || piece.endsWith('"!#"')) continue;
