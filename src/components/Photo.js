@@ -36,5 +36,5 @@ export function Photo({ photoKey, uri, size = 'thumb', fit = 'cover', icon = 'ho
 
 /** A property's cover, at the size of a row. */
 export function Thumbnail({ property }) {
-  return <Photo photoKey={property.photoKeys[0]} style={styles.thumb} />;
+  return <Photo photoKey={property.photoKeys[0]} uri={property.coverUrl} style={styles.thumb} />;
 }

@@ -101,6 +101,10 @@ export default {
       unconfirmed: ['To confirm', 'À confirmer'],
     },
     never: { sent: ['Nothing sent yet', 'Aucun envoi'], collected: ['Not collected yet', 'Pas encore relevé'] },
+    askGrouping: [
+      'This account gets only the properties shared with groupings. Ask the grouping which format it reads, and where.',
+      'Ce compte ne reçoit que les biens partagés avec les groupements. Demandez au groupement quel format il lit, et à quelle adresse.',
+    ],
     askPortal: [
       'The portal gives you these details when you ask it to open a software feed.',
       'Le portail vous communique ces informations quand vous lui demandez d’ouvrir une passerelle.',

@@ -42,6 +42,7 @@ export default {
       mandates: ['Open the mandate', 'Ouvrir le mandat'],
       appointments: ['Open the appointment', 'Ouvrir le rendez-vous'],
       ads: ['Open the ad', 'Ouvrir l’annonce'],
+      'viewing-requests': ['Open the viewing request', 'Ouvrir la demande de visite'],
       other: ['Open the record behind it', 'Ouvrir la fiche d’origine'],
     },
     history: ['History', 'Historique'],

@@ -13,7 +13,8 @@ const styles = StyleSheet.create({
 
 export default function GalleryScreen({ navigation, route }) {
   const { t } = useWords();
-  const { photoKeys, index: first = 0 } = route.params;
+  const { photoKeys, photoUrls = [], index: first = 0 } = route.params;
+  const photos = [...photoKeys.map((photoKey) => ({ photoKey })), ...photoUrls.map((uri) => ({ uri }))];
   const { width, height } = useWindowDimensions();
   const insets = useSafeAreaInsets();
   const list = useRef(null);
@@ -32,22 +33,22 @@ export default function GalleryScreen({ navigation, route }) {
         windowSize={3}
         initialNumToRender={1}
         initialScrollIndex={first}
-        data={photoKeys}
-        keyExtractor={String}
+        data={photos}
+        keyExtractor={({ photoKey, uri }) => photoKey ?? uri}
         getItemLayout={(keys, at) => ({ index: at, length: width, offset: width * at })}
         onScroll={({ nativeEvent }) => setIndex(Math.round(nativeEvent.contentOffset.x / width))}
-        renderItem={({ item }) => <Photo photoKey={item} size="full" fit="contain" style={{ width, height }} />}
+        renderItem={({ item }) => <Photo {...item} size="full" fit="contain" style={{ width, height }} />}
       />
       <Row pad="md" style={[styles.bar, { top: insets.top }]}>
         <IconButton icon="close" label={t('common.close')} onPress={navigation.goBack} />
       </Row>
       <Row pad="lg" gap="xl" justify="center" style={[styles.bar, { bottom: insets.bottom }]}>
         <IconButton icon="chevron-back" label={t('photos.previous')} disabled={index <= 0} onPress={() => turn(-1)} />
-        <Text as="strong" ink="onDark">{`${index + 1} / ${photoKeys.length}`}</Text>
+        <Text as="strong" ink="onDark">{`${index + 1} / ${photos.length}`}</Text>
         <IconButton
           icon="chevron-forward"
           label={t('photos.next')}
-          disabled={index >= photoKeys.length - 1}
+          disabled={index >= photos.length - 1}
           onPress={() => turn(1)}
         />
       </Row>

@@ -18,7 +18,11 @@ export default function PropertyCard({ property, note, onPress, children }) {
   const [cover] = property.photoKeys;
   return (
     <Card flush onPress={onPress}>
-      <Photo photoKey={cover} style={cover ? styles.cover : styles.noCover} />
+      <Photo
+        photoKey={cover}
+        uri={property.coverUrl}
+        style={cover || property.coverUrl ? styles.cover : styles.noCover}
+      />
       <Stack gap="sm" pad="lg">
         <Stack gap="hair">
           <Text as="name" lines={2}>

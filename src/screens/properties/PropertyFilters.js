@@ -1,21 +1,12 @@
-import { PROPERTY_SORTS, PROPERTY_STATUSES } from '@linteau/core/properties/schemas.js';
-import { Chip, ChipChoices, ChipStrip, useChoose, useHere } from '../../components/index.js';
+import { PROPERTY_STATUSES } from '@linteau/core/properties/schemas.js';
+import { Chip, ChipChoices, ChipStrip, useHere } from '../../components/index.js';
 import { useWords } from '../../i18n/useWords.js';
+import SortChip from './SortChip.js';
 
 export default function PropertyFilters({ status, mine, sort, near, onChange }) {
   const { t, options } = useWords();
-  const choose = useChoose();
   const [locate] = useHere((here) => onChange({ near: here }));
   const usualOrder = t(near ? 'properties.sorts.nearest' : 'properties.sorts.newest');
-
-  async function chooseSort() {
-    const sorts = [
-      { label: usualOrder },
-      ...PROPERTY_SORTS.map((value) => ({ value, label: t(`properties.sorts.${value}`) })),
-    ];
-    const chosen = await choose({ title: t('properties.sort'), options: sorts, value: sort });
-    if (chosen) onChange({ sort: chosen.value });
-  }
 
   return (
     <>
@@ -41,13 +32,7 @@ export default function PropertyFilters({ status, mine, sort, near, onChange }) 
           on={Boolean(near)}
           onPress={near ? () => onChange({ near: undefined }) : locate}
         />
-        <Chip
-          role="button"
-          icon="swap-vertical"
-          label={sort ? t(`properties.sorts.${sort}`) : t('properties.sort')}
-          on={Boolean(sort)}
-          onPress={chooseSort}
-        />
+        <SortChip sort={sort} usual={usualOrder} onChange={onChange} />
       </ChipStrip>
     </>
   );

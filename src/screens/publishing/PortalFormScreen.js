@@ -32,8 +32,8 @@ function ServerFields({ account, url }) {
   );
 }
 
-function PortalForm({ navigation, formats, portal, account }) {
-  const { t } = useWords();
+function PortalForm({ navigation, formats, portal, account, forGrouping }) {
+  const { t, label } = useWords();
   const send = useSend();
   const formatOf = (code) => formats.find((format) => format.code === code);
   const startingFormat = formatOf(account?.format ?? portal?.format) ?? formats[0];
@@ -58,7 +58,7 @@ function PortalForm({ navigation, formats, portal, account }) {
     onSubmit: (values) =>
       account
         ? send('PATCH', `/portal-accounts/${account.id}`, values)
-        : send('POST', '/portal-accounts', { ...values, confirmed: false }),
+        : send('POST', '/portal-accounts', { ...values, forGrouping, confirmed: false }),
   });
   const [format, pushed, url] = form.watch(['format', 'pushed', 'url']);
   const choices = Object.entries(formatOf(format).choices);
@@ -66,11 +66,17 @@ function PortalForm({ navigation, formats, portal, account }) {
   return (
     <FormScreen
       form={form}
-      title={account?.name ?? portal?.name ?? t('portals.other')}
+      title={account?.name ?? portal?.name ?? (forGrouping ? label('allyKind', 'outside') : t('portals.other'))}
       subtitle={formatOf(format).name}
       onDone={account ? undefined : ({ id }) => navigation.replace('Portal', { id })}
     >
-      {account ? null : <Notice text={portal?.via ? t('portals.askGateway', portal) : t('portals.askPortal')} />}
+      {account ? null : (
+        <Notice
+          text={
+            portal?.via ? t('portals.askGateway', portal) : t(forGrouping ? 'portals.askGrouping' : 'portals.askPortal')
+          }
+        />
+      )}
       <Card>
         {portal ? null : <TextField name="name" kind="name" required />}
         {portal || account ? null : (
@@ -112,7 +118,7 @@ function PortalForm({ navigation, formats, portal, account }) {
   );
 }
 
-/** Edits the account `id`, or adds one for the catalogue's `portal`, or for a portal of the agency's own. */
+/** Edits the account `id`, or adds one for the catalogue's `portal`, for a portal of the agency's own, or `forGrouping`. */
 export default function PortalFormScreen({ navigation, route }) {
   const { t } = useWords();
   const { id, portal: code } = route.params;
@@ -125,6 +131,7 @@ export default function PortalFormScreen({ navigation, route }) {
           navigation={navigation}
           formats={formats}
           account={stored.data}
+          forGrouping={route.params.forGrouping}
           portal={items.find((portal) => portal.code === (code ?? stored.data?.portal))}
         />
       )}
