@@ -1,13 +1,26 @@
 import accounts from './accounts.js';
 import agenda from './agenda.js';
 import common from './common.js';
+import deals from './deals.js';
 import messages from './messages.js';
 import portfolio from './portfolio.js';
 import prospecting from './prospecting.js';
 import publishing from './publishing.js';
 import sharing from './sharing.js';
+import transfers from './transfers.js';
 
-export const WORD_LISTS = [common, accounts, portfolio, messages, agenda, publishing, prospecting, sharing];
+export const WORD_LISTS = [
+  common,
+  accounts,
+  portfolio,
+  messages,
+  agenda,
+  publishing,
+  prospecting,
+  sharing,
+  deals,
+  transfers,
+];
 
 const gather = (part) => Object.assign({}, ...WORD_LISTS.map((list) => list[part]));
 

@@ -2,7 +2,9 @@ import { addDays, instantAt, localDate } from '@linteau/core/dates.js';
 import { seedAgencies } from './agencies.js';
 import { seedAgenda } from './agenda.js';
 import { seedBuyers } from './buyers.js';
+import { seedDeals } from './deals.js';
 import { seedEstimate } from './estimate.js';
+import { seedImports } from './imports.js';
 import { seedMessages } from './messages.js';
 import { seedProspecting } from './prospecting.js';
 import { seedPublishing } from './publishing.js';
@@ -22,6 +24,8 @@ const STEPS = [
   seedEstimate,
   seedProspecting,
   seedSharing,
+  seedDeals,
+  seedImports,
 ];
 
 /** Two agencies in Nantes, entered through the API over the past weeks. Every person in them is invented. */

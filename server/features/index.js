@@ -2,13 +2,18 @@ import accounts from './accounts/index.js';
 import activity from './activity/index.js';
 import calendar from './calendar/index.js';
 import contacts from './contacts/index.js';
+import deals from './deals/index.js';
 import engagement from './engagement/index.js';
+import enquiries from './enquiries/index.js';
 import estimates from './estimates/index.js';
+import dataExports from './dataExports/index.js';
+import imports from './imports/index.js';
 import matching from './matching/index.js';
 import messages from './messages/index.js';
 import operations from './operations/index.js';
 import places from './places/index.js';
 import portfolio from './portfolio/index.js';
+import privacy from './privacy/index.js';
 import prospecting from './prospecting/index.js';
 import publishing from './publishing/index.js';
 import sharing from './sharing/index.js';
@@ -30,9 +35,14 @@ const LAYERS = [
   website,
   sharing,
   matching,
+  enquiries,
+  deals,
   engagement,
   prospecting,
   activity,
+  imports,
+  dataExports,
+  privacy,
   operations,
 ];
 

@@ -2,13 +2,17 @@ import activity from './activity.js';
 import calendar from './calendar.js';
 import common from './common.js';
 import contacts from './contacts.js';
+import deals from './deals.js';
+import enquiries from './enquiries.js';
 import entrance from './entrance.js';
 import estimate from './estimate.js';
 import histories from './history.js';
+import imports from './imports.js';
 import mandates from './mandates.js';
 import matches from './matches.js';
 import messages from './messages.js';
 import printing from './printing.js';
+import privacy from './privacy.js';
 import properties from './properties.js';
 import prospecting from './prospecting.js';
 import publishing from './publishing.js';
@@ -40,6 +44,10 @@ export const TEXT_FILES = [
   estimate,
   prospecting,
   sharing,
+  enquiries,
+  deals,
+  imports,
+  privacy,
 ];
 
 /** Every text of the app, as `[English, French]`. What the server also says is in core/words. */
