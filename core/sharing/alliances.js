@@ -39,7 +39,7 @@ export const sharingInviteAnswer = z.object({
 
 export const allyAnswer = z.object({ id, kind: z.enum(ALLY_KINDS), name: z.string(), feeSharePct: z.number() });
 
-export const groupingInput = z.object({ id: id.optional(), name, feeSharePct: usualFeeShare });
+export const groupingInput = z.object({ name, feeSharePct: usualFeeShare });
 export const groupingEdit = z.object({ name, feeSharePct }).partial();
 export const groupingAnswer = z.object({
   id,
@@ -57,7 +57,7 @@ const feedFields = {
   username: optional(line(200)),
   password: optional(line(200)),
 };
-export const sharedFeedInput = z.object({ id: id.optional(), ...feedFields, feeSharePct: usualFeeShare });
+export const sharedFeedInput = z.object({ ...feedFields, feeSharePct: usualFeeShare });
 export const sharedFeedEdit = z.object({ ...feedFields, feeSharePct }).partial();
 export const sharedFeedAnswer = z.object({
   id,

@@ -40,10 +40,14 @@ export const sharedListingQuery = listQuery({
 /** What is kept of a shared listing, to list, search, map and match it. */
 export const sharedFacts = propertySummary
   .omit({ ownerMemberId: true })
-  .extend({ bedrooms: number, energyClass: text, exclusive: z.boolean(), coverUrl: text });
+  .extend({ bedrooms: number, energyClass: text, exclusive: z.boolean(), outside: z.boolean(), coverUrl: text });
 
 /** The holder and the fee split are null for the agency's own listings. */
-export const sharedListingSummary = sharedFacts.extend({ holderName: text, feeSharePct: number });
+export const sharedListingSummary = sharedFacts.extend({
+  withGroupings: z.boolean(),
+  holderName: text,
+  feeSharePct: number,
+});
 
 /** The public view of a listing, with the terms on which it is shared. */
 export const sharedListingAnswer = propertyAnswer.pick(shapeOf([...PUBLIC_FACTS, 'lat', 'lng'], true)).extend({

@@ -3,7 +3,7 @@ import { id, instant, listQuery, optional, paragraph } from '../fields.js';
 import { invalid, Refusal } from '../refusal.js';
 import { sharedFacts } from './listings.js';
 
-const HOLDER_ANSWERS = ['accepted', 'declined'];
+const HOLDER_ANSWERS = ['declined', 'accepted'];
 
 export const viewingRequestInput = z.object({
   id: id.optional(),

@@ -49,6 +49,7 @@ create table sharing_invites (
 create index on sharing_invites (agency_id, expires_at);
 
 create table shared_feeds (
+  -- Never chosen by a caller: it stands beside agencies' ids as a source of listings.
   id uuid primary key default gen_random_uuid(),
   agency_id uuid not null references agencies,
   name text not null,
@@ -100,17 +101,19 @@ create table shared_listings (
   energy_class text,
   exclusive boolean not null,
   photo_keys text[] not null default '{}',
+  outside boolean not null default false,
   cover_url text,
   -- A feed's whole listing.
   content jsonb,
   -- The row stays a while, so that a buyer's answer survives a pause in the share.
   ended_at timestamptz
 );
-create index on shared_listings (shared_at, id);
+-- Each order carries the filters' columns, so that rows which do not fit are passed over inside the index.
+create index on shared_listings (shared_at, id, price, rooms, surface_m2, type, transaction);
+create index on shared_listings (price, id, rooms, surface_m2, type, transaction);
+create index on shared_listings (surface_m2, id, price, rooms, type, transaction);
 create index on shared_listings (source_id, shared_at, id);
 create index on shared_listings (feed_id) where feed_id is not null;
-create index on shared_listings (price, id);
-create index on shared_listings (surface_m2, id);
 create index on shared_listings (lat, lng);
 create index on shared_listings using gist (box(point(lng, lat)));
 create index on shared_listings using gin (search_text gin_trgm_ops) with (gin_pending_list_limit = 256);
@@ -151,7 +154,7 @@ create table shared_matches (
   foreign key (agency_id, contact_id) references contacts (agency_id, id) on delete cascade
 );
 create index on shared_matches (property_id, agency_id, score, id);
-create index on shared_matches (agency_id, created_at, score);
+create index on shared_matches (agency_id, created_at, score, id);
 
 create table viewing_requests (
   id uuid primary key default gen_random_uuid(),

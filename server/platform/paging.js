@@ -8,7 +8,8 @@ const SEPARATOR = '\x1f';
 /**
  * One page of a list, by keyset, so that the last page costs what the first does.
  * `from` runs from the table's name to the end of a `where` clause. `orderBy` lists SQL expressions that are
- * never null and together unique. For a union, `from` is a function, and ends each branch with the clauses that it is given.
+ * never null and together unique. For a union, `from` is a function of the clauses that its branches need: `onward`
+ * puts the rows past the cursor in order, and `upTo` keeps one page.
  */
 export async function readPage(
   { db, query },
@@ -19,11 +20,12 @@ export async function readPage(
   const after = cursor && Buffer.from(cursor, 'base64url').toString().split(SEPARATOR);
   if (after && after.length !== orderBy.length) throw invalid({ cursor: 'malformed' });
 
-  const page = sql`${after ? sql`and (${keys}) ${raw(descending ? '<' : '>')} (${join(after)})` : empty}
-    order by ${raw(orderBy.map((key) => (descending ? `${key} desc` : key)).join(', '))}
-    limit ${limit === usualSize ? raw(String(limit + 1)) : limit + 1}`;
+  const order = raw(`order by ${orderBy.map((key) => (descending ? `${key} desc` : key)).join(', ')}`);
+  const rest = after ? sql`and (${keys}) ${raw(descending ? '<' : '>')} (${join(after)})` : empty;
+  const upTo = sql`${order} limit ${limit === usualSize ? raw(String(limit + 1)) : limit + 1}`;
+  const source = typeof from === 'function' ? from({ onward: sql`${rest} ${order}`, upTo }) : from;
   const rows = await db.all(
-    sql`select ${select}, concat_ws(chr(31), ${keys}) as page_key from ${typeof from === 'function' ? from(page) : from} ${page}`,
+    sql`select ${select}, concat_ws(chr(31), ${keys}) as page_key from ${source} ${rest} ${upTo}`,
     { replan },
   );
   const nextCursor = rows.length > limit ? Buffer.from(rows[limit - 1].pageKey).toString('base64url') : null;

@@ -93,11 +93,22 @@ test('a grouping’s account sends only what is shared with groupings', async ()
     forGrouping: true,
   });
   const sent = async () =>
-    readStock(await world.stranger.get(new URL(feedUrl).pathname)).listings.map(({ reference }) => reference);
+    (await readStock(await world.stranger.get(new URL(feedUrl).pathname))).listings.map(({ reference }) => reference);
   await addSharedFlat(holder, LAWFUL);
   const wide = await addSharedFlat(holder, { ...LAWFUL, sharedScope: 'grouping' });
   await world.settle();
   assert.deepEqual(await sent(), [wide.reference]);
   await change(wide, { sharedScope: 'partners' });
   assert.deepEqual(await sent(), []);
+});
+
+test('a feed cannot take an agency’s id, and with it that agency’s listings', async () => {
+  await addSharedFlat(holder);
+  const feed = await other.post('/shared-feeds', {
+    id: holder.agency.id,
+    name: 'Sosie',
+    feedAddress: world.adFeeds.serve(() => ''),
+  });
+  assert.notEqual(feed.id, holder.agency.id);
+  assert.deepEqual(await seenBy(other), []);
 });

@@ -192,6 +192,16 @@ describe('matches', () => {
     assertHas((await matchesOf(buyer))[1], { id: shared.id, state: 'rejected', score: 80 });
   });
 
+  test('a listing that is shared later, or moves away, is matched afresh', async () => {
+    await makeGrouping(holder, other);
+    const [flat, buyer] = [await addAvailableFlat(holder), await addBuyer(other)];
+    assert.deepEqual(await matchesOf(buyer), []);
+    await change(flat, { sharedScope: 'grouping' });
+    assertHas((await matchesOf(buyer))[0].property, BLURRED);
+    await change(flat, { lat: 47.3, lng: -1.4 });
+    assert.deepEqual(await matchesOf(buyer), []);
+  });
+
   test('it matches only where a search names its blurred position, at core’s score', async () => {
     await makePartners(holder, other);
     const flat = await addSharedFlat(holder);
@@ -266,4 +276,22 @@ test('a viewing request gives the holder’s agent a task, and the answer comes 
     (await openTasksOf(holder)).map(({ title }) => title),
     ['Voisine annule la visite\u00a0: Graslin'],
   );
+});
+
+test('a leaver’s open request goes to the colleague who takes over', async () => {
+  const agent = await world.newColleague(other);
+  await makePartners(holder, other);
+  const { id } = await askForViewing(agent, await addSharedFlat(holder));
+  await other.post(`/members/${agent.member.id}/handover`, { toMemberId: other.member.id });
+  assert.equal((await holder.get(`/viewing-requests/${id}`)).asker.displayName, 'Hugo Perrin');
+});
+
+test('a mandate ends at the holder’s own midnight', async () => {
+  await makePartners(holder, other);
+  const flat = await addSharedFlat(holder, {}, { endDate: '2027-03-02' });
+  await holder.patch('/agency', { timeZone: 'America/Martinique' }).then(world.settle);
+  world.setClock('2027-03-03T03:59:00Z');
+  assert.deepEqual(await seenBy(other), [flat.id]);
+  world.advance(1, 'minute');
+  assert.deepEqual(await seenBy(other), []);
 });

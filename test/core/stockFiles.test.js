@@ -23,8 +23,8 @@ function lineOf(ad, changes = {}) {
   return cells.map((cell, index) => (index + 1 in changes ? `"${changes[index + 1]}"` : cell)).join('!#');
 }
 
-test('Poliris gives back what was written', () => {
-  const { listings, problems } = readStock(ZIP);
+test('Poliris gives back what was written', async () => {
+  const { listings, problems } = await readStock(ZIP);
   assert.deepEqual([listings.length, problems], [ADS.length, []]);
   for (const [index, ad] of ADS.entries())
     assertHas(listings[index].facts, factsOf(ad, 'type transaction price surfaceM2 rooms'));
@@ -34,8 +34,8 @@ test('Poliris gives back what was written', () => {
   assert.ok(listings[0].facts.description.startsWith(sale.description));
 });
 
-test('Kyero gives back what was written', () => {
-  const { listings, problems } = readStock(XML);
+test('Kyero gives back what was written', async () => {
+  const { listings, problems } = await readStock(XML);
   assert.deepEqual([listings.length, problems], [ADS.length, []]);
   for (const [index, ad] of ADS.entries()) assertHas(listings[index].facts, factsOf(ad, 'type transaction price'));
   assertHas(listings[0].facts, {
@@ -44,10 +44,10 @@ test('Kyero gives back what was written', () => {
   });
   assertHas(listings[0], { key: sale.id, city: 'Nantes', photoUrls: sale.photos.slice(0, 50) });
   const marked = String(XML).replace('Séjour sur balcon.\n', 'S&eacute;jour sur balcon.<br/>');
-  assert.deepEqual(read(marked).listings[0], listings[0]);
+  assert.deepEqual((await read(marked)).listings[0], listings[0]);
 });
 
-test('a Poliris file reads the same however it was saved', () => {
+test('a Poliris file reads the same however it was saved', async () => {
   const text = `${lineOf(sale)}\r\n${lineOf(rental)}\r\n`;
   const forms = [
     iconv.encode(text, 'windows-1252'),
@@ -56,15 +56,15 @@ test('a Poliris file reads the same however it was saved', () => {
     zipSync({ 'export/ANNONCES.CSV': Buffer.from(text) }),
     `${lineOf(sale, { 3: 'VENTE', 11: '315 000,00 €', 16: '64,5', 41: 'non' })}\n${lineOf(rental, { 11: '829.50', 13: 'NON' })}`,
   ];
-  for (const form of forms) assert.deepEqual(read(form), read(text));
-  const [listing] = read(lineOf(sale, { 5: '1000', 21: 'Dite "la Folie" –\nà voir', 114: 'Aubry' })).listings;
+  for (const form of forms) assert.deepEqual(await read(form), await read(text));
+  const [listing] = (await read(lineOf(sale, { 5: '1000', 21: 'Dite "la Folie" –\nà voir', 114: 'Aubry' }))).listings;
   assertHas(listing, { postcode: '01000', sellerName: 'Aubry' });
   assert.equal(listing.facts.description, 'Dite "la Folie" –\nà voir');
 });
 
-test('a faulty listing is reported with its line, and the others are read', () => {
+test('a faulty listing is reported with its line, and the others are read', async () => {
   const lines = [lineOf(sale, { 177: 'Z' }), lineOf(rental, { 11: 'NC' }), lineOf(sale), '"a"!#"b"', 'Fatal error'];
-  const { listings, problems } = read(lines.join('\n'));
+  const { listings, problems } = await read(lines.join('\n'));
   assert.deepEqual(
     listings.map(({ facts }) => [facts.price, facts.energyClass]),
     [[315000, undefined]],
@@ -76,10 +76,12 @@ test('a faulty listing is reported with its line, and the others are read', () =
     [4, true, 'File: this line has too few columns (2).'],
     [5, true, 'File: this line has too few columns (1).'],
   ]);
-  assert.deepEqual(read(String(XML).replace('EUR', 'GBP')).problems.map(wordsOf), [[3, true, 'Price: not in euros.']]);
+  assert.deepEqual((await read(String(XML).replace('EUR', 'GBP'))).problems.map(wordsOf), [
+    [3, true, 'Price: not in euros.'],
+  ]);
 });
 
-test('a file that is cut, too large or of another kind is refused as such', () => {
+test('a file that is cut, too large or of another kind is refused as such', async () => {
   const swollen = Buffer.from(zipSync({ 'Annonces.csv': Buffer.from(lineOf(sale)) }));
   swollen.writeUInt32LE(2 ** 30, swollen.indexOf('PK\x01\x02') + 24);
   const cases = [
@@ -94,19 +96,24 @@ test('a file that is cut, too large or of another kind is refused as such', () =
     [swollen, 'stock_unpacks_too_large'],
     ['"a"!#"b"\n'.repeat(50_001), 'too_many_listings'],
   ];
-  for (const [content, code] of cases) assert.throws(() => read(content), { code });
+  for (const [content, code] of cases) await assert.rejects(read(content), { code });
 });
 
-test('no damage to a file does worse than a refusal', () => {
-  fc.assert(
-    fc.property(fc.constantFrom(ZIP, XML, Buffer.from(lineOf(sale))), fc.nat(), fc.nat(255), (file, place, byte) => {
-      const damaged = Buffer.from(file).fill(byte, place % file.length, (place % file.length) + 1);
-      try {
-        assert.ok(readStock(damaged).listings.length <= ADS.length);
-      } catch (error) {
-        assert.ok(error instanceof Refusal, error);
-      }
-    }),
+test('no damage to a file does worse than a refusal', async () => {
+  await fc.assert(
+    fc.asyncProperty(
+      fc.constantFrom(ZIP, XML, Buffer.from(lineOf(sale))),
+      fc.nat(),
+      fc.nat(255),
+      async (file, place, byte) => {
+        const damaged = Buffer.from(file).fill(byte, place % file.length, (place % file.length) + 1);
+        try {
+          assert.ok((await readStock(damaged)).listings.length <= ADS.length);
+        } catch (error) {
+          assert.ok(error instanceof Refusal, error);
+        }
+      },
+    ),
     seeded(60),
   );
 });

@@ -6,19 +6,41 @@ import { propertySummary } from '@linteau/core/properties/schemas.js';
 import { found } from '@linteau/core/refusal.js';
 import { sharedFacts } from '@linteau/core/sharing/listings.js';
 import { readPage } from '../../platform/paging.js';
-import { countUpTo100, filtersOf, objectOf, sql, when } from '../../platform/sql.js';
+import { empty, filtersOf, objectOf, sql, when } from '../../platform/sql.js';
 import { holderNameOf, isSharedWith } from '../sharing/sources.js';
 
 const P = sql`p`;
 const BUYER = matchAnswer.shape.contact.extend(contactAnswer.pick({ email: true, consentEmail: true }).shape);
 const PAIR = sql`m.id, m.property_id, m.contact_id, m.score, m.misses, m.state, m.created_at`;
 
-/** The two kinds of match, each as `m` with its property `p`. A shared one counts only while its listing is shared. */
-const kindsOf = (ctx, conditions) => ({
-  own: sql`matches m left join properties p on p.id = m.property_id where m.agency_id = ${ctx.agency.id} ${conditions(sql`p.owner_member_id`)}`,
-  shared: sql`shared_matches m join shared_listings p on p.id = m.property_id
-    where m.agency_id = ${ctx.agency.id} and ${isSharedWith(ctx, P)} ${conditions(sql`null`)}`,
-});
+/** On the member's own properties or buyers, and not answered yet. */
+function recentOf({ now, member }) {
+  const isOpen = sql`and p.status = any (${MATCHABLE_STATUSES})`;
+  const isOwnBuyer = sql`(select owner_member_id from contacts where id = m.contact_id) = ${member.id}`;
+  return {
+    pairs: sql`and m.created_at > ${later(now, -RECENT_MATCH_DAYS, 'day')} and m.state in ('new', 'sent') and m.score >= ${MATCH_THRESHOLD}`,
+    own: sql`${isOpen} and (p.owner_member_id = ${member.id} or ${isOwnBuyer})`,
+    shared: sql`${isOpen} and ${isOwnBuyer}`,
+  };
+}
+
+/**
+ * Own and shared matches as one `m`. A shared one counts only while its listing is shared.
+ * A limit that the planner cannot read has the pairs sorted first, a few at a time, so that records are looked up only
+ * until the page is full.
+ */
+function bothKinds(ctx, { pairs, own, shared = empty }, { onward, upTo }) {
+  const rowsOf = (table) =>
+    sql`(select * from ${table} m where m.agency_id = ${ctx.agency.id} ${pairs} ${onward} limit (select null::int)) m`;
+  const ownProperty = sql`cross join lateral (select * from properties where id = m.property_id offset 0) p where true`;
+  return sql`(
+    (select ${PAIR}, false as shared from ${rowsOf(sql`matches`)} ${when(own, sql`${ownProperty} ${own}`)} ${upTo})
+    union all
+    (select ${PAIR}, true from ${rowsOf(sql`shared_matches`)}
+      cross join lateral (select * from shared_listings where id = m.property_id offset 0) p
+      where ${isSharedWith(ctx, P)} ${shared} ${upTo})
+  ) m where true`;
+}
 
 // Only one page of pairs is left by the time these are read.
 const COLUMNS = sql`${PAIR}, m.shared,
@@ -30,16 +52,11 @@ const COLUMNS = sql`${PAIR}, m.shared,
   (select json_build_object('status', g.status, 'holdReason', g.hold_reason) from messages g
     where g.purpose = 'alert' and g.property_id = m.property_id and g.contact_id = m.contact_id) as message`;
 
-async function readMatches(ctx, conditions, orderBy, usualSize) {
-  const { own, shared } = kindsOf(ctx, conditions);
-  const { items, nextCursor } = await readPage(ctx, {
-    select: COLUMNS,
-    from: (page) =>
-      sql`((select ${PAIR}, false as shared from ${own} ${page}) union all (select ${PAIR}, true from ${shared} ${page})) m where true`,
-    orderBy,
-    descending: true,
-    usualSize,
-  });
+const readPairs = (ctx, conditions, list) =>
+  readPage(ctx, { ...list, from: (page) => bothKinds(ctx, conditions, page), descending: true });
+
+async function readMatches(ctx, conditions, orderBy) {
+  const { items, nextCursor } = await readPairs(ctx, conditions, { select: COLUMNS, orderBy });
   const windowStart = alertWindowStart(ctx.today, ctx.agency.timeZone);
   function toAnswer({ contact: { email, consentEmail, ...contact }, availableSince, message, ...match }) {
     const property = { status: match.property.status, availableSince };
@@ -58,30 +75,27 @@ const SHOWN_TODAY = 10;
 const MOST_COUNTED = 100;
 const NEWEST_FIRST = ['m.created_at', 'm.score', 'm.id'];
 
-/** On the member's own properties or buyers, and not answered yet. */
-const isRecent = ({ now, member }, propertyOwner) => sql`and m.created_at > ${later(now, -RECENT_MATCH_DAYS, 'day')}
-  and m.state in ('new', 'sent') and m.score >= ${MATCH_THRESHOLD} and p.status = any (${MATCHABLE_STATUSES})
-  and (${propertyOwner} = ${member.id}::uuid or (select owner_member_id from contacts where id = m.contact_id) = ${member.id})`;
-
 export const getMatch = async (ctx, id) =>
-  found((await readMatches({ ...ctx, query: {} }, () => sql`and m.id = ${id}`, ['m.id'])).items[0]);
+  found((await readMatches({ ...ctx, query: {} }, { pairs: sql`and m.id = ${id}` }, ['m.id'])).items[0]);
 
 export function listMatches(ctx) {
   const { propertyId, contactId, state, recent } = ctx.query;
+  const { pairs = empty, ...records } = recent ? recentOf(ctx) : {};
   return readMatches(
     ctx,
-    (propertyOwner) =>
-      sql`${filtersOf('m', { propertyId, contactId, state })} ${when(recent, isRecent(ctx, propertyOwner))}`,
+    { pairs: sql`${filtersOf('m', { propertyId, contactId, state })} ${pairs}`, ...records },
     propertyId || contactId ? ['m.score', 'm.id'] : NEWEST_FIRST,
   );
 }
 
+/** One walk finds both the count and the first few. */
 export async function recentMatches(ctx) {
-  const conditions = (propertyOwner) => isRecent(ctx, propertyOwner);
-  const { own, shared } = kindsOf(ctx, conditions);
-  const [{ items }, count] = await Promise.all([
-    readMatches({ ...ctx, query: {} }, conditions, NEWEST_FIRST, SHOWN_TODAY),
-    ctx.db.one(sql`select least(${MOST_COUNTED}, ${countUpTo100(own)} + ${countUpTo100(shared)}) as match_count`),
-  ]);
-  return { matches: items, ...count };
+  const { items: counted } = await readPairs({ ...ctx, query: {} }, recentOf(ctx), {
+    select: sql`m.id`,
+    orderBy: NEWEST_FIRST,
+    usualSize: MOST_COUNTED,
+  });
+  const pairs = sql`and m.id = any (${counted.slice(0, SHOWN_TODAY).map(({ id }) => id)})`;
+  const matches = counted.length > 0 ? (await readMatches({ ...ctx, query: {} }, { pairs }, NEWEST_FIRST)).items : [];
+  return { matches, matchCount: counted.length };
 }

@@ -1,5 +1,5 @@
 import { found } from '@linteau/core/refusal.js';
-import { sharedFacts } from '@linteau/core/sharing/listings.js';
+import { sharedListingSummary } from '@linteau/core/sharing/listings.js';
 import { placeConditions, readClusters } from '../../platform/clusters.js';
 import { agencyContext } from '../../platform/context.js';
 import { answerPage } from '../../platform/paging.js';
@@ -8,7 +8,7 @@ import { readListings } from '../portfolio/listings.js';
 import { holderNameOf, isSharedWith, isShown, listAllies, sourcesOf, termsOf } from './sources.js';
 
 const L = sql`l`;
-const FACTS = answerColumnsOf(sharedFacts, 'l');
+const FACTS = answerColumnsOf(sharedListingSummary, 'l', { except: ['holderName', 'feeSharePct'] });
 const ORDERS = {
   newest: { orderBy: ['l.shared_at', 'l.id'], descending: true },
   cheapest: { orderBy: ['l.price', 'l.id'] },

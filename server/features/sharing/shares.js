@@ -11,6 +11,7 @@ import { readListings } from '../portfolio/listings.js';
 export const rowOf = (listing, { precision }) => ({
   ...Object.fromEntries(Object.keys(sharedFacts.shape).map((name) => [name, listing[name]])),
   precision: isApproximate({ precision }) ? precision : null,
+  outside: listing.agency.id === null,
   coverUrl: listing.photoUrls?.[0] ?? null,
   searchText: propertySearchText(listing),
 });

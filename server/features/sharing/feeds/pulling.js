@@ -42,7 +42,7 @@ async function outcomeOf(ctx, feed) {
   if (pulled.fileDigest === feed.fileDigest) return pulled;
 
   const { readStock } = await import('../readers/index.js');
-  const { listings, problems } = readStock(bytes);
+  const { listings, problems } = await readStock(bytes);
   const report = { problemCount: problems.length, problems: JSON.stringify(problems.slice(0, PROBLEMS_KEPT)) };
   // When most of a file is unreadable, its writer has gone wrong: the listings have not been sold.
   if (problems.filter(({ skipped }) => skipped).length > listings.length)

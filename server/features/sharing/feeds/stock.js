@@ -1,4 +1,5 @@
 import { hash } from 'node:crypto';
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import { publicListing } from '@linteau/core/listing/publicListing.js';
 import { sharedFacts } from '@linteau/core/sharing/listings.js';
 import { recordEvent } from '../../../platform/events.js';
@@ -56,7 +57,7 @@ export async function rowsOfFile(ctx, feed, listings) {
     const json = JSON.stringify(
       Object.fromEntries([['id', row.id], ...COLUMNS.map((column, index) => [column, row[FIELDS[index]]])]),
     );
-    rows.push({ id: row.id, json });
+    if (rows.push({ id: row.id, json }) % BATCH === 0) await nextTurn();
   }
   return rows;
 }

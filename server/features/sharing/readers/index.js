@@ -1,3 +1,4 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import { z } from 'zod';
 import { date, decimal, line, listOf, optional, paragraph, phone } from '@linteau/core/fields.js';
 import { PHOTO_LIMITS } from '@linteau/core/photos.js';
@@ -29,6 +30,8 @@ const extras = {
   sellerPhone: optional(phone),
   privateNotes: optional(paragraph(10_000)),
 };
+// Other work passes between turns, so that a large file stalls nothing.
+const LISTINGS_PER_TURN = 50;
 const ENTRY = propertyInput.extend(extras);
 const ESSENTIAL = ['key', 'type', 'transaction', 'price', 'surfaceM2', 'rooms', 'address'];
 
@@ -68,13 +71,14 @@ function entriesOf(bytes) {
  * - `listings`: `{line, facts}` and the `extras` above that the file gives. `facts` is a valid `propertyInput`.
  * - `problems`: `{line, reference, skipped, fields}`, which `invalid(fields)` puts into words.
  */
-export function readStock(bytes) {
+export async function readStock(bytes) {
   if (bytes.length > STOCK_FILE_LIMITS.megabytes * MEGABYTE)
     throw new Refusal('too_large', { params: STOCK_FILE_LIMITS });
   const [listings, problems] = [new Map(), []];
   let count = 0;
   for (const { line: lineNumber, faults, entry } of entriesOf(bytes)) {
     count += 1;
+    if (count % LISTINGS_PER_TURN === 0) await nextTurn();
     if (count > STOCK_FILE_LIMITS.listings) throw new Refusal('too_many_listings', { params: STOCK_FILE_LIMITS });
     const known = faults ?? (listings.has(entry.key) ? { listingKey: 'listed_twice' } : null);
     const { values, fields } = known ? { fields: known } : checked(entry);
