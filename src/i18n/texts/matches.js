@@ -69,6 +69,7 @@ export default {
       'Les biens notés 60 ou plus seront classés ici.',
     ],
     score: ['Score {{score}} out of 100', 'Note de {{score}} sur 100'],
+    sharedBy: ['Shared by {{name}}', 'Partagé par {{name}}'],
     meetsAll: ['Meets every criterion', 'Tous les critères sont remplis'],
     noLonger: ['No longer fits a search', 'Ne répond plus à aucune recherche'],
     met: {

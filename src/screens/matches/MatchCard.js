@@ -1,6 +1,7 @@
 import { isApproximate } from '@linteau/core/geo.js';
 import { Avatar, Card, Icon, Pill, Row, Stack, SyncPill, Text, Thumbnail } from '../../components/index.js';
 import { useWords } from '../../i18n/useWords.js';
+import { SHARING_LOOK } from '../sharing/looks.js';
 import { useMatchSheet } from './MatchSheet.js';
 import Score from './Score.js';
 
@@ -13,13 +14,14 @@ const ALERT_LOOKS = {
   failed: { ink: 'red', name: 'alert-circle-outline' },
 };
 const NO_ALERT = { ink: 'muted', name: 'notifications-off-outline' };
+const SHARED = { ink: SHARING_LOOK.tone, name: SHARING_LOOK.icon };
 
 /** `shows` is the `buyer`, the `property` or `both`, whichever the screen does not show already. */
 export default function MatchCard({ match, shows }) {
   const { t, label, titleOf, priceOf } = useWords();
   const open = useMatchSheet();
   const { property, contact, state, misses } = match;
-  const alert = ALERT_LOOKS[match.alert] ?? NO_ALERT;
+  const footnote = match.shared ? SHARED : (ALERT_LOOKS[match.alert] ?? NO_ALERT);
 
   return (
     <Card onPress={() => open(match)}>
@@ -57,9 +59,9 @@ export default function MatchCard({ match, shows }) {
         <SyncPill record={match} />
       </Row>
       <Row gap="xs">
-        <Icon {...alert} size={16} />
-        <Text as="label" ink={alert.ink}>
-          {label('alertState', match.alert)}
+        <Icon {...footnote} size={16} />
+        <Text as="label" ink={footnote.ink}>
+          {match.shared ? t('matches.sharedBy', { name: match.holderName }) : label('alertState', match.alert)}
         </Text>
       </Row>
     </Card>

@@ -30,6 +30,8 @@ const CRITERIA = {
   rooms: ['rooms'],
 };
 
+export const propertyScreenOf = ({ shared, propertyId }) => [shared ? 'SharedListing' : 'Property', { id: propertyId }];
+
 function Verdicts({ match }) {
   const { t, label } = useWords();
   if (match.score === 0)
@@ -59,7 +61,7 @@ function Verdicts({ match }) {
 function MatchSheet({ match, onClose }) {
   const { t, label, titleOf, priceOf } = useWords();
   const { member } = useMe();
-  const actions = useOffered('matchActions', match);
+  const actions = useOffered(match.shared ? 'sharedMatchActions' : 'matchActions', match);
   const { property, contact } = match;
   const answer = (state, tone, icon) => (
     <Button
@@ -95,8 +97,8 @@ function MatchSheet({ match, onClose }) {
         <ListRow
           leading={<Thumbnail property={property} />}
           title={titleOf(property)}
-          detail={priceOf(property)}
-          onPress={() => onClose({ opens: ['Property', { id: property.id }] })}
+          detail={[priceOf(property), match.holderName].filter(Boolean).join(' · ')}
+          onPress={() => onClose({ opens: propertyScreenOf(match) })}
         />
         <ListRow
           {...contactRow(contact)}

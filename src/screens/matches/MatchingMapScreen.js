@@ -4,6 +4,7 @@ import { useWords } from '../../i18n/useWords.js';
 import { useContact, useSearches } from '../../queries/contacts.js';
 import { useMatches } from '../../queries/matches.js';
 import { shapesOf } from '../searches/shapes.js';
+import { propertyScreenOf } from './MatchSheet.js';
 import { scoreTone } from './Score.js';
 
 const MAX_PINS = 150;
@@ -18,12 +19,12 @@ export default function MatchingMapScreen({ navigation, route }) {
   const pins = (query.data ?? [])
     .filter(({ property, state, score }) => property.lat !== null && state !== 'rejected' && score > 0)
     .slice(0, MAX_PINS)
-    .map(({ property, score }) => ({
+    .map(({ property, score, holderName }) => ({
       id: property.id,
       lat: property.lat,
       lng: property.lng,
       tone: scoreTone(score),
-      label: `${titleOf(property)} · ${priceOf(property)}`,
+      label: [titleOf(property), priceOf(property), holderName].filter(Boolean).join(' · '),
     }));
 
   return (
@@ -42,7 +43,9 @@ export default function MatchingMapScreen({ navigation, route }) {
             frame={frameAround([...points, ...pins])}
             pins={pins}
             {...shapes}
-            onPinPress={({ id }) => navigation.push('Property', { id })}
+            onPinPress={({ id }) =>
+              navigation.push(...propertyScreenOf(query.data.find(({ propertyId }) => propertyId === id)))
+            }
           />
         )}
       </Loaded>

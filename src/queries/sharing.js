@@ -1,0 +1,35 @@
+import { useList, useRead, useRecord } from './reads.js';
+
+const LOOK_AGAIN_MS = 1500;
+// Another agency can end a share, or answer a request, at any moment.
+const ALWAYS_FRESH = { staleTime: 0 };
+
+export const useSharedListings = (filters, options) =>
+  useList('shared-listings', filters, { ...ALWAYS_FRESH, ...options });
+
+export function useSharedListing(id) {
+  const query = useRead(`shared-listings/${id}`, {}, ALWAYS_FRESH);
+  return { ...query, isGone: query.error?.code === 'not_found' };
+}
+
+export const useAllies = () => useRead('partners').data?.items ?? [];
+export const useViewingRequests = (filters) => useList('viewing-requests', filters, ALWAYS_FRESH);
+export const useViewingRequest = (id) => useRecord('viewing-requests', id);
+
+/** It holds codes, so it stays off the disk. It is read again while a pull is awaited. */
+export const useSharing = () =>
+  useRead(
+    'sharing',
+    {},
+    {
+      ...ALWAYS_FRESH,
+      saved: false,
+      refetchInterval: ({ state }) => (state.data?.feeds.some(({ waiting }) => waiting) ? LOOK_AGAIN_MS : false),
+    },
+  );
+
+/** One of its `groupings` or `feeds` as `data`, and all of it as `whole`. */
+export function useSharingPart(list, id) {
+  const query = useSharing();
+  return { ...query, whole: query.data, data: query.data?.[list].find((item) => item.id === id) };
+}
