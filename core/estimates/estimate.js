@@ -10,7 +10,7 @@ const SAME_BUILDING_KM = 0.008;
 const SPREAD = { steps: 12, trimmed: 0.02 };
 
 /** The day of the valuation, and the first and last days of its comparables. At a past date, only earlier sales count. */
-export function periodOf({ asOf }, today) {
+function periodOf({ asOf }, today) {
   const isDated = Boolean(asOf) && asOf <= today;
   const date = isDated ? asOf : today;
   return { date, from: addMonths(date, -COMPARABLES.months), to: isDated ? addDays(date, -1) : date, isDated };

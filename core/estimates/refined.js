@@ -17,16 +17,32 @@ const ERRORS = { outlier: 0.3, usual: 0.18, prior: 2, below: 1.55, above: 1.5 };
 const YEAR_MS = 365.25 * 86_400_000;
 const ROUNDS = 4;
 
-const fading = (gap, scale) => 1 / (1 + (gap / scale) ** 2);
+// Several times quicker than `** 2`, which shows over thousands of comparables.
+const squared = (value) => value * value;
+const fading = (gap, scale) => 1 / (1 + squared(gap / scale));
 
-function weightedMean(points, valueOf, weightOf) {
+/** The weighted mean of `levels`, in which those far from `centre` fade. */
+function meanAround(centre, scale, levels, points) {
   let [sum, total] = [0, 0];
-  for (const point of points) {
-    const weight = weightOf(point);
-    sum += weight * valueOf(point);
+  for (let at = 0; at < levels.length; at += 1) {
+    const weight = points[at].weight * fading(levels[at] - centre, scale);
+    sum += weight * levels[at];
     total += weight;
   }
   return sum / total;
+}
+
+/** A few comparables may agree by chance, so their mean error is drawn towards the usual one. */
+function errorAround(centre, levels, points) {
+  let [sum, total, squares] = [0, 0, 0];
+  for (let at = 0; at < levels.length; at += 1) {
+    const { weight } = points[at];
+    sum += weight * Math.min(3 * ERRORS.usual, Math.abs(levels[at] - centre));
+    total += weight;
+    squares += weight * weight;
+  }
+  const worth = (total * total) / squares;
+  return ((sum / total) * worth + ERRORS.usual * ERRORS.prior) / (worth + ERRORS.prior - 1);
 }
 
 /** How much a comparable counts: more when it is near, in the same building, of the same size and recent. */
@@ -34,7 +50,7 @@ function weightOf({ km, sameBuilding, rooms }, { size, age }, ownRooms) {
   const roomsApart = ownRooms && rooms ? Math.min(2, Math.abs(ownRooms - rooms)) : 0;
   return (
     ((sameBuilding ? WEIGHT.sameBuilding : 1 / (1 + (km / WEIGHT.nearKm) ** WEIGHT.distancePower)) *
-      fading(size, WEIGHT.sizeGap) ** 2 *
+      squared(fading(size, WEIGHT.sizeGap)) *
       WEIGHT.aRoomApart ** roomsApart) /
     2 ** (age / WEIGHT.halfLifeYears)
   );
@@ -93,23 +109,11 @@ function slopesOf(points, median) {
 export function refine(points, medianPerM2, { surfaceM2 }) {
   const median = Math.log(medianPerM2);
   const { bySize, byAge } = slopesOf(points, median);
-  const adjusted = ({ level, size, age }) => level - bySize * size - byAge * age;
+  const levels = points.map(({ level, size, age }) => level - bySize * size - byAge * age);
+  let centre = meanAround(median, Infinity, levels, points);
+  for (let round = 0; round < ROUNDS; round += 1) centre = meanAround(centre, ERRORS.outlier, levels, points);
 
-  let centre = weightedMean(points, adjusted, ({ weight }) => weight);
-  for (let round = 0; round < ROUNDS; round += 1) {
-    const last = centre;
-    centre = weightedMean(points, adjusted, (point) => point.weight * fading(adjusted(point) - last, ERRORS.outlier));
-  }
-
-  const total = points.reduce((sum, { weight }) => sum + weight, 0);
-  const worth = total ** 2 / points.reduce((sum, { weight }) => sum + weight ** 2, 0);
-  const seen = weightedMean(
-    points,
-    (point) => Math.min(3 * ERRORS.usual, Math.abs(adjusted(point) - centre)),
-    ({ weight }) => weight,
-  );
-  // A few comparables may agree by chance, so their spread is drawn towards the usual one.
-  const error = (seen * worth + ERRORS.usual * ERRORS.prior) / (worth + ERRORS.prior - 1);
+  const error = errorAround(centre, levels, points);
   const priceAt = (errors) => Math.round(Number((Math.exp(centre + errors * error) * surfaceM2).toPrecision(4)));
   return { price: priceAt(0), low: priceAt(-ERRORS.below), high: priceAt(ERRORS.above) };
 }
