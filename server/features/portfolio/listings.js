@@ -10,6 +10,16 @@ import { propertyAnswer } from '@linteau/core/properties/schemas.js';
 import { columnsOf, objectOf, sql } from '../../platform/sql.js';
 import { isActiveOn } from './mandates/queries.js';
 
+/** The events after which a property's public view may differ. */
+export const LISTING_EVENTS = [
+  'property.changed',
+  'mandate.entered',
+  'mandate.started',
+  'mandate.amended',
+  'mandate.cancelled',
+  'mandate.expired',
+];
+
 const fieldsOf = (answer, names) => answer.pick(Object.fromEntries(names.map((name) => [name, true])));
 
 const PROPERTY = columnsOf(

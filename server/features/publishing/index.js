@@ -1,5 +1,6 @@
 import { PUBLIC_AGENCY_FACTS, PUBLIC_AGENT_FACTS } from '@linteau/core/listing/publicListing.js';
 import { touches } from '../../platform/events.js';
+import { LISTING_EVENTS } from '../portfolio/listings.js';
 import { accountRoutes } from './accountRoutes.js';
 import { forgetVisitors } from './audience.js';
 import { publish, reviewQueue, reviewStock } from './engine.js';
@@ -12,14 +13,7 @@ export default {
   reactions: [
     {
       name: 'publishProperty',
-      on: [
-        'property.changed',
-        'mandate.entered',
-        'mandate.started',
-        'mandate.amended',
-        'mandate.cancelled',
-        'mandate.expired',
-      ],
+      on: LISTING_EVENTS,
       run: (ctx, { propertyId }) => publish(ctx, [propertyId]),
     },
     {

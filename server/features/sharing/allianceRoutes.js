@@ -1,3 +1,4 @@
+import { z } from 'zod';
 import { acceptInviteInput } from '@linteau/core/accounts.js';
 import { pageOf } from '@linteau/core/fields.js';
 import {
@@ -79,12 +80,14 @@ const managersRoutes = [
     method: 'DELETE',
     url: '/partners/:id',
     summary: 'Ends a partnership, for both sides',
+    answer: z.object({}),
     handler: (ctx) => endPartnership(ctx, ctx.params.id),
   },
   {
     method: 'DELETE',
     url: '/sharing-invites/:id',
     summary: 'Withdraws a code that has not been used',
+    answer: z.object({}),
     handler: (ctx) => withdrawInvite(ctx, ctx.params.id),
   },
   {
@@ -114,6 +117,7 @@ const managersRoutes = [
     method: 'DELETE',
     url: '/grouping-members/:id',
     summary: 'Leaves a grouping, or removes an agency from one that the agency runs',
+    answer: z.object({}),
     handler: (ctx) => endMembership(ctx, ctx.params.id),
   },
 ];

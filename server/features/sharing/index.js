@@ -2,6 +2,7 @@ import { pageOf } from '@linteau/core/fields.js';
 import { clusterAnswer } from '@linteau/core/maps.js';
 import { sharedListingAnswer, sharedListingQuery, sharedListingSummary } from '@linteau/core/sharing/listings.js';
 import { touches } from '../../platform/events.js';
+import { LISTING_EVENTS } from '../portfolio/listings.js';
 import { allianceRoutes } from './allianceRoutes.js';
 import { shareByDefault } from './defaults.js';
 import { feedQueue } from './feeds/pulling.js';
@@ -42,17 +43,7 @@ export default {
   ],
   atOnce: [
     { on: ['mandate.entered'], run: shareByDefault },
-    {
-      on: [
-        'property.changed',
-        'mandate.entered',
-        'mandate.started',
-        'mandate.amended',
-        'mandate.cancelled',
-        'mandate.expired',
-      ],
-      run: refreshShare,
-    },
+    { on: LISTING_EVENTS, run: refreshShare },
   ],
   reactions: [{ name: 'refreshShares', on: ['agency.changed'], when: touches('timeZone'), run: refreshShares }],
   queues: [feedQueue],

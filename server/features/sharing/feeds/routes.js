@@ -1,3 +1,4 @@
+import { z } from 'zod';
 import { sharedFeedAnswer, sharedFeedEdit, sharedFeedInput } from '@linteau/core/sharing/alliances.js';
 import { refusePrivateAddress } from '../../publishing/addresses.js';
 import { addFeed, askForPull, editFeed, removeFeed } from './settings.js';
@@ -41,6 +42,7 @@ export const feedRoutes = [
     url: '/shared-feeds/:id',
     summary: 'Removes an outside grouping with its listings',
     access: 'manager',
+    answer: z.object({}),
     handler: (ctx) => removeFeed(ctx, ctx.params.id),
   },
 ];
