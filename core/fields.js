@@ -12,7 +12,7 @@ function report(context, input, code) {
   return z.NEVER;
 }
 
-const cleanText = (value) => value.replace(/\r\n?/g, '\n').replace(UNPRINTABLE, '').normalize('NFC').trim();
+export const cleanText = (value) => value.replace(/\r\n?/g, '\n').replace(UNPRINTABLE, '').normalize('NFC').trim();
 
 /** Text that may run over several lines. */
 export const paragraph = (max) => whenText(cleanText, z.string().min(1).max(max));

@@ -21,7 +21,11 @@ export function formatDate(date, language, style = 'medium') {
   return language === 'fr' ? text.replace(/(^| )1 /, '$11er ') : text;
 }
 
-export const formatMoney = (euros, language) => say(['€{{euros}}', '{{euros}} €'], language, { euros });
+export function formatMoney(amount, language) {
+  const euros = formatNumber(amount, language).replace(/[.,]\d$/, '$&0');
+  return say(['€{{euros}}', '{{euros}} €'], language, { euros });
+}
+
 export const formatPercent = (value, language) => say(['{{value}}%', '{{value}} %'], language, { value });
 export const formatSurface = (m2, language) => `${formatNumber(m2, language)}\u00a0m²`;
 

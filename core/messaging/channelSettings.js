@@ -6,7 +6,7 @@ export const REQUEST_STYLES = ['query', 'form', 'json'];
 export const AUTHENTICATIONS = ['fields', 'basic', 'bearer', 'header'];
 export const FAX_NUMBER_STYLES = ['national', 'zeros', 'digits', 'plus'];
 
-const hostName = line(253).pipe(
+export const hostName = line(253).pipe(
   z
     .string()
     .toLowerCase()

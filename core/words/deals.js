@@ -1,1 +1,97 @@
-export default {};
+export default {
+  refusals: {
+    offer_decided: [
+      409,
+      'This offer has already been accepted, refused or withdrawn.',
+      'Cette offre a déjà été acceptée, refusée ou retirée.',
+    ],
+    offer_expired: [
+      409,
+      'This offer has expired. Extend it first, if the buyer agrees.',
+      'Cette offre a expiré. Prolongez-la d’abord, si l’acquéreur est d’accord.',
+    ],
+    offer_changed: [
+      409,
+      'The amount has changed since you saw this offer.',
+      'Le montant a changé depuis que vous avez consulté cette offre.',
+    ],
+    offer_already_accepted: [
+      409,
+      'Another offer on this property is already accepted.',
+      'Une autre offre est déjà acceptée sur ce bien.',
+    ],
+    property_gone: [409, 'This property is already sold or let.', 'Ce bien est déjà vendu ou loué.'],
+    deal_over: [
+      409,
+      'This deal has fallen through. Record a new offer instead.',
+      'Cette affaire est annulée. Saisissez plutôt une nouvelle offre.',
+    ],
+  },
+  problems: {
+    email_or_phone: ['Give an e-mail address or a phone number', 'Indiquez un e-mail ou un numéro de téléphone'],
+    before_preliminary: ['Cannot be before the preliminary contract', 'Ne peut pas précéder l’avant-contrat'],
+    inbox_unreachable: [
+      'No IMAP server answered there. Check the name, the port and the encryption',
+      'Aucun serveur IMAP n’a répondu. Vérifiez le nom, le port et le chiffrement',
+    ],
+    inbox_login_refused: [
+      'The server refused this login and password',
+      'Le serveur a refusé cet identifiant et ce mot de passe',
+    ],
+    inbox_no_folder: ['The mailbox has no folder of this name', 'La boîte n’a aucun dossier de ce nom'],
+  },
+  fields: {
+    message: ['Message', 'Message'],
+    source: ['Source', 'Origine'],
+    amount: ['Amount', 'Montant'],
+    seenAmount: ['Amount seen', 'Montant consulté'],
+    counterAmount: ['Counter-offer', 'Contre-proposition'],
+    financing: ['Financing', 'Financement'],
+    expiresOn: ['Valid until', 'Valable jusqu’au'],
+    notary: ['Notary', 'Notaire'],
+    preliminaryDate: ['Preliminary contract', 'Avant-contrat'],
+    withdrawalDeadline: ['End of the withdrawal period', 'Fin du délai de rétractation'],
+    loanDeadline: ['Loan deadline', 'Échéance du prêt'],
+    deedDate: ['Signing date', 'Date de signature'],
+    listingMemberId: ['Listing agent', 'Agent du mandat'],
+    sellingMemberId: ['Selling agent', 'Agent de l’acquéreur'],
+    sellingSharePct: ['Selling agent’s share', 'Part de l’agent de l’acquéreur'],
+    partnerName: ['Partner', 'Confrère'],
+    partnerSharePct: ['Partner’s share', 'Part du confrère'],
+    relist: ['Put the property back on the market', 'Remettre le bien sur le marché'],
+    imapHost: ['IMAP server', 'Serveur IMAP'],
+    imapPort: ['Port', 'Port'],
+    imapSecurity: ['Encryption', 'Chiffrement'],
+    folder: ['Folder', 'Dossier'],
+  },
+  labels: {
+    enquirySource: {
+      phone: ['Phone', 'Téléphone'],
+      walkIn: ['At the agency', 'En agence'],
+      email: ['E-mail', 'E-mail'],
+      portal: ['Portal', 'Portail'],
+      other: ['Other', 'Autre'],
+      website: ['Website', 'Site internet'],
+    },
+    enquiryState: { new: ['To answer', 'À traiter'], answered: ['Answered', 'Traitée'], closed: ['Closed', 'Classée'] },
+    financing: {
+      cash: ['Cash', 'Comptant'],
+      loan: ['Loan to obtain', 'Prêt à obtenir'],
+      loanAgreed: ['Loan agreed', 'Prêt accordé'],
+      resale: ['After their own sale', 'Après revente'],
+    },
+    offerState: {
+      pending: ['Waiting', 'En attente'],
+      countered: ['Countered', 'Contre-proposée'],
+      accepted: ['Accepted', 'Acceptée'],
+      refused: ['Refused', 'Refusée'],
+      withdrawn: ['Withdrawn', 'Retirée'],
+      expired: ['Expired', 'Expirée'],
+    },
+    dealState: {
+      open: ['Under way', 'En cours'],
+      completed: ['Signed', 'Signée'],
+      fallenThrough: ['Fallen through', 'Annulée'],
+    },
+  },
+};

@@ -2,6 +2,7 @@ import { createDatabaseDump } from './databaseDump.js';
 import { createFileTransfer } from './fileTransfer.js';
 import { createGuard } from './guard.js';
 import { createHttpGateway } from './http.js';
+import { createInboxGateway } from './inbox.js';
 import { createMailGateway } from './mail.js';
 import { openMediaStore } from './mediaStore.js';
 import { createPdfGateway } from './pdf.js';
@@ -16,6 +17,7 @@ export async function createGateways(settings) {
     http,
     fileTransfer: createFileTransfer(guard),
     mail: createMailGateway(settings, guard),
+    inbox: createInboxGateway(guard),
     sms: createSmsGateway(http),
     pdf: createPdfGateway(),
     databaseDump: createDatabaseDump(settings),

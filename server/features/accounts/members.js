@@ -14,6 +14,14 @@ export async function requireActiveMember(ctx, field, id) {
   if (!(await getMember(ctx, id))?.active) throw invalid({ [field]: 'unknown_record' });
 }
 
+/** That member's id while they are active, or else a manager's. */
+export async function memberOrManager({ db, agency }, memberId) {
+  const { id } = await db.one(sql`
+    select id from members where agency_id = ${agency.id} and active and (id = ${memberId} or role = 'manager')
+    order by id is distinct from ${memberId}, created_at limit 1`);
+  return id;
+}
+
 /** A handover step for a table whose rows have an owner. Each record's history gets the change, as a `<kind>.changed` event. */
 export const reassignRecords =
   (table, kind, isOpen = sql`true`) =>

@@ -44,7 +44,10 @@ export const countViewing = (ctx, { subjectId }) =>
 export const countSale = (ctx, { propertyId }) =>
   recount(ctx, 'sale', propertyId, () =>
     ctx.db.one(sql`
-      select coalesce(e.member_id, p.owner_member_id) as member_id, coalesce(p.sold_at, e.at) as at
+      select coalesce(p.sold_at, e.at) as at, coalesce(
+        (select selling_member_id from deals where property_id = p.id and state = 'completed'
+          and deed_date = (p.sold_at at time zone ${ctx.agency.timeZone})::date limit 1),
+        e.member_id, p.owner_member_id) as member_id
       from properties p join events e on e.property_id = p.id
       where p.agency_id = ${ctx.agency.id} and p.id = ${propertyId} and p.status = 'sold'
         and e.kind = 'property.changed' and e.data #>> '{changes,status,to}' = 'sold'

@@ -23,6 +23,11 @@ export default {
       on: ['appointment.booked', 'appointment.moved', 'appointment.changed', 'appointment.closed'],
       run: countViewing,
     },
-    { name: 'countSale', on: ['property.changed'], when: touches('status', 'soldAt'), run: countSale },
+    {
+      name: 'countSale',
+      on: ['property.changed', 'deal.changed', 'deal.ended'],
+      when: touches('status', 'soldAt'),
+      run: countSale,
+    },
   ],
 };

@@ -6,8 +6,8 @@ import { requireActiveMember } from '../accounts/members.js';
 import { lapsedCallConsents, logConsents } from './consent.js';
 import { getContact, insertContact, writeContact } from './queries.js';
 
-export async function createContact(ctx, input) {
-  const draft = newContact(input, ctx);
+export async function createContact(ctx, input, author = ctx.member) {
+  const draft = newContact(input, { ...ctx, member: author });
   await requireActiveMember(ctx, 'ownerMemberId', draft.ownerMemberId);
   const contact = await insertContact(ctx, draft);
   await logConsents(ctx, {}, contact);

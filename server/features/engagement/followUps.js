@@ -29,8 +29,11 @@ function askAgent(ctx, { contactId, name, channel, memberId }, stop) {
   );
 }
 
+// Someone who has signed, and has no search left, is no longer looking.
 const isSilent = ({ agency }, cutoffs) =>
-  sql`c.agency_id = ${agency.id} and c.kind <> 'seller' and c.last_activity_at < ${cutoffs.first}`;
+  sql`c.agency_id = ${agency.id} and c.kind <> 'seller' and c.last_activity_at < ${cutoffs.first}
+    and c.id not in (select contact_id from deals d where agency_id = ${agency.id} and state = 'completed'
+      and not exists (select from criteria where contact_id = d.contact_id))`;
 
 /** Notes the follow-up that each silent buyer is due, and gives those buyers. One first found past 60 days skips the first. */
 const takeDueBuyers = (ctx, cutoffs) =>

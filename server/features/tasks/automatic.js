@@ -1,6 +1,6 @@
 import { MAX_TASK_TITLE, newTask, withHistory } from '@linteau/core/agenda/tasks.js';
 import { changedFields } from '@linteau/core/edits.js';
-import { sql } from '../../platform/sql.js';
+import { memberOrManager } from '../accounts/members.js';
 import { insertTask, lockTaskOf, writeTask } from './queries.js';
 
 // The history credits automation, even when a member's request set it off.
@@ -8,13 +8,6 @@ const asAutomation = (ctx) => ({ ...ctx, member: null });
 
 const shortened = (title) =>
   title.length > MAX_TASK_TITLE ? `${title.slice(0, MAX_TASK_TITLE - 1).toWellFormed()}…` : title;
-
-async function memberOrManager({ db, agency }, memberId) {
-  const { id } = await db.one(sql`
-    select id from members where agency_id = ${agency.id} and active and (id = ${memberId} or role = 'manager')
-    order by id is distinct from ${memberId}, created_at limit 1`);
-  return id;
-}
 
 /**
  * Makes the one task of `sourceRef`, which is `<resource>:<id>[:<step>]`. A repeat brings an open task in line with

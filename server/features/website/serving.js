@@ -19,7 +19,7 @@ const ROBOTS = /bot\b|crawl|spider|slurp|preview|externalhit|whatsapp/i;
 const AGENCY = sql`${PUBLIC_AGENCY_COLUMNS}, a.logo_key, a.time_zone`;
 
 // No script runs on these pages, and any site may frame them.
-const pageAnswer = ({ settings }, body, status) =>
+export const pageAnswer = ({ settings }, body, status) =>
   new RawAnswer({
     type: 'text/html; charset=utf-8',
     body,

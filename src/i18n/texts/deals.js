@@ -1,1 +1,83 @@
-export default {};
+export default {
+  offers: {
+    title: ['Offers', 'Offres'],
+    one: ['Offer', 'Offre'],
+    record: ['Record an offer', 'Saisir une offre'],
+    revise: ['Revise the offer', 'Réviser l’offre'],
+    empty: ['No offers yet', 'Aucune offre pour l’instant'],
+    asking: ['Asking {{price}}, on the same basis', 'Pour {{price}} demandés, sur la même base'],
+    offered: ['Offered {{amount}}', 'Offre de {{amount}}'],
+    until: ['Until {{date}}', 'Jusqu’au {{date}}'],
+    nextStep: ['Record the answer', 'Donner suite'],
+    openDeal: ['Open the deal', 'Ouvrir l’affaire'],
+    acceptText: [
+      'Both sides agree on this amount. The property goes under offer, and a deal opens.',
+      'Les deux parties s’accordent sur ce montant. Le bien passe sous offre, et une affaire s’ouvre.',
+    ],
+    finalText: [
+      'This is final. A new offer can be recorded later.',
+      'C’est définitif. Une nouvelle offre pourra être saisie plus tard.',
+    ],
+    steps: {
+      accepted: ['Accept', 'Accepter'],
+      countered: ['Make a counter-offer', 'Faire une contre-proposition'],
+      refused: ['Refuse', 'Refuser'],
+      revised: ['The buyer revises it', 'L’acquéreur la révise'],
+      withdrawn: ['The buyer withdraws it', 'L’acquéreur la retire'],
+    },
+  },
+  deals: {
+    title: ['Deals', 'Affaires'],
+    hint: ['From offer to deed', 'De l’offre à l’acte'],
+    one: ['Deal', 'Affaire'],
+    states: {
+      open: ['Under way', 'En cours'],
+      completed: ['Signed', 'Signées'],
+      fallenThrough: ['Fallen through', 'Annulées'],
+    },
+    empty: ['No deals here', 'Aucune affaire ici'],
+    emptyHint: [
+      'A deal opens when you accept one of a property’s offers.',
+      'Une affaire s’ouvre quand vous acceptez une offre sur un bien.',
+    ],
+    priceAndFee: ['{{price}} · fee {{fee}}', '{{price}} · hon. {{fee}}'],
+    schedule: ['Schedule', 'Échéancier'],
+    scheduleHint: ['Each date gets its task.', 'Chaque date crée sa tâche.'],
+    basis: {
+      seller: ['{{rate}} of {{price}}, paid by the seller', '{{rate}} de {{price}}, à la charge du vendeur'],
+      buyer: [
+        '{{rate}}, paid by the buyer and included in {{price}}',
+        '{{rate}} à la charge de l’acquéreur, inclus dans {{price}}',
+      ],
+      rent: [
+        '{{rate}} of the rent of {{price}}, plus the tenant’s fee',
+        '{{rate}} du loyer de {{price}}, plus les honoraires du locataire',
+      ],
+    },
+    listedBy: ['{{name}}, mandate', '{{name}}, mandat'],
+    soldBy: ['{{name}}, client', '{{name}}, client'],
+    sellingShareHint: ['Of what is left after the partner’s share', 'Sur ce qui reste après la part du confrère'],
+    complete: { sale: ['The deed is signed', 'L’acte est signé'], rent: ['The lease is signed', 'Le bail est signé'] },
+    completeText: [
+      'The ads come down, other offers are refused, and the client’s search for such a property is closed.',
+      'Les annonces sont retirées, les autres offres refusées, et la recherche du client pour ce type de bien est close.',
+    ],
+    fail: ['The deal fell through', 'L’affaire est annulée'],
+    relistHint: ['Otherwise it is withdrawn.', 'Sinon, il est retiré.'],
+  },
+  sales: {
+    earned: ['Earned in the period', 'Acquis sur la période'],
+    expected: ['Expected from deals under way', 'Attendus des affaires en cours'],
+    funnel: ['From enquiry to deed', 'De la demande à l’acte'],
+    bySource: ['Enquiries by source', 'Demandes par origine'],
+    firstAnswer: ['Mean time to first answer', 'Délai moyen de réponse'],
+    withinHour: ['Answered within the hour', 'Traitées dans l’heure'],
+    stages: {
+      received: ['Enquiries', 'Demandes'],
+      answered: ['Answered', 'Traitées'],
+      viewed: ['Viewings', 'Visites'],
+      offered: ['Offers', 'Offres'],
+      signed: ['Signed', 'Signatures'],
+    },
+  },
+};

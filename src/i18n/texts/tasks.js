@@ -41,6 +41,7 @@ export default {
     sources: {
       mandates: ['Open the mandate', 'Ouvrir le mandat'],
       appointments: ['Open the appointment', 'Ouvrir le rendez-vous'],
+      deals: ['Open the deal', 'Ouvrir l’affaire'],
       ads: ['Open the ad', 'Ouvrir l’annonce'],
       'viewing-requests': ['Open the viewing request', 'Ouvrir la demande de visite'],
       other: ['Open the record behind it', 'Ouvrir la fiche d’origine'],

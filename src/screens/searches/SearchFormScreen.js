@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { criteriaInput } from '@linteau/core/criteria.js';
+import { searchLike } from '@linteau/core/enquiries/enquiries.js';
 import { PROPERTY_TYPES, TRANSACTIONS } from '@linteau/core/properties/schemas.js';
 import { Card, IconButton, RecordScreen, Section, useAction, useConfirm } from '../../components/index.js';
 import {
@@ -14,9 +15,10 @@ import {
 } from '../../forms/index.js';
 import { useWords } from '../../i18n/useWords.js';
 import { searchOf, useContact, useSearches } from '../../queries/contacts.js';
+import { useProperty } from '../../queries/properties.js';
 import PlaceFields from './PlaceFields.js';
 
-function SearchForm({ contact, searches, id, navigation }) {
+function SearchForm({ contact, searches, id, like, navigation }) {
   const { t, options } = useWords();
   const confirm = useConfirm();
   const [search] = useState(() => searches.find((candidate) => candidate.id === id));
@@ -25,7 +27,7 @@ function SearchForm({ contact, searches, id, navigation }) {
     kind: searchOf(contact),
     record: search,
     schema: criteriaInput,
-    defaults: { transaction: 'sale', types: [], areas: [] },
+    defaults: { transaction: 'sale', types: [], areas: [], ...(like && searchLike(like)) },
   });
   const [remove] = useAction(async () => {
     if (
@@ -79,13 +81,22 @@ function SearchForm({ contact, searches, id, navigation }) {
 
 export default function SearchFormScreen({ navigation, route }) {
   const { t } = useWords();
-  const { id, contactId } = route.params;
+  const { id, contactId, likePropertyId } = route.params;
+  const like = useProperty(likePropertyId);
   const contact = useContact(contactId);
   const searches = useSearches(contactId);
-  const query = contact.data && id ? searches : contact;
+  const query = [contact, id && searches, likePropertyId && like].find((needed) => needed && !needed.data) ?? contact;
   return (
     <RecordScreen query={query} title={t('searches.title')}>
-      {() => <SearchForm contact={contact.data} searches={searches.data ?? []} id={id} navigation={navigation} />}
+      {() => (
+        <SearchForm
+          contact={contact.data}
+          searches={searches.data ?? []}
+          id={id}
+          like={like.data}
+          navigation={navigation}
+        />
+      )}
     </RecordScreen>
   );
 }

@@ -1,0 +1,45 @@
+import { dealAnswer } from '@linteau/core/deals/deals.js';
+import { offerAnswer, offerState } from '@linteau/core/deals/offers.js';
+import { found } from '@linteau/core/refusal.js';
+import { readPage } from '../../platform/paging.js';
+import { filtersOf, raw, sql } from '../../platform/sql.js';
+import { getProperty } from '../portfolio/properties/queries.js';
+import { columnsWithLinks } from '../tasks/links.js';
+
+const OWNER = sql`(select owner_member_id from properties where id = r.property_id)`;
+
+function readerOf(table, select, finish) {
+  async function list(ctx, filters) {
+    const { items, nextCursor } = await readPage(ctx, {
+      select,
+      from: sql`${raw(table)} r where r.agency_id = ${ctx.agency.id} ${filtersOf('r', filters)}`,
+      orderBy: ['r.created_at', 'r.id'],
+      descending: true,
+    });
+    return { items: items.map((row) => finish(row, ctx)), nextCursor };
+  }
+  const get = async (ctx, id) => found((await list({ ...ctx, query: {} }, { id })).items[0]);
+
+  return {
+    get,
+    list: (ctx) =>
+      list(ctx, { propertyId: ctx.query.propertyId, contactId: ctx.query.contactId, state: ctx.query.state }),
+    /** `[record, property]`. The property's lock orders all that happens to its offers and deals. */
+    async lock(ctx, id) {
+      const property = await getProperty(ctx, (await get(ctx, id)).propertyId, { lock: true });
+      return [await get(ctx, id), property];
+    },
+  };
+}
+
+export const offers = readerOf(
+  'offers',
+  sql`${columnsWithLinks(offerAnswer, 'r', { except: ['ownerMemberId', 'dealId'] })}, ${OWNER}, (select id from deals where offer_id = r.id) as deal_id`,
+  (offer, { today }) => ({ ...offer, state: offerState(offer, today) }),
+);
+
+export const deals = readerOf(
+  'deals',
+  sql`${columnsWithLinks(dealAnswer, 'r', { except: ['ownerMemberId'] })}, ${OWNER}`,
+  (deal) => deal,
+);

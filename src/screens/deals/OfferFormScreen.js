@@ -1,0 +1,50 @@
+import { FINANCINGS, offerInput } from '@linteau/core/deals/offers.js';
+import { Card, RecordScreen } from '../../components/index.js';
+import { ChoiceField, DateField, FormScreen, NumberField, TextField, useRecordForm } from '../../forms/index.js';
+import { useWords } from '../../i18n/useWords.js';
+import { OFFER, useOffer } from '../../queries/deals.js';
+import { useProperty } from '../../queries/properties.js';
+import ContactField from '../contacts/ContactField.js';
+import PropertyField from '../properties/PropertyField.js';
+
+function OfferForm({ offer, defaults }) {
+  const { t, options, priceOf } = useWords();
+  const form = useRecordForm({ kind: OFFER, record: offer, schema: offerInput, defaults });
+  const { data: property } = useProperty(form.watch('propertyId'));
+  return (
+    <FormScreen form={form} title={t(offer ? 'offers.revise' : 'offers.record')} subtitle={offer?.contact?.name}>
+      {offer?.contact ? null : (
+        <Card>
+          <PropertyField required />
+          <ContactField kind="buyer" required />
+        </Card>
+      )}
+      <Card>
+        <NumberField
+          name="amount"
+          required
+          unit="€"
+          hint={property ? t('offers.asking', { price: priceOf(property) }) : undefined}
+        />
+        {property?.transaction === 'rent' ? null : (
+          <ChoiceField name="financing" options={options('financing', FINANCINGS)} />
+        )}
+        <DateField name="expiresOn" />
+        <TextField name="note" multiline />
+      </Card>
+    </FormScreen>
+  );
+}
+
+export default function OfferFormScreen({ route }) {
+  const { t } = useWords();
+  const { id, defaults } = route.params ?? {};
+  const query = useOffer(id);
+  return id ? (
+    <RecordScreen query={query} title={t('offers.revise')}>
+      {(offer) => <OfferForm offer={offer} />}
+    </RecordScreen>
+  ) : (
+    <OfferForm defaults={defaults} />
+  );
+}
