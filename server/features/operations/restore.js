@@ -1,7 +1,7 @@
 import { createReadStream } from 'node:fs';
 import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
-import { createGunzip } from 'node:zlib';
+import { gunzipped } from '../../platform/gunzipped.js';
 import { migrate, requireKnownMigrations } from '../../platform/migrate.js';
 import { SetupError } from '../../platform/settings.js';
 import { sql } from '../../platform/sql.js';
@@ -14,7 +14,7 @@ const HOLDS = `
   analyze;`;
 
 async function* scriptOf(folder) {
-  yield* createReadStream(join(folder, DUMP)).compose(createGunzip());
+  yield* gunzipped(createReadStream(join(folder, DUMP)));
   yield HOLDS;
 }
 

@@ -1,11 +1,10 @@
 import { open } from 'node:fs/promises';
 import { resolve } from 'node:path';
-import { compose } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
-import { createGunzip } from 'node:zlib';
 import { from as copyFrom } from 'pg-copy-streams';
 import { formatNumber } from '@linteau/core/language.js';
 import { readNumber } from '@linteau/core/typed.js';
+import { gunzipped } from '../../platform/gunzipped.js';
 import { SetupError } from '../../platform/settings.js';
 import { raw, sql } from '../../platform/sql.js';
 import { columnKey, readTable, TableError } from '../../platform/tables.js';
@@ -27,7 +26,7 @@ export async function* bytesOfFile(path) {
   try {
     const { buffer } = await file.read(Buffer.alloc(2), 0, 2, 0);
     const bytes = file.createReadStream({ highWaterMark: CHUNK_BYTES });
-    yield* buffer.readUInt16BE() === GZIP_MARK ? compose(bytes, createGunzip({ chunkSize: CHUNK_BYTES })) : bytes;
+    yield* buffer.readUInt16BE() === GZIP_MARK ? gunzipped(bytes) : bytes;
   } finally {
     await file.close();
   }
