@@ -48,14 +48,14 @@ export async function seedDeals(world, sample) {
   const signed = await accept(world, sample, {
     agent: 'karim',
     about: 'doulon',
-    buyer: detailsOf('Lucie et Adrien Caron', 70),
+    buyer: detailsOf('Lucie et Adrien Caron', 90),
     amount: 335000,
     age: 28,
   });
   const underWay = await accept(world, sample, {
     agent: 'lea',
     about: 'canclaux',
-    buyer: detailsOf('Benoît Lacombe', 71),
+    buyer: detailsOf('Benoît Lacombe', 91),
     amount: 310000,
     age: 9,
   });
@@ -71,12 +71,14 @@ export async function seedDeals(world, sample) {
   for (const [index, { name, about, age, calledAt, ...enquiry }] of ENQUIRIES.entries()) {
     world.setClock(sample.at(-age));
     const { contactId } = await claire.post('/enquiries', {
-      ...detailsOf(name, 72 + index),
+      ...detailsOf(name, 92 + index),
       ...enquiry,
       propertyId: properties[about].id,
     });
     world.setClock(sample.at(-age, calledAt));
     await claire.post(`/contacts/${contactId}/calls`);
+    const viewing = { kind: 'viewing', start: sample.at(age, '15:00'), end: sample.at(age, '15:45') };
+    if (index > 0) await claire.post('/appointments', { ...viewing, contactId, propertyId: properties[about].id });
   }
 
   const onProce = { propertyId: properties.proce.id, contactId: buyers.lemoine.id };
@@ -92,14 +94,14 @@ export async function seedDeals(world, sample) {
   await karim.patch(signed, { notary: 'Me Ollivier, Nantes', state: 'completed', deedDate: day(-1) });
   world.advance(-130, 'minute');
   await claire.post('/enquiries', {
-    ...detailsOf('Romain Vidal', 76),
+    ...detailsOf('Romain Vidal', 96),
     source: 'phone',
     propertyId: properties.talensac.id,
     message: 'Message sur le répondeur : cherche des murs pour une fromagerie.',
   });
   world.advance(118, 'minute');
   const visitor = {
-    ...detailsOf('Clara Joubert', 77),
+    ...detailsOf('Clara Joubert', 97),
     message: 'Bonjour, serait-il possible de visiter samedi matin ?',
     consentEmail: true,
   };

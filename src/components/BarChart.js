@@ -5,13 +5,16 @@ import { Row, Stack } from './Layout.js';
 import { Text } from './Text.js';
 
 const BAR = { height: 10, rx: 5 };
+const CHARACTER_WIDTH = 8.5;
 const THIN_BAR = { y: 13, height: 3, rx: 1.5 };
 
-const styles = StyleSheet.create({ label: { width: '34%' }, value: { minWidth: 32, flexShrink: 0 } });
+const styles = StyleSheet.create({ label: { width: '34%' }, value: { flexShrink: 0 } });
 
 /** A bar for each `{key, label, value}`, over a thin grey one for its `compared` value. `describe(bar)` is read aloud. */
 export function BarChart({ bars, tone, describe, format = String }) {
   const peak = Math.max(1, ...bars.flatMap(({ value, compared = 0 }) => [value, compared]));
+  // The same for every bar, so that they share one scale.
+  const valueWidth = CHARACTER_WIDTH * Math.max(3, ...bars.map(({ value }) => format(value).length));
   const widthOf = (value = 0) => `${(100 * value) / peak}%`;
   return (
     <Stack gap="sm">
@@ -27,7 +30,7 @@ export function BarChart({ bars, tone, describe, format = String }) {
               <Rect {...THIN_BAR} width={widthOf(bar.compared)} fill={color.outline} />
             </Svg>
           </Stack>
-          <Text as="control" align="right" style={styles.value}>
+          <Text as="control" align="right" style={[styles.value, { minWidth: valueWidth }]}>
             {format(bar.value)}
           </Text>
         </Row>

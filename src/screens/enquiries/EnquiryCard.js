@@ -36,7 +36,7 @@ export default function EnquiryCard({ enquiry }) {
         <Stack gap="hair">
           <Row>
             <Text as="name" lines={1} grow>
-              {needsSorting(enquiry) ? t('enquiries.unsorted') : (contact?.name ?? name)}
+              {needsSorting(enquiry) ? t('enquiries.unsorted') : (name ?? contact?.name)}
             </Text>
             <WaitPill enquiry={enquiry} />
           </Row>
