@@ -13,6 +13,30 @@ const RETRY_SECONDS = [15, 60, 300, 900, 3600];
 /** When to try again after this many failures in a row. */
 export const retryAt = (now, failures) => later(now, RETRY_SECONDS[failures - 1] ?? RETRY_SECONDS.at(-1), 'second');
 
+const secondsSince = (instant, now) => (Date.parse(now) - Date.parse(instant)) / 1000;
+const [MINUTE, HOUR, DAY] = [60, 3600, 86_400];
+
+const OUTAGES = ['unreachable', 'timeout'];
+// With the 15 seconds that a silent server is given, a try starts every minute.
+const OUTAGE_RETRY_SECONDS = 45;
+
+/** An outage ends by itself, so for a day it is tried often. A refusal needs someone to act, and waits longer and longer. */
+export function uploadRetryAt(now, { failure, failures, failingSince }) {
+  const isOutage = OUTAGES.includes(failure.code) && secondsSince(failingSince, now) < DAY;
+  return isOutage && failures > 1 ? later(now, OUTAGE_RETRY_SECONDS, 'second') : retryAt(now, failures);
+}
+
+/** When an ad that an API refused is sent again unchanged. */
+export const resendAt = (now, { removes }) => later(now, removes ? MINUTE : HOUR, 'second');
+
+/** When to ask an API about an ad again: within a minute while its verdict is awaited, else less and less often. */
+export function nextReportAt(now, { sentAt, isAwaited }) {
+  const age = Math.round(secondsSince(sentAt, now));
+  const longestAwaited = age < DAY ? MINUTE : HOUR;
+  const [shortest, longest] = isAwaited ? [BURST.quietSeconds, longestAwaited] : [MINUTE, DAY];
+  return later(now, Math.min(Math.max(age, shortest), longest), 'second');
+}
+
 export const uploadsToday = ({ deliveredAt, uploadsThatDay }, { today, agency }) =>
   deliveredAt && localDate(deliveredAt, agency.timeZone) === today ? uploadsThatDay : 0;
 

@@ -8,15 +8,19 @@ import { keyFactsOf, placeLine, priceNoteOf, referenceLine, tagsOf } from './ads
 import { energyScales, SCALES_STYLE } from './energyScales.js';
 import { shorten } from './shorten.js';
 
-/** `photos` and `textLength` are for each ad. A `largeCover` fills the page's width, and so needs more pixels. */
+/**
+ * `photos` and `textLength` are for each ad, and `sharedLength` for its text and mentions together.
+ * A `largeCover` fills the page's width, and so needs more pixels.
+ */
 export const PRINT_LAYOUTS = {
   window: { columns: 1, rows: 1, photos: 4, textLength: 420, largeCover: true },
   two: { columns: 1, rows: 2, photos: 2, textLength: 240 },
   four: { columns: 2, rows: 2, photos: 1, textLength: 150 },
-  press: { columns: 3, rows: 3, photos: 1, textLength: 100 },
+  press: { columns: 3, rows: 3, photos: 1, textLength: 100, sharedLength: 830 },
 };
+const ONE_LINE = 35;
 
-// Mentions are never cut: the photo gives way, and past that the ad grows.
+// Mentions are never cut: the photo and the agent's words give way, and past that the ad grows.
 const STYLE = trusted(`
   @page { size: A4; margin: 10mm }
   * { box-sizing: border-box; margin: 0; -webkit-print-color-adjust: exact; print-color-adjust: exact }
@@ -92,16 +96,18 @@ function printedAd(ad, { layout, pictures, language }) {
   // The press takes the classes in words, which like the energy costs may be no smaller than the ad's text.
   const isPress = layout === 'press';
   const scales = !isPress && energyScales(ad, language);
+  const { textLength, sharedLength = Infinity } = PRINT_LAYOUTS[layout];
+  const room = Math.min(textLength, sharedLength - Object.values(ad.mentions).join('').length);
 
   return markup`<article><div class="photos">
 <div class="cover">${cover && markup`<img alt="" src="${cover}">`}<div class="tags">${tagsOf(ad, language).map((tag) => markup`<b>${tag}</b>`)}</div>${isPress && qrCode(ad.url)}</div>
 ${others.length > 0 && markup`<div class="strip">${others.map((picture) => markup`<img alt="" src="${picture}">`)}</div>`}
 </div><div class="words">
 <p class="place">${[placeLine(ad), referenceLine(ad, language)].filter(Boolean).join(' · ')}</p>
-<h2>${shorten(propertyTitle(ad, language), 70)}</h2>
+<h2>${shorten(propertyTitle(ad, language), room < 0 ? ONE_LINE : 2 * ONE_LINE)}</h2>
 <p class="price"><b>${formatMoney(ad.price, language)}</b> ${priceNoteOf(ad, language)}</p>
 <p class="facts">${keyFactsOf(ad, language).join(' · ')}</p>
-${ad.description && markup`<p>${shorten(ad.description, PRINT_LAYOUTS[layout].textLength)}</p>`}
+${ad.description && room >= ONE_LINE && markup`<p>${shorten(ad.description, room)}</p>`}
 ${!isPress && markup`<div class="foot">${scales}${qrCode(ad.url)}</div>`}
 ${!scales && classes && markup`<p class="classes">${classes}</p>`}
 ${energyCosts && markup`<p>${energyCosts}</p>`}

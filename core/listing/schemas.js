@@ -5,7 +5,7 @@ import { propertySummary, TRANSACTIONS } from '../properties/schemas.js';
 export const WEBSITE = 'website';
 export const PRINT = 'print';
 const PUBLICATION_STATES = ['pending', 'live', 'error', 'removed'];
-export const PUBLISHING_LIMITS = { accounts: 200, printBatch: 100 };
+export const PUBLISHING_LIMITS = { accounts: 200, sites: 300, printBatch: 100 };
 export const VIEW_DAYS = 30;
 
 const text = z.string().nullable();
@@ -26,9 +26,11 @@ export const publicationAnswer = z.object({
   missing: fieldNames,
   removing: z.boolean(),
   lastPushAt: instant.nullable(),
-  receipt: z.enum(['sent', 'served', 'collected', 'printed']).nullable(),
+  receipt: z.enum(['sent', 'confirmed', 'served', 'collected', 'printed']).nullable(),
   receiptAt: instant.nullable(),
   nextDeliveryAt: instant.nullable(),
+  awaitsVerdict: z.boolean(),
+  sites: z.array(z.object({ name: z.string(), state, detail: text.optional(), url: text.optional() })),
 });
 
 /** With no `portalAccountId`, the target is the website. */
@@ -60,10 +62,17 @@ export const blockedAdAnswer = propertySummary.extend({ missing: fieldNames });
 
 const FILE_SERVER = /^(s?ftp|ftps):\/\/([^/?#\s]*@)?([a-z\d._-]+|\[[a-f\d:.]+\])(:\d{1,5})?(\/[^?#@]*)?$/i;
 
+export const API_ADDRESS = /^https?:\/\/([a-z\d._-]+|\[[a-f\d:.]+\])(:\d{1,5})?(\/[^?#@\s]*)?$/i;
+
+const isApiAddress = (value) => API_ADDRESS.test(value) && webAddress.safeParse(value).success;
+const sites = z.array(z.object({ code: z.string(), name: z.string() }));
+
 const accountFields = {
   name: line(80),
   accountId: optional(line(60)),
-  url: optional(line(500).refine((value) => FILE_SERVER.test(value), 'not_a_file_server')),
+  url: optional(line(500).refine((value) => FILE_SERVER.test(value) || isApiAddress(value), 'not_a_file_server')),
+  signInUrl: optional(line(500).refine(isApiAddress, 'not_an_api_address')),
+  sites: z.array(z.object({ code: line(60), name: line(120) })).max(PUBLISHING_LIMITS.sites),
   username: optional(line(200)),
   password: optional(
     z
@@ -77,7 +86,7 @@ const accountFields = {
 };
 
 /**
- * `confirmed: false` holds the first upload back until a manager has seen what it holds.
+ * The first upload waits until a manager has seen what it holds, unless `confirmed` is true.
  * An account `forGrouping` gets only the properties that are shared with groupings.
  */
 export const portalAccountInput = z
@@ -110,6 +119,9 @@ export const portalAccountAnswer = z.object({
   hasPassword: z.boolean(),
   fileName: text,
   hostKey: text,
+  realTime: z.boolean(),
+  signInUrl: text,
+  sites,
   feedUrl: text,
   forGrouping: z.boolean(),
   paused: z.boolean(),
@@ -124,7 +136,7 @@ export const portalAccountAnswer = z.object({
 /** `held` counts the ads that its file holds, `shown` those that the portal has, and `leftOut` those that lack something. */
 export const portalAccountDetail = portalAccountAnswer.extend({
   formatName: z.string(),
-  file: z.string(),
+  file: text,
   uploadsPerDay: z.int().nullable(),
   held: z.int(),
   shown: z.int(),
@@ -138,7 +150,10 @@ export const catalogueAnswer = z.object({
       name: z.string(),
       country: z.string(),
       format: z.string(),
+      also: text,
       via: text,
+      note: text,
+      listsAbroad: z.boolean(),
       source: z.string(),
       evidence: z.enum(['A', 'B', 'C']),
       year: z.int().nullable(),
@@ -152,11 +167,16 @@ export const catalogueAnswer = z.object({
     z.object({
       code: z.string(),
       name: z.string(),
+      asks: z.string(),
+      api: z.object({ url: z.string(), signInUrl: z.string() }).nullable(),
+      secondHand: z.boolean(),
       usuallyPushed: z.boolean(),
       choices: z.record(z.string(), z.array(z.string())),
     }),
   ),
 });
+
+export const siteListAnswer = z.object({ items: sites });
 
 export const connectionTestAnswer = z.object({ ok: z.boolean(), error: text, errorCode: text });
 

@@ -30,6 +30,8 @@ function publish(ctx, property) {
     error: describeMissing(missing, 'en') || null,
     missing,
     removing: false,
+    awaitsVerdict: false,
+    sites: [],
     lastPushAt,
     receipt: lastPushAt && 'served',
     receiptAt: lastPushAt,

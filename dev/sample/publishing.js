@@ -24,11 +24,22 @@ export async function seedPublishing(world, sample) {
   world.setClock(now);
   const accounts = [
     { portal: 'seloger', accountId: 'erdre44', url: world.ftpPortal.url },
-    { portal: 'leboncoin', accountId: 'ag440127', url: world.ftpPortal.url },
     { portal: 'jinka', accountId: 'erdre-nantes', url: world.sftpPortal.url },
   ];
   for (const account of accounts)
-    await claire.post('/portal-accounts', { ...account, username: account.portal, password: PORTAL_PASSWORD });
+    await claire.post('/portal-accounts', {
+      ...account,
+      username: account.portal,
+      password: PORTAL_PASSWORD,
+      confirmed: true,
+    });
+  const gateway = await claire.post('/portal-accounts', {
+    ...world.portalApis.accountFor('ubiflow-api', 'ag440127'),
+    portal: 'leboncoin',
+    name: 'Leboncoin, Bien’ici',
+  });
+  const { items } = await claire.get(`/portal-accounts/${gateway.id}/sites`);
+  await claire.patch(`/portal-accounts/${gateway.id}`, { sites: items.slice(0, 2), confirmed: true });
   await claire.post('/print-batches', { propertyIds: [sample.properties.proce.id, sample.properties.graslin.id] });
   for (const { id } of await claire.list('/portal-accounts')) await claire.post(`/portal-accounts/${id}/retry`);
 }

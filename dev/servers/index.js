@@ -1,6 +1,7 @@
 import { startAdFeeds } from './adFeeds.js';
 import { startFtpPortal } from './ftpPortal.js';
 import { startMailbox } from './mailbox.js';
+import { startPortalApis } from './portalApis/index.js';
 import { startSftpPortal } from './sftpPortal.js';
 import { startSmsGateway } from './smsGateway.js';
 
@@ -11,6 +12,7 @@ const STAND_INS = {
   ftpPortal: startFtpPortal,
   sftpPortal: startSftpPortal,
   adFeeds: startAdFeeds,
+  portalApis: startPortalApis,
 };
 
 export async function startStandIns(portAt = () => 0) {

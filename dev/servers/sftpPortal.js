@@ -1,6 +1,17 @@
 import { createECDH, createPrivateKey, hash } from 'node:crypto';
 import { once } from 'node:events';
-import { closeSync, existsSync, openSync, readSync, renameSync, statSync, unlinkSync, writeSync } from 'node:fs';
+import {
+  closeSync,
+  existsSync,
+  mkdirSync,
+  openSync,
+  readdirSync,
+  readSync,
+  renameSync,
+  statSync,
+  unlinkSync,
+  writeSync,
+} from 'node:fs';
 import { join } from 'node:path';
 import ssh2 from 'ssh2';
 import { PORTAL_PASSWORD, portalFiles } from './portalFiles.js';
@@ -22,7 +33,25 @@ function hostKeyFrom(seed) {
 
 function serveFiles(sftp, home, onUpload) {
   const pathOf = (name) => join(home, join('/', name));
+  const unlisted = new Map();
   const requests = {
+    MKDIR(id, name) {
+      mkdirSync(pathOf(name));
+      sftp.status(id, OK);
+    },
+    OPENDIR(id, name) {
+      const handle = String(openSync(pathOf(name)));
+      unlisted.set(handle, readdirSync(pathOf(name)));
+      sftp.handle(id, Buffer.from(handle));
+    },
+    READDIR(id, handle) {
+      const entries = unlisted
+        .get(String(handle))
+        .splice(0)
+        .map((filename) => ({ filename, longname: `-rw-r--r-- ${filename}`, attrs: {} }));
+      return entries.length > 0 ? sftp.name(id, entries) : sftp.status(id, EOF);
+    },
+    LSTAT: (id, name) => sftp.attrs(id, statSync(pathOf(name))),
     OPEN: (id, name, flags) =>
       sftp.handle(id, Buffer.from(String(openSync(pathOf(name), ssh2.utils.sftp.flagsToString(flags))))),
     READ(id, handle, offset, length) {

@@ -3,7 +3,7 @@ import { once } from 'node:events';
 import { connect, isIP } from 'node:net';
 import { posix } from 'node:path';
 import { unescape } from 'node:querystring';
-import { Writable } from 'node:stream';
+import { Readable, Writable } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
 import { Client as FtpClient, FTPError } from 'basic-ftp';
 import SftpClient from 'ssh2-sftp-client';
@@ -11,12 +11,14 @@ import SftpClient from 'ssh2-sftp-client';
 const SILENCE_MS = 15_000;
 const DEADLINE_MS = 10 * 60_000;
 const IMPLICIT_TLS_PORT = 990;
+const FTP_LASTING_FAILURE = 500;
 const FTP_NOT_LOGGED_IN = 530;
 const MAX_DETAIL = 300;
 
+const namesOf = (files) => files.map(({ name }) => name);
 const coded = (code) => Object.assign(new Error(code), { code });
 
-/** Each gives `{open, get, put, rename, remove, close}` for one connection. `abort(error)` ends the whole transfer. */
+/** Each gives `{open, namesIn, makeFolder, get, put, rename, remove, close}` for one connection. `abort(error)` ends the whole transfer. */
 function ftpSession({ protocol, hostname, address, port = 21, folder, username, password }) {
   // Otherwise the server could name any host for the data connection, past the guard.
   const client = new FtpClient(SILENCE_MS, { allowSeparateTransferHost: false });
@@ -33,6 +35,8 @@ function ftpSession({ protocol, hostname, address, port = 21, folder, username, 
       if (folder) await client.cd(folder);
       return {};
     },
+    namesIn: (name) => client.list(name).then(namesOf),
+    makeFolder: (name) => client.send(`MKD ${name}`),
     get: (name, sink) => client.downloadTo(sink, name),
     put: (content, name) => client.uploadFrom(content, name),
     rename: (from, to) => client.rename(from, to),
@@ -63,6 +67,8 @@ function sftpSession({ address, port = 22, folder, username = 'anonymous', passw
       if (folder) await client.stat(folder);
       return { hostKey: seenKey };
     },
+    namesIn: (name) => client.list(pathOf(name)).then(namesOf),
+    makeFolder: (name) => client.mkdir(pathOf(name)),
     get: (name, sink) => pipeline(client.createReadStream(pathOf(name)), sink),
     put: (content, name) => client.put(content, pathOf(name)),
     // Only OpenSSH's extension replaces a file in one step.
@@ -84,11 +90,28 @@ async function replaceFile(session, { name, content }) {
   });
 }
 
+async function ensureFolder(session, folder) {
+  if (!(await session.namesIn('')).includes(folder)) await session.makeFolder(folder);
+}
+
+/** Pictures arrive before the file that names them, and leave after it has stopped naming them. */
+async function deliver(session, { folder = '', name, content, pictures }) {
+  const picture = (pictureName) => posix.join(pictures.folder, pictureName);
+  for (const needed of [folder, pictures?.folder].filter(Boolean)) await ensureFolder(session, needed);
+  const present = new Set(pictures && (await session.namesIn(pictures.folder)).filter(pictures.isOurs));
+  const wanted = new Set(pictures?.names);
+  for (const lacking of [...wanted].filter((one) => !present.has(one)))
+    await replaceFile(session, { name: picture(lacking), content: Readable.from(await pictures.read(lacking)) });
+  await replaceFile(session, { name: posix.join(folder, name), content });
+  for (const stale of [...present].filter((one) => !wanted.has(one))) await session.remove(picture(stale));
+}
+
 function failureOf(error, password) {
   if (['private_host', 'timeout', 'host_key_changed', 'too_large'].includes(error.code))
     return { code: error.code, detail: error.detail };
   const said = error.message.replace(/[\p{Cc}\s]+/gu, ' ');
   const detail = (password ? said.replaceAll(password, '…') : said).slice(0, MAX_DETAIL).toWellFormed();
+  if (error instanceof FTPError && error.code < FTP_LASTING_FAILURE) return { code: 'unreachable', detail };
   if (error instanceof FTPError)
     return { code: error.code === FTP_NOT_LOGGED_IN ? 'login_refused' : 'refused', detail };
   if (/authentication methods failed/.test(said)) return { code: 'login_refused' };
@@ -136,9 +159,12 @@ export function createFileTransfer(guard) {
   }
 
   return {
-    /** Uploads `{name, content}`, where the content is a stream. With no file, it only signs in. */
+    /**
+     * Uploads `{name, folder, content}`, where the content is a stream, with the `pictures: {folder, names, read, isOurs}`
+     * that the server lacks. With no file, it only signs in.
+     */
     async send(server, file) {
-      const outcome = await inFolder(server, (session) => file && replaceFile(session, file));
+      const outcome = await inFolder(server, (session) => file && deliver(session, file));
       file?.content.destroy();
       return outcome;
     },

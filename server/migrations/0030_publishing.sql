@@ -42,6 +42,13 @@ create table portal_accounts (
   sealed_password text,
   file_name text,
   host_key text,
+  sign_in_url text,
+  sealed_token text,
+  token_expires_at timestamptz,
+  -- The {code, name} of each site chosen behind an API.
+  sites jsonb not null default '[]',
+  -- Set by a 429.
+  paused_until timestamptz,
   feed_token text unique,
   paused boolean not null default false,
   confirmed boolean not null,
@@ -53,6 +60,7 @@ create table portal_accounts (
   attempts integer not null default 0,
   failures integer not null default 0,
   failure jsonb,
+  failing_since timestamptz,
   waiting_since timestamptz,
   uploads_that_day integer not null default 0,
   delivered_at timestamptz,
@@ -77,10 +85,16 @@ create table publications (
   missing text[] not null default '{}',
   failure jsonb,
   last_push_at timestamptz,
+  -- For an API: the ad's id there, what it waits for, when to call about it next, and each site's last report.
+  remote_id text,
+  awaits text check (awaits in ('sending', 'verdict')),
+  check_at timestamptz,
+  sites jsonb not null default '[]',
+  reported_at timestamptz,
   state text not null generated always as (
     case
       when missing <> '{}' then 'error'
-      when version_id is distinct from shown_version_id then case when failure is null then 'pending' else 'error' end
+      when version_id is distinct from shown_version_id or awaits is not null then case when failure is null then 'pending' else 'error' end
       when version_id is null then 'removed'
       else 'live'
     end) stored,
@@ -91,7 +105,8 @@ create table publications (
 create index on publications (agency_id, id);
 create index on publications (agency_id, target_key, version_id);
 create index on publications (portal_account_id, state);
-create index on publications (portal_account_id) where version_id is distinct from shown_version_id;
+create index on publications (portal_account_id) where version_id is distinct from shown_version_id or awaits is not null;
+create index on publications (portal_account_id, check_at) where check_at is not null;
 create index on publications (agency_id, property_id) where missing <> '{}';
 
 create table page_views (

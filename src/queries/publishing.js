@@ -35,4 +35,6 @@ export const usePortalAccount = (id) =>
     { enabled: Boolean(id), saved: false, ...followingUploads((account) => [account]) },
   );
 
+export const usePortalSites = (id) => useRead(`portal-accounts/${id}/sites`, {}, { saved: false });
+
 export const useWebsite = () => useRead('website', {}, { saved: false });

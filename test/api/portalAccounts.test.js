@@ -1,18 +1,24 @@
 import assert from 'node:assert/strict';
+import { readdirSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
 import { describe, test } from 'node:test';
+import { startFtpPortal } from '../../dev/servers/ftpPortal.js';
 import { PORTAL_PASSWORD } from '../../dev/servers/portalFiles.js';
+import { FORMATS } from '../../server/features/publishing/formats/index.js';
 import { sql } from '../../server/platform/sql.js';
 import { assertHas, assertInvalid, assertRefused } from '../support/assertions.js';
-import { addPushAccount } from '../support/publishing.js';
+import { addPushAccount, idxRows } from '../support/publishing.js';
 import { openPublishingWorld } from '../support/publishingWorld.js';
 
-const { world, manager, after, addAd, statesOf, keysAt, uploadsOf, pathOf } = await openPublishingWorld();
+const { world, manager, after, addAd, addPhoto, change, statesOf, keysAt, uploadsOf, pathOf, collect } =
+  await openPublishingWorld();
 const { ftpPortal, sftpPortal } = world;
 
 describe('portal accounts', () => {
-  test('a first upload can wait until the manager has seen what it holds', async () => {
+  test('a first upload waits until the manager has seen what it holds', async () => {
     await Promise.all([addAd(), addAd(), addAd({ energyClass: null })]);
-    const account = await addPushAccount(manager, ftpPortal, { portal: 'superimmo', confirmed: false });
+    const account = await addPushAccount(manager, ftpPortal, { portal: 'superimmo', confirmed: undefined });
+    assert.equal(account.confirmed, false);
     assertHas(account, { held: 2, leftOut: 1, shown: 0, options: { version: '4.11', encoding: 'windows-1252' } });
     await manager.post(pathOf(account, '/retry'));
     await after();
@@ -92,4 +98,68 @@ describe('portal accounts', () => {
     await attempt({ url: ftpPortal.url });
     await assertRefused(attempt({ portal: 'belles-demeures', url: ftpPortal.url }), 409, 'same_portal_file');
   });
+});
+
+test('a sold property leaves the file of every format', async () => {
+  await manager.patch('/agency', { email: 'accueil@port.example', phone: '+33261910001' });
+  const complete = { bathrooms: 1, photoKeys: [await addPhoto()] };
+  const [sold] = [await addAd(complete), await addAd({ ...complete, price: 199000 })];
+  const accounts = [];
+  for (const { code } of FORMATS.filter(({ api }) => !api))
+    accounts.push(await manager.post('/portal-accounts', { name: code, format: code }));
+  async function assertPrices(...prices) {
+    for (const account of accounts)
+      assert.deepEqual(
+        (await collect(account)).map(({ price }) => price),
+        prices,
+        account.format,
+      );
+  }
+  await assertPrices('280000', '199000');
+  await change(sold, { status: 'sold' });
+  await assertPrices('199000');
+});
+
+test('IDX pictures go beside the file, and only ours leave with their ad', async () => {
+  for (const portal of [ftpPortal, sftpPortal]) {
+    const [kept, dropped] = [await addPhoto('teal'), await addPhoto('gold')];
+    const property = await addAd({ photoKeys: [kept, dropped] });
+    const { username } = await addPushAccount(manager, portal, { portal: 'homegate' });
+    await after();
+    const images = join(portal.homeOf(username), 'images');
+    assert.deepEqual(readdirSync(images), idxRows(portal.read(username, 'data/unload.txt'))[0].slice(46, 48).sort());
+    writeFileSync(join(images, 'logo.jpg'), '');
+    await change(property, { photoKeys: [kept] }).then(() => after());
+    assert.deepEqual(readdirSync(images), [`${kept}.jpg`, 'logo.jpg']);
+    await change(property, { status: 'sold' });
+  }
+});
+
+test('OpenImmo waits for the operator’s sender id', async (t) => {
+  const { settings } = world.services;
+  const { openimmoSenderId } = settings;
+  t.after(() => Object.assign(settings, { openimmoSenderId }));
+  settings.openimmoSenderId = undefined;
+  await assertRefused(addPushAccount(manager.attempt, ftpPortal, { portal: 'immowelt' }), 409, 'no_sender_id');
+});
+
+test('a portal that is down is tried every minute for a day, and a wrong password less and less often', async () => {
+  const flaky = await startFtpPortal(0);
+  const property = await addAd();
+  const down = await addPushAccount(manager, flaky);
+  const refusing = await addPushAccount(manager, ftpPortal, { portal: 'jinka', password: 'mauvais' });
+  await flaky.close();
+  const waitOf = async (account) =>
+    (Date.parse((await manager.get(pathOf(account))).nextDeliveryAt) - Date.parse(world.now())) / 1000;
+  for (let hour = 0; hour < 6; hour += 1) await after(1, 'hour');
+  assert.ok((await waitOf(down)) <= 45);
+  assert.ok((await waitOf(refusing)) > 3000);
+
+  const back = await startFtpPortal(Number(new URL(flaky.url).port));
+  await after(45);
+  assertHas(await statesOf(property), { Portail: 'live' });
+  await back.close();
+  await change(property, { price: 199000 }).then(() => after());
+  for (let day = 0; day < 5; day += 1) await after(1, 'day');
+  assert.ok((await waitOf(down)) > 3000);
 });

@@ -22,6 +22,8 @@ test('a published property, and the settings', async ({ phone }) => {
   await phone.tap(/Graslin/);
   await openPublishingTab(phone);
   await phone.picture('publishing-tab');
+  await bringToTop(phone.text(t('publishing.targets')));
+  await phone.picture('publishing-sites');
   await phone.tap(t('publishing.optionsOf', { name: 'SeLoger' }));
   await phone.picture('publishing-target');
   await phone.tap(t('common.close'));
@@ -54,6 +56,30 @@ test('a published property, and the settings', async ({ phone }) => {
   await phone.picture('portals-website');
   await phone.tap(startingWith(phone.fieldName('webhookUrl')));
   await phone.picture('portals-webhook');
+});
+
+test('real-time and foreign portals', async ({ phone }) => {
+  const { t } = phone;
+  await phone.signIn(CLAIRE);
+  await phone.openTab(t('more.title'));
+  await phone.tap(t('settings.title'));
+  await phone.tap(startingWith(t('portals.title')));
+  await phone.tap(/^Leboncoin/);
+  await phone.picture('portals-gateway');
+  await phone.tap(startingWith(t('portals.sites')));
+  await phone.sees('ParuVendu');
+  await phone.picture('portals-sites');
+  await phone.tap(t('common.close'));
+  await phone.back();
+  await phone.tap(t('portals.add'));
+  await phone.fill({ [t('portals.search')]: t('portals.countries.CH') });
+  await phone.tap(/^Flatfox/);
+  await phone.picture('portals-form-abroad');
+  await phone.back();
+  await phone.tap(t('portals.add'));
+  await phone.tap(/^Belles Demeures/);
+  await phone.tap(t('portals.realTime'), 'radio');
+  await phone.picture('portals-form-api');
 });
 
 test('publishing that needs a hand', async ({ phone, people }) => {

@@ -1,4 +1,6 @@
 import { afterEach, beforeEach } from 'node:test';
+import sharp from 'sharp';
+import { fileForm } from '../../dev/backend/client.js';
 import { sql } from '../../server/platform/sql.js';
 import { FEE_SCHEDULE, LAWFUL, READERS, receivedBy } from './publishing.js';
 import { addAvailableFlat } from './records.js';
@@ -22,6 +24,12 @@ export async function openPublishingWorld() {
   }
 
   const addAd = (facts, terms) => addAvailableFlat(manager, { ...LAWFUL, ...facts }, terms).finally(world.settle);
+  async function addPhoto(background = 'teal') {
+    const jpeg = await sharp({ create: { width: 80, height: 60, channels: 3, background } })
+      .jpeg()
+      .toBuffer();
+    return (await manager.post('/media', fileForm(jpeg))).key;
+  }
   const change = ({ id }, changes) => manager.patch(`/properties/${id}`, changes);
   const publicationsOf = ({ id }) => manager.list(`/publications?propertyId=${id}`);
   const statesOf = async (property) =>
@@ -38,6 +46,7 @@ export async function openPublishingWorld() {
     manager,
     after,
     addAd,
+    addPhoto,
     change,
     publicationsOf,
     statesOf,

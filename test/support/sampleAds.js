@@ -1,11 +1,15 @@
+import { buffer } from 'node:stream/consumers';
 import { adOf, withLinks } from '@linteau/core/listing/ads.js';
 import { publicListing } from '@linteau/core/listing/publicListing.js';
-import { settingsOf } from '../../server/features/publishing/feeds.js';
 import { writeFile } from '../../server/features/publishing/formats/files.js';
+import { settingsOf } from '../../server/features/publishing/settings.js';
 import { FEE_SCHEDULE, LAWFUL, LEASE } from './publishing.js';
 import { FLAT, GRASLIN } from './records.js';
 
 export const AWKWARD_TEXT = `L'"idéal" !# !😀# ]]> <script>alert(1)</script> &amp; & 5 < 6\u0007\u2028 œuvre à 10 € 東京\nFin`;
+
+const AGENCY = { name: 'Agence du Port', email: 'accueil@port.example', phone: '+33261910001', language: 'fr' };
+const MOMENT = '2027-01-07T09:30:00.000Z';
 
 let made = 0;
 
@@ -20,16 +24,22 @@ export function sampleListing(facts = {}, { mandate, agency, agent } = {}) {
       ...{ precision: 'pin', postcode: '44000', city: 'Nantes', cityCode: '44109' },
       features: [],
       photoKeys: [],
-      updatedAt: '2027-01-07T09:30:00.000Z',
+      updatedAt: MOMENT,
       ...facts,
     },
     mandate: { number: 12, kind: 'exclusive', feePct: 5, feePayer: 'seller', ...mandate },
-    agency: { name: 'Agence du Port', language: 'fr', ...FEE_SCHEDULE, ...agency },
+    agency: { ...AGENCY, ...FEE_SCHEDULE, ...agency },
     agent: { displayName: 'Camille Martin', phone: '+33639980001', ...agent },
   });
 }
 
-export const sampleAd = (...details) => withLinks(adOf(sampleListing(...details)), 'https://linteau.example');
+const photoKeys = (length) => Array.from({ length }, (_, index) => String(index).padStart(32, 'a'));
+
+export const sampleAd = (facts, others) =>
+  withLinks(
+    adOf(sampleListing({ bathrooms: 1, photoKeys: photoKeys(1), ...facts }, others)),
+    'https://linteau.example',
+  );
 
 const NO_CERTIFICATE = {
   energyClass: null,
@@ -38,7 +48,13 @@ const NO_CERTIFICATE = {
   energyCostMax: null,
   energyCostYears: [],
 };
-const photoKeys = (length) => Array.from({ length }, (_, index) => String(index).padStart(32, 'a'));
+const LAND = { type: 'land', rooms: 0, bathrooms: null, surfaceM2: 620, ...NO_CERTIFICATE };
+
+/** The least that a lawful ad can hold. A format either carries it, or names what it lacks. */
+export const BARE_AD = sampleAd(
+  { ...LAND, lat: null, lng: null, photoKeys: [] },
+  { agency: { email: null, phone: null }, agent: { phone: null } },
+);
 
 /** One ad of each kind that every format must carry. */
 export const SAMPLE_ADS = {
@@ -56,7 +72,7 @@ export const SAMPLE_ADS = {
     { mandate: { feePayer: 'buyer' } },
   ),
   rental: sampleAd({ ...LEASE, surfaceM2: 12.125, rentControlled: true, rentCeiling: 810, rentSupplement: 29.5 }),
-  land: sampleAd({ type: 'land', rooms: 0, surfaceM2: 620, lat: null, lng: null, ...NO_CERTIFICATE }),
+  land: sampleAd(LAND),
   underOffer: sampleAd({ type: 'commercial', status: 'underOffer', yearBuilt: 1520 }),
   awkward: sampleAd(
     {
@@ -69,14 +85,22 @@ export const SAMPLE_ADS = {
   ),
 };
 
-/** The file that an account with these settings would get. */
+export const sampleSettings = (format, account) => ({
+  ...settingsOf({
+    format: format.code,
+    accountId: 'port44',
+    username: 'port',
+    agencyId: BARE_AD.id,
+    sites: [{ code: 'SL' }],
+    createdAt: MOMENT,
+    ...account,
+  }),
+  ...{ agencyName: AGENCY.name, agencyEmail: AGENCY.email, agencyPhone: AGENCY.phone, senderId: 'DEV', now: MOMENT },
+});
+
+/** The file that an account with these settings would get, or for an API the list of its requests' bodies. */
 export async function fileOf(format, ads, account) {
-  const chunks = [];
-  for await (const chunk of writeFile(
-    format,
-    [ads],
-    settingsOf({ format: format.code, accountId: 'port44', ...account }),
-  ))
-    chunks.push(chunk);
-  return Buffer.concat(chunks);
+  const settings = sampleSettings(format, account);
+  if (format.api) return Buffer.from(`[${ads.map((ad) => format.entry(ad, settings))}]`);
+  return buffer(writeFile(format, [ads], settings));
 }

@@ -7,10 +7,12 @@ import {
   portalAccountDetail,
   portalAccountEdit,
   portalAccountInput,
+  siteListAnswer,
 } from '@linteau/core/listing/schemas.js';
 import {
   createAccount,
   listAccounts,
+  listSites,
   readAccount,
   recordTry,
   removeAccount,
@@ -27,7 +29,11 @@ export const feedToken = z.string().regex(/^[\w-]{20,100}$/);
 /** For every button that makes the server call out at once. */
 export const CALLS_OUT = { name: 'publishing call', by: ({ agency }) => agency.id, max: 200, minutes: 10 };
 
-const guarded = { access: 'manager', prepare: (ctx) => refusePrivateAddress(ctx, 'url'), answer: portalAccountDetail };
+const guarded = {
+  access: 'manager',
+  prepare: (ctx) => refusePrivateAddress(ctx, 'url').then(() => refusePrivateAddress(ctx, 'signInUrl')),
+  answer: portalAccountDetail,
+};
 
 export const accountRoutes = [
   {
@@ -88,6 +94,15 @@ export const accountRoutes = [
     answer: connectionTestAnswer,
     prepare: tryAccount,
     handler: recordTry,
+  },
+  {
+    method: 'GET',
+    url: '/portal-accounts/:id/sites',
+    summary: 'The sites that an account’s API can serve, as the gateway lists them now',
+    access: 'manager',
+    limits: [CALLS_OUT],
+    answer: siteListAnswer,
+    handler: listSites,
   },
   {
     method: 'POST',

@@ -1,27 +1,32 @@
 import { changedFields } from '@linteau/core/edits.js';
 import { describeTransferFailure } from '@linteau/core/listing/delivery.js';
-import { PUBLISHING_LIMITS } from '@linteau/core/listing/schemas.js';
 import { found, invalid, Refusal } from '@linteau/core/refusal.js';
 import { recordEvent } from '../../platform/events.js';
 import { readPage } from '../../platform/paging.js';
 import { randomToken } from '../../platform/secrets.js';
 import { assignmentsOf, sql, valuesOf } from '../../platform/sql.js';
+import { checkAccount } from './accountChecks.js';
 import { splitLogin } from './addresses.js';
+import { openApi, outcomeOfError } from './apis/index.js';
 import { portalOf } from './catalogue.js';
 import { publishStock, takePublishingTurn } from './engine.js';
-import { fileNameOf, settingsOf } from './feeds.js';
-import { formatOf, FORMATS } from './formats/index.js';
+import { formatOf } from './formats/index.js';
+import { unsentOf } from './leases.js';
 import { scheduleUploads } from './schedule.js';
-import { reachPortal, unsentOf } from './uploads.js';
+import { fileNameOf, senderIdFor, settingsOf } from './settings.js';
+import { reachPortal } from './uploads.js';
 
 const COLUMNS = sql`a.*, exists (select from publications where ${unsentOf(sql`a.id`)}) as behind`;
-const FILE_SETTINGS = ['url', 'username', 'fileName', 'accountId', 'options'];
+const SENT_SETTINGS = ['url', 'username', 'fileName', 'accountId', 'options', 'sites'];
+const SIGN_IN_SETTINGS = ['url', 'signInUrl', 'username', 'sealedPassword', 'accountId'];
 
 export const getAccount = async ({ db, agency }, id) =>
   found(await db.one(sql`select ${COLUMNS} from portal_accounts a where agency_id = ${agency.id} and id = ${id}`));
 
+const asRow = ({ sites, ...fields }) => ({ ...fields, sites: sites && JSON.stringify(sites) });
+
 const writeAccount = ({ db }, id, changes) =>
-  db.run(sql`update portal_accounts set ${assignmentsOf(changes)} where id = ${id}`);
+  db.run(sql`update portal_accounts set ${assignmentsOf(asRow(changes))} where id = ${id}`);
 
 export const outcomeOf = (failure, language) => ({
   error: describeTransferFailure(failure, language),
@@ -38,6 +43,9 @@ function present({ settings, language }, account) {
       Object.keys(formatOf(account).choices ?? {}).map((option) => [option, written[option]]),
     ),
     hasPassword: account.sealedPassword !== null,
+    realTime: Boolean(formatOf(account).api),
+    signInUrl: account.signInUrl,
+    sites: account.sites,
     forGrouping: account.forGrouping,
     feedUrl: account.feedToken && `${settings.publicUrl}/portal-feeds/${account.feedToken}/${fileNameOf(account)}`,
     deliveredAt: account.deliveredAt,
@@ -81,47 +89,30 @@ function storable({ secrets }, { url, username, password, ...fields }) {
   };
 }
 
-function checkFormat(account) {
-  const choose = (field, choices) => invalid({ [field]: ['not_a_choice', { choices: choices.join(', ') }] });
-  const format = formatOf(account);
-  if (!format)
-    throw choose(
-      'format',
-      FORMATS.map(({ code }) => code),
-    );
-  for (const [name, value] of Object.entries(account.options ?? {})) {
-    if (!Object.hasOwn(format.choices ?? {}, name)) throw invalid({ options: 'malformed' });
-    if (!format.choices[name].includes(value)) throw choose(`options.${name}`, format.choices[name]);
-  }
-}
-
-async function checkAccount({ db, agency }, account) {
-  checkFormat(account);
-  const others = (await db.all(sql`select * from portal_accounts where agency_id = ${agency.id}`)).filter(
-    ({ id }) => id !== account.id,
-  );
-  if (others.length >= PUBLISHING_LIMITS.accounts)
-    throw new Refusal('too_many_portals', { params: { max: PUBLISHING_LIMITS.accounts } });
-  const placeOf = (one) => [one.url, one.username, fileNameOf(one)].join('\n');
-  const rival = account.url && others.find((other) => other.url === account.url && placeOf(other) === placeOf(account));
-  if (rival) throw new Refusal('same_portal_file', { params: { name: rival.name } });
+/** The site that the catalogue names for a portal, or else an API's own first one. */
+function usualSitesOf(format, portal) {
+  if (!format?.api) return [];
+  return portal?.options.site ? [{ code: portal.options.site, name: portal.name }] : (format.sites?.slice(0, 1) ?? []);
 }
 
 export async function createAccount(ctx, input) {
   const portal = portalOf(input);
   if (input.portal && !portal) throw invalid({ portal: 'not_a_portal' });
+  const format = !portal || input.format === portal.also ? input.format : portal.format;
   const account = {
     name: portal?.name,
+    sites: usualSitesOf(formatOf({ format }), portal),
     ...storable(ctx, input),
-    format: portal?.format ?? input.format,
+    format,
     agencyId: ctx.agency.id,
     feedToken: input.url ? null : randomToken(),
-    confirmed: !input.url || (input.confirmed ?? true),
+    confirmed: !input.url || input.confirmed === true,
     createdAt: ctx.now,
   };
   await takePublishingTurn(ctx);
   await checkAccount(ctx, account);
-  const { id } = await ctx.db.one(sql`insert into portal_accounts ${valuesOf(account)} returning id`);
+  senderIdFor(ctx, account);
+  const { id } = await ctx.db.one(sql`insert into portal_accounts ${valuesOf(asRow(account))} returning id`);
   await recordEvent(ctx, 'portalAccount.added', { subjectId: id, data: { name: account.name } });
   await publishStock(ctx, id);
   return readAccount(ctx, id);
@@ -131,7 +122,9 @@ export async function createAccount(ctx, input) {
 export async function retryAccount(ctx, id) {
   await takePublishingTurn(ctx);
   await getAccount(ctx, id);
-  await ctx.db.run(sql`update publications set failure = null where ${unsentOf(id)} and failure is not null`);
+  await ctx.db.run(
+    sql`update publications set failure = null, check_at = null where ${unsentOf(id)} and (failure is not null or check_at is not null)`,
+  );
   await writeAccount(ctx, id, { failure: null });
   await scheduleUploads(ctx, [id], { afterSeconds: 0 });
 }
@@ -145,17 +138,21 @@ export async function updateAccount(ctx, id, edit) {
   if ('url' in changes && !(before.url && changes.url)) throw invalid({ url: 'delivery_is_fixed' });
 
   const serverOf = (url) => url.split('/', 3).join('/');
-  if (changes.url && serverOf(changes.url) !== serverOf(before.url)) {
+  if (
+    ['url', 'signInUrl'].some((field) => changes[field] && serverOf(changes[field]) !== serverOf(before[field] ?? ''))
+  ) {
     // Otherwise a stored password could be read by pointing the account at one's own server.
     if (before.sealedPassword && !('sealedPassword' in changes)) throw invalid({ password: 'password_for_new_server' });
     changes.hostKey = null;
   }
   if (changes.options) changes.options = { ...before.options, ...changes.options };
-  if (FILE_SETTINGS.some((field) => field in changes)) changes.revision = before.revision + 1;
+  if (SENT_SETTINGS.some((field) => field in changes)) changes.revision = before.revision + 1;
+  if (SIGN_IN_SETTINGS.some((field) => field in changes))
+    Object.assign(changes, { sealedToken: null, tokenExpiresAt: null });
   await checkAccount(ctx, { ...before, ...changes });
   await writeAccount(ctx, id, changes);
   await recordEvent(ctx, 'portalAccount.changed', { subjectId: id, data: { fields } });
-  if ('paused' in changes) await publishStock(ctx, id);
+  if ('paused' in changes || 'sites' in changes) await publishStock(ctx, id);
   await retryAccount(ctx, id);
   return readAccount(ctx, id);
 }
@@ -169,9 +166,26 @@ export async function removeAccount(ctx, id) {
   await recordEvent(ctx, 'portalAccount.removed', { subjectId: id, data: { name } });
 }
 
+const askApi = (ctx, account, question) =>
+  question(openApi(ctx, account)).then(
+    (answer) => ({ answer }),
+    (error) => outcomeOfError(ctx, error),
+  );
+
+export async function listSites(ctx) {
+  const account = await getAccount(ctx, ctx.params.id);
+  const { api, sites } = formatOf(account);
+  if (!api || sites) return { items: sites ?? [] };
+  const { answer, failure } = await askApi(ctx, account, (gateway) => gateway.sites());
+  if (failure)
+    throw new Refusal('sites_unknown', { params: { reason: describeTransferFailure(failure, ctx.language) } });
+  return { items: answer };
+}
+
 export async function tryAccount(ctx) {
   const account = await getAccount(ctx, ctx.params.id);
   if (!account.url) throw new Refusal('nothing_to_test');
+  if (formatOf(account).api) return askApi(ctx, account, (api) => api.test());
   return { url: account.url, ...(await reachPortal(ctx, account)) };
 }
 

@@ -7,6 +7,7 @@ import { filtersOf, sql } from '../../platform/sql.js';
 import { faultsIn, formatOf } from './formats/index.js';
 import { watchLastAd } from './lastAd.js';
 import { scheduleUploads } from './schedule.js';
+import { settingsOf } from './settings.js';
 import { reviseAds } from './versions.js';
 
 const BATCH = 100;
@@ -21,7 +22,7 @@ export const targetOf = (account) => account.portal ?? account.id;
 // A target that reads from us has a change at once. Paper has only a removal at once, and an upload neither.
 async function readTargets({ db, agency }, propertyIds) {
   const accounts = await db.all(
-    sql`select id, portal, name, format, paused, for_grouping, url, delivered_at from portal_accounts where agency_id = ${agency.id}`,
+    sql`select id, portal, name, format, options, sites, paused, for_grouping, url, delivered_at from portal_accounts where agency_id = ${agency.id}`,
   );
   const pooled = accounts.some(({ forGrouping }) => forGrouping)
     ? await db.all(sql`select id from properties where id = any(${propertyIds}) and shared_scope = 'grouping'`)
@@ -34,6 +35,7 @@ async function readTargets({ db, agency }, propertyIds) {
       target: targetOf(account),
       account,
       format: formatOf(account),
+      settings: settingsOf(account),
       hasAtOnce: () => !account.url,
       declines: (listing) => account.paused || (account.forGrouping && !pooled.some(({ id }) => id === listing.id)),
     })),
@@ -44,7 +46,9 @@ async function readTargets({ db, agency }, propertyIds) {
 function changeOf({ listing, advertised, blockers, versionId: current }, to, stored = UNPUBLISHED) {
   const isWanted =
     advertised && stored.enabled && !to.declines?.(listing) && !(to.onlyOnceShown && !stored.shownVersionId);
-  const missing = isWanted ? [...new Set([...blockers, ...(to.format ? faultsIn(to.format, listing) : [])])] : [];
+  const missing = isWanted
+    ? [...new Set([...blockers, ...(to.format ? faultsIn(to.format, listing, to.settings) : [])])]
+    : [];
   const versionId = isWanted && missing.length === 0 ? current : null;
   if (versionId === stored.versionId && missing.join() === stored.missing.join()) return null;
   const isShownNow = versionId !== stored.shownVersionId && to.hasAtOnce(versionId);
@@ -72,7 +76,7 @@ const writeChanges = ({ db, agency, now }, changes) =>
       r (property uuid, target text, account uuid, version bigint, shown bigint, missing text[], handed boolean)
     on conflict (property_id, target_key) do update
       set version_id = excluded.version_id, shown_version_id = excluded.shown_version_id, missing = excluded.missing,
-        last_push_at = coalesce(excluded.last_push_at, p.last_push_at), failure = null`);
+        last_push_at = coalesce(excluded.last_push_at, p.last_push_at), failure = null, check_at = null`);
 
 // History alone reads these, so they are written in one statement and start no reaction.
 async function recordHistory({ db, agency, now }, verdicts) {

@@ -4,9 +4,9 @@ import { ADVERTISED_STATUSES, withLinks } from '@linteau/core/listing/ads.js';
 import { found } from '@linteau/core/refusal.js';
 import { RawAnswer } from '../../platform/http/answers.js';
 import { sql } from '../../platform/sql.js';
-import { portalOf } from './catalogue.js';
 import { mediaTypeOf, writeFile } from './formats/files.js';
 import { formatOf } from './formats/index.js';
+import { fileSettingsOf } from './settings.js';
 
 // Small enough that other requests pass between two batches.
 const BATCH = 100;
@@ -38,23 +38,12 @@ export async function* adBatches({ db, settings }, versionIds) {
   }
 }
 
-/** What an account's format is written with: its defaults, then the catalogue's options, then the account's own. */
-export function settingsOf(account) {
-  const defaults = Object.entries(formatOf(account).choices ?? {}).map(([name, [first]]) => [name, first]);
-  return {
-    ...Object.fromEntries(defaults),
-    ...portalOf(account)?.options,
-    ...account.options,
-    accountId: account.accountId,
-  };
-}
-
-export const fileNameOf = (account) => account.fileName ?? formatOf(account).file(settingsOf(account)).name;
-
 export const streamOf = (chunks) => Readable.from(chunks, { objectMode: false });
 
-export const fileFor = (services, account, versionIds) =>
-  writeFile(formatOf(account), adBatches(services, versionIds), settingsOf(account));
+export function fileFor(services, account, versionIds, settings) {
+  const batches = { [Symbol.asyncIterator]: () => adBatches(services, versionIds) };
+  return writeFile(formatOf(account), batches, { ...settings, now: services.clock() });
+}
 
 /** Streams `chunks`, or answers 304 to a reader who has them already. `inputs` is all that they are made from. */
 export function feedAnswer({ headers, settings }, { type, inputs, chunks }) {
@@ -75,10 +64,10 @@ export async function servePortalFeed(ctx) {
     ),
   );
   const versionIds = await versionsFor(ctx, account.agencyId, account.id);
-  const settings = settingsOf(account);
+  const settings = await fileSettingsOf(ctx, account);
   return feedAnswer(ctx, {
     type: mediaTypeOf(formatOf(account).file(settings)),
     inputs: [settings, versionIds],
-    chunks: fileFor(ctx, account, versionIds),
+    chunks: fileFor(ctx, account, versionIds, settings),
   });
 }

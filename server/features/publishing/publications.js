@@ -14,26 +14,31 @@ import { hasOpenPage, viewsOf } from './audience.js';
 import { publish, takePublishingTurn, targetOf } from './engine.js';
 
 const COLUMNS = sql`p.id, p.property_id, p.target, p.portal_account_id, p.enabled, p.state, p.missing, p.last_push_at,
-  p.version_id is null and p.shown_version_id is not null as removing,
-  case when p.version_id is distinct from p.shown_version_id then a.due_at end as next_delivery_at,
-  p.failure, a.name, a.url, a.delivered_at`;
+  p.version_id is null and (p.shown_version_id is not null or p.awaits is not null) as removing,
+  case when (p.version_id is distinct from p.shown_version_id or p.awaits is not null) and a.due_at is not null
+    then greatest(a.due_at, p.check_at) end as next_delivery_at,
+  p.awaits is not distinct from 'verdict' and p.version_id is not distinct from p.shown_version_id as awaits_verdict,
+  p.sites, p.reported_at, p.failure, a.name, a.url, a.delivered_at`;
 
 const publicationsOf = ({ agency }) =>
   sql`publications p left join portal_accounts a on a.id = p.portal_account_id where p.agency_id = ${agency.id}`;
 
-function receiptOf({ target, lastPushAt }, { url, deliveredAt }) {
+function receiptOf({ target, lastPushAt, state, sites }, { url, deliveredAt, reportedAt }) {
   if (!lastPushAt) return { receipt: null, receiptAt: null };
+  const isConfirmed =
+    reportedAt && (state === 'removed' || (state === 'live' && sites.some((site) => site.state === 'live')));
+  if (isConfirmed) return { receipt: 'confirmed', receiptAt: reportedAt };
   if (url || target === PRINT) return { receipt: url ? 'sent' : 'printed', receiptAt: lastPushAt };
   return deliveredAt >= lastPushAt
     ? { receipt: 'collected', receiptAt: deliveredAt }
     : { receipt: 'served', receiptAt: lastPushAt };
 }
 
-function present({ language }, { failure, name, url, deliveredAt, ...publication }) {
+function present({ language }, { failure, name, url, deliveredAt, reportedAt, ...publication }) {
   const reasons = [describeMissing(publication.missing, language), describeTransferFailure(failure, language)];
   return {
     ...publication,
-    ...receiptOf(publication, { url, deliveredAt }),
+    ...receiptOf(publication, { url, deliveredAt, reportedAt }),
     name: name ?? label('ownTarget', publication.target, language),
     error: publication.state === 'error' ? reasons.filter(Boolean).join('. ') : null,
   };

@@ -1,15 +1,16 @@
+import { basename } from 'node:path';
 import { later } from '@linteau/core/dates.js';
-import { BURST, nextUploadAt, REFRESH_DAYS, retryAt, uploadsToday } from '@linteau/core/listing/delivery.js';
-import { inAgency } from '../../platform/context.js';
-import { assignmentsOf, sql } from '../../platform/sql.js';
+import { BURST, nextUploadAt, REFRESH_DAYS, uploadsToday } from '@linteau/core/listing/delivery.js';
+import { sql } from '../../platform/sql.js';
 import { leaseInTurns } from '../../platform/turns.js';
+import { readPhoto } from '../portfolio/photos/service.js';
+import { callPortal } from './calls.js';
 import { portalOf } from './catalogue.js';
-import { takePublishingTurn } from './engine.js';
-import { fileFor, fileNameOf, streamOf, versionsFor } from './feeds.js';
+import { adBatches, fileFor, streamOf, versionsFor } from './feeds.js';
+import { formatOf } from './formats/index.js';
+import { inTurn, recordFailure, RECOVERED, release, unsentOf } from './leases.js';
 import { UPLOAD_QUEUE, wakeUploadsAt } from './schedule.js';
-
-export const unsentOf = (accountId) =>
-  sql`portal_account_id = ${accountId} and version_id is distinct from shown_version_id`;
+import { fileNameOf, fileSettingsOf } from './settings.js';
 
 /** Signs in to the account's server, and uploads the file if there is one. */
 export const reachPortal = ({ gateways, secrets }, { url, username, sealedPassword, hostKey }, file) =>
@@ -21,11 +22,6 @@ export const reachPortal = ({ gateways, secrets }, { url, username, sealedPasswo
       password: sealedPassword ? secrets.unseal(sealedPassword) : undefined,
     },
     file,
-  );
-
-const release = ({ db }, { id }, changes) =>
-  db.run(
-    sql`update portal_accounts set ${assignmentsOf({ attempts: 0, waitingSince: null, ...changes })} where id = ${id}`,
   );
 
 const refreshAt = (deliveredAt) => later(deliveredAt, REFRESH_DAYS, 'day');
@@ -42,7 +38,7 @@ async function plan(ctx, account) {
     attempts > 1 || failures > 0 || revision !== sentRevision || (nextRefresh !== null && nextRefresh <= ctx.now);
   // A first file that is empty would only wipe what the portal already shows.
   if (unsent.length === 0 && !(deliveredAt && isStale)) {
-    await release(ctx, account, { dueAt: nextRefresh, failure: null, failures: 0 });
+    await release(ctx, account, { dueAt: nextRefresh, ...RECOVERED });
     return null;
   }
 
@@ -74,55 +70,52 @@ async function recordDelivery(ctx, account, { versionIds, unsent, hostKey }) {
     uploadsThatDay: uploadsToday(account, ctx) + 1,
     sentRevision: account.revision,
     hostKey: edited ? undefined : hostKey,
-    failure: null,
-    failures: 0,
+    ...RECOVERED,
   });
   if (behind || edited) await wakeUploadsAt(ctx, dueAt);
 }
 
-async function recordFailure(ctx, account, { failure }) {
-  const failures = account.failures + 1;
-  const dueAt = retryAt(ctx.now, failures);
-  await ctx.db.run(
-    sql`update publications set failure = ${failure} where ${unsentOf(account.id)} and failure is distinct from ${failure}`,
-  );
-  await release(ctx, account, { dueAt, failure, failures });
-  await wakeUploadsAt(ctx, dueAt);
+const PICTURE_NAME = /^[\da-f]{32}\.jpg$/;
+
+async function picturesOf(services, versionIds, { folder, perAd }) {
+  const names = [];
+  for await (const ads of adBatches(services, versionIds))
+    names.push(...ads.flatMap(({ photoKeys }) => photoKeys.slice(0, perAd).map((key) => `${key}.jpg`)));
+  return {
+    folder,
+    names,
+    isOurs: (name) => PICTURE_NAME.test(name),
+    read: (name) => readPhoto(services, basename(name, '.jpg'), 'full'),
+  };
 }
 
 async function send(services, account, { versionIds }) {
   try {
-    const content = streamOf(fileFor(services, account, versionIds));
+    const settings = await fileSettingsOf(services, account);
+    const { folder, pictures } = formatOf(account).file(settings);
+    const beside = pictures && (await picturesOf(services, versionIds, pictures));
+    const content = streamOf(fileFor(services, account, versionIds, settings));
     content.on('error', (err) => services.log.warn({ err, portalAccountId: account.id }, 'file cut short'));
-    return await reachPortal(services, account, { name: fileNameOf(account), content });
+    return await reachPortal(services, account, { name: fileNameOf(account), folder, content, pictures: beside });
   } catch (err) {
     services.log.error({ err, portalAccountId: account.id }, 'upload failed');
-    return { failure: { code: 'internal' } };
+    return { failure: { code: err.code === 'no_sender_id' ? err.code : 'internal' } };
   }
 }
 
-const lastInLine = new Map();
-
-// Lanes wait for their agency's turn here, and not in the database, where each would hold a connection.
-function inTurn(services, agencyId, work) {
-  const run = () => inAgency(services, agencyId, (ctx) => takePublishingTurn(ctx).then(() => work(ctx)));
-  const mine = lastInLine.get(agencyId)?.then(run, run) ?? run();
-  lastInLine.set(agencyId, mine);
-  return mine.finally(() => lastInLine.get(agencyId) === mine && lastInLine.delete(agencyId));
-}
-
 async function upload(services, account) {
-  const step = (work, details) => inTurn(services, account.agencyId, (ctx) => work(ctx, account, details));
-  const planned = await step(plan);
+  const planned = await inTurn(services, account, plan);
   if (!planned) return;
   const outcome = await send(services, account, planned);
-  await step(outcome.failure ? recordFailure : recordDelivery, { ...planned, ...outcome });
+  await inTurn(services, account, outcome.failure ? recordFailure : recordDelivery, { ...planned, ...outcome });
 }
+
+const deliver = (services, account) => (formatOf(account).api ? callPortal : upload)(services, account);
 
 /** A lane that waits on a portal holds no database connection, so there can be many. */
 export const uploadQueue = {
   name: UPLOAD_QUEUE,
   lanes: 40,
   sends: true,
-  runNext: leaseInTurns('portal_accounts', upload, { lanesPerAgency: 24 }),
+  runNext: leaseInTurns('portal_accounts', deliver, { lanesPerAgency: 24 }),
 };

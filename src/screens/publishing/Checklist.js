@@ -35,6 +35,8 @@ export function useFixOf(property) {
   const show = useOverlay();
   const forManagers = {
     feeScheduleUrl: () => navigation.navigate('AgencyForm', { field: 'feeScheduleUrl' }),
+    agencyEmail: () => navigation.navigate('AgencyForm', { field: 'email' }),
+    agencyPhone: () => navigation.navigate('AgencyForm', { field: 'phone' }),
     [LETTING_BAN]: () => show((close) => <OverrideSheet property={property} onClose={close} />),
   };
   return (field) => {

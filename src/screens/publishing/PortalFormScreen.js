@@ -1,33 +1,40 @@
+import { useEffect, useRef } from 'react';
 import { portalAccountEdit, portalAccountInput } from '@linteau/core/listing/schemas.js';
 import { invalid } from '@linteau/core/refusal.js';
-import { Card, Notice, RecordScreen, Section, Text } from '../../components/index.js';
+import { Card, RecordScreen, Section, Text } from '../../components/index.js';
 import { ChoiceField, FormScreen, SegmentedField, SelectField, TextField, useAppForm } from '../../forms/index.js';
 import { useWords } from '../../i18n/useWords.js';
 import { useCatalogue, usePortalAccount } from '../../queries/publishing.js';
 import { useSend } from '../../queries/useSend.js';
+import { PortalAdvice, PortalEvidence } from './PortalAdvice.js';
+import { ApiFields, ServerFields } from './PortalFields.js';
 
 const firstChoicesOf = ({ choices }) =>
   Object.fromEntries(Object.entries(choices).map(([name, [first]]) => [name, first]));
 
-function ServerFields({ account, url }) {
+function FormatField({ portal, formats }) {
   const { t } = useWords();
+  if (!portal)
+    return (
+      <SelectField name="format" required options={formats.map(({ code, name }) => ({ value: code, label: name }))} />
+    );
+  const options = [
+    { value: portal.format, label: t('portals.byFile') },
+    { value: portal.also, label: t('portals.realTime') },
+  ];
+  return portal.also ? <SegmentedField name="format" label={t('portals.route')} options={options} /> : null;
+}
+
+function FileFields({ account, pushed, url }) {
+  const { t } = useWords();
+  const options = [
+    { value: true, label: t('portals.pushed') },
+    { value: false, label: t('portals.collected') },
+  ];
   return (
     <>
-      <TextField
-        name="url"
-        kind="url"
-        required
-        placeholder="sftp://…"
-        hint={t(/^ftp:/i.test(url) ? 'portals.plainFtp' : 'portals.urlHint')}
-      />
-      <TextField name="username" kind="verbatim" autoComplete="off" />
-      <TextField
-        name="password"
-        kind="password"
-        autoComplete="off"
-        hint={account?.hasPassword ? t('portals.passwordKept') : undefined}
-      />
-      <TextField name="fileName" kind="verbatim" placeholder={account?.file} hint={t('portals.fileNameHint')} />
+      {account ? null : <SegmentedField name="pushed" label={t('portals.delivery')} options={options} />}
+      {pushed ? <ServerFields account={account} url={url} /> : <Text as="detail">{t('portals.collectedHint')}</Text>}
     </>
   );
 }
@@ -44,60 +51,59 @@ function PortalForm({ navigation, formats, portal, account, forGrouping }) {
       name: portal?.name,
       format: startingFormat.code,
       options: Object.assign({}, ...[...formats, startingFormat].map(firstChoicesOf), portal?.options),
+      ...{ url: '', signInUrl: '', ...startingFormat.api },
       ...account,
       pushed: account ? Boolean(account.url) : startingFormat.usuallyPushed,
     },
-    prepare({ name, format, accountId, options, pushed, url, username, password, fileName }) {
-      if (pushed && !url?.trim()) throw invalid({ url: 'required' });
+    prepare({ name, format, accountId, options, pushed, url, signInUrl, username, password, fileName }) {
+      const { api, choices } = formatOf(format);
+      if ((api || pushed) && !url?.trim()) throw invalid({ url: 'required' });
       return {
         ...{ portal: portal?.code, name, format, accountId },
-        options: Object.fromEntries(Object.keys(formatOf(format).choices).map((option) => [option, options[option]])),
-        ...(pushed && { url, username, password: password || undefined, fileName }),
+        options: Object.fromEntries(Object.keys(choices).map((option) => [option, options[option]])),
+        ...((api || pushed) && {
+          url,
+          username,
+          password: password || undefined,
+          ...(api ? { signInUrl } : { fileName }),
+        }),
       };
     },
     onSubmit: (values) =>
       account
         ? send('PATCH', `/portal-accounts/${account.id}`, values)
-        : send('POST', '/portal-accounts', { ...values, forGrouping, confirmed: false }),
+        : send('POST', '/portal-accounts', { ...values, forGrouping }),
   });
-  const [format, pushed, url] = form.watch(['format', 'pushed', 'url']);
-  const choices = Object.entries(formatOf(format).choices);
+  const [code, pushed, url] = form.watch(['format', 'pushed', 'url']);
+  const format = formatOf(code);
+  const choices = Object.entries(format.choices);
+
+  // Each API brings its own addresses.
+  const { api } = format;
+  const filledFrom = useRef(api);
+  useEffect(() => {
+    if (filledFrom.current?.url === api?.url) return;
+    filledFrom.current = api;
+    for (const field of ['url', 'signInUrl']) form.set(field, api?.[field] ?? '');
+  });
 
   return (
     <FormScreen
       form={form}
       title={account?.name ?? portal?.name ?? (forGrouping ? label('allyKind', 'outside') : t('portals.other'))}
-      subtitle={formatOf(format).name}
+      subtitle={format.name}
       onDone={account ? undefined : ({ id }) => navigation.replace('Portal', { id })}
     >
-      {account ? null : (
-        <Notice
-          text={
-            portal?.via ? t('portals.askGateway', portal) : t(forGrouping ? 'portals.askGrouping' : 'portals.askPortal')
-          }
-        />
-      )}
+      {account ? null : <PortalAdvice portal={portal} format={format} forGrouping={forGrouping} />}
       <Card>
         {portal ? null : <TextField name="name" kind="name" required />}
-        {portal || account ? null : (
-          <SelectField
-            name="format"
-            required
-            options={formats.map(({ code, name }) => ({ value: code, label: name }))}
-          />
+        {account ? null : <FormatField portal={portal} formats={formats} />}
+        <TextField name="accountId" kind="verbatim" required={Boolean(api)} />
+        {api ? (
+          <ApiFields account={account} format={format} />
+        ) : (
+          <FileFields account={account} pushed={pushed} url={url} />
         )}
-        <TextField name="accountId" kind="verbatim" />
-        {account ? null : (
-          <SegmentedField
-            name="pushed"
-            label={t('portals.delivery')}
-            options={[
-              { value: true, label: t('portals.pushed') },
-              { value: false, label: t('portals.collected') },
-            ]}
-          />
-        )}
-        {pushed ? <ServerFields account={account} url={url} /> : <Text as="detail">{t('portals.collectedHint')}</Text>}
       </Card>
       {choices.length > 0 ? (
         <Section title={t('portals.file')}>
@@ -114,6 +120,7 @@ function PortalForm({ navigation, formats, portal, account, forGrouping }) {
           </Card>
         </Section>
       ) : null}
+      {portal ? <PortalEvidence portal={portal} format={format} /> : null}
     </FormScreen>
   );
 }

@@ -14,12 +14,14 @@ import {
   Text,
   useAction,
   useConfirm,
+  useOverlay,
 } from '../../components/index.js';
 import { useWords } from '../../i18n/useWords.js';
 import { usePortalAccount } from '../../queries/publishing.js';
 import { useSend } from '../../queries/useSend.js';
 import AccountState from './AccountState.js';
 import AddressRow from './AddressRow.js';
+import PortalSitesSheet from './PortalSitesSheet.js';
 import { useConnectionTest } from './useConnectionTest.js';
 
 /** Sends `request`, once the manager has agreed to `question` if there is one. */
@@ -77,7 +79,8 @@ function Settings({ account }) {
 
 function Account({ account, navigation, onRefresh }) {
   const { t } = useWords();
-  const { id, name, url, feedUrl, paused, held, leftOut, shown } = account;
+  const show = useOverlay();
+  const { id, name, url, feedUrl, paused, held, leftOut, shown, realTime, sites } = account;
   const path = `/portal-accounts/${id}`;
   const [test, testing] = useConnectionTest(`${path}/test`);
 
@@ -95,9 +98,22 @@ function Account({ account, navigation, onRefresh }) {
       <Body onRefresh={onRefresh}>
         {account.error ? <Failure account={account} path={path} /> : null}
         <RowGroup>
-          <ListRow icon="documents-outline" tone="blue" title={t('portals.held', { count: held })}>
+          <ListRow
+            icon="documents-outline"
+            tone="blue"
+            title={t(realTime ? 'portals.heldByApi' : 'portals.held', { count: held })}
+          >
             <AccountState account={account} />
           </ListRow>
+          {realTime ? (
+            <ListRow
+              icon="git-network-outline"
+              tone="green"
+              title={t('portals.sites')}
+              detail={sites.map((site) => site.name).join(', ') || t('portals.noSites')}
+              onPress={() => show((close) => <PortalSitesSheet account={account} onClose={close} />)}
+            />
+          ) : null}
           {leftOut > 0 ? (
             <ListRow
               icon="alert-circle-outline"
@@ -112,7 +128,7 @@ function Account({ account, navigation, onRefresh }) {
         {account.confirmed ? null : (
           <Card tone="gold">
             <Text as="name">{t('portals.firstUpload')}</Text>
-            <Text>{t('portals.firstUploadText', { name })}</Text>
+            <Text>{t(realTime ? 'portals.firstCallText' : 'portals.firstUploadText', { name })}</Text>
             <SendButton title={t('portals.confirm')} request={['PATCH', path, { confirmed: true }]} />
           </Card>
         )}

@@ -11,6 +11,7 @@ import { useSend } from '../../queries/useSend.js';
 import { usePrintSheet } from '../printing/PrintSheet.js';
 import { useFixOf } from './Checklist.js';
 import { STATE_TONES } from './looks.js';
+import SiteStates from './SiteStates.js';
 
 const styles = StyleSheet.create({
   row: { paddingVertical: space.md, paddingLeft: space.lg, paddingRight: space.sm },
@@ -19,7 +20,8 @@ const styles = StyleSheet.create({
 
 /** What is known beyond the state: why nothing goes out, when it next will, or how the last change was taken. */
 function noteOf({ key, account }, publication, { t, moment }) {
-  const { state, enabled = true, removing, receipt, receiptAt, nextDeliveryAt } = publication ?? {};
+  const { state, enabled = true, removing, receipt, receiptAt, nextDeliveryAt, awaitsVerdict } = publication ?? {};
+  if (awaitsVerdict) return t('publishing.awaitsVerdict');
   if (nextDeliveryAt)
     return t(removing ? 'publishing.nextRemoval' : 'publishing.nextUpload', { when: moment(nextDeliveryAt) });
   if (!enabled) return t('publishing.switchedOff');
@@ -97,6 +99,9 @@ export default function TargetRow({ property, target, publication }) {
   ) : null;
 
   const state = publication?.state;
+  const saysMore = publication?.sites.some(
+    ({ name, url, detail }) => name !== target.name || url || (detail && !publication.error),
+  );
   const stateText =
     state && (target.key === PRINT && state === 'live' ? t('publishing.paper.live') : label('publicationState', state));
 
@@ -113,6 +118,7 @@ export default function TargetRow({ property, target, publication }) {
         </Stack>
         {target.key === PRINT ? printButton : menu}
       </Row>
+      {saysMore ? <SiteStates sites={publication.sites} /> : null}
       {publication?.error ? <Remedy property={property} publication={publication} /> : null}
     </Stack>
   );

@@ -36,15 +36,27 @@ async function* zipped({ entriesName, others = {} }, content) {
   yield* ready;
 }
 
-export const mediaTypeOf = ({ archive }) => (archive ? 'application/zip' : 'application/xml; charset=utf-8');
+export const mediaTypeOf = ({ archive, mediaType = 'application/xml; charset=utf-8' }) =>
+  archive ? 'application/zip' : mediaType;
 
-/** A format's file, piece by piece, from ads that come a batch at a time. */
+/** A format's file, piece by piece, from ads that come a batch at a time. They are read once for each of its sections. */
 export function writeFile(format, batches, settings = {}) {
-  const { head = '', tail = '', encoding = 'utf-8', archive } = format.file(settings);
+  const { head, separator = '', tail, encoding = 'utf-8', archive } = format.file(settings);
+  const encode = (text = '') => iconv.encode(text, encoding);
   async function* content() {
-    yield iconv.encode(head, encoding);
-    for await (const ads of batches) yield iconv.encode(ads.map((ad) => format.entry(ad, settings)).join(''), encoding);
-    yield iconv.encode(tail, encoding);
+    yield encode(head);
+    for (const section of format.sections?.(settings) ?? [{}]) {
+      yield encode(section.head);
+      let lead = '';
+      for await (const batch of batches) {
+        const ads = section.takes ? batch.filter(section.takes) : batch;
+        if (ads.length === 0) continue;
+        yield encode(lead + ads.map((ad) => format.entry(ad, settings)).join(separator));
+        lead = separator;
+      }
+      yield encode(section.tail);
+    }
+    yield encode(tail);
   }
   return archive ? zipped(archive, content()) : content();
 }

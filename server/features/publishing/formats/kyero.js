@@ -1,9 +1,20 @@
 import { label } from '@linteau/core/language.js';
+import {
+  always,
+  builtArea,
+  byType,
+  changedAt,
+  headedBodyOf,
+  inEachLanguage,
+  latitude,
+  longitude,
+  plotArea,
+} from './cells.js';
 import { departmentOf } from './departments.js';
-import { bodyOf, flagsWith, isExempt, titleOf } from './text.js';
+import { flagsWith, isExempt } from './text.js';
 import { xmlEntry, xmlFile } from './xml.js';
 
-const MAX = { photos: 50, price: 99_999_999, title: 255 };
+const MAX = { photos: 50, price: 99_999_999 };
 
 const KYERO_TYPES = {
   flat: 'apartment',
@@ -19,30 +30,23 @@ const rating = (field) => (ad) => (isExempt(ad) ? 'X' : ad[field]);
 
 const PROPERTY = {
   id: 'id',
-  date: ({ updatedAt }) => updatedAt.slice(0, 19).replace('T', ' '),
+  date: changedAt,
   ref: 'reference',
   price: 'price',
-  currency: () => 'EUR',
+  currency: always('EUR'),
   price_freq: ({ transaction }) => KYERO_PRICE_PERIODS[transaction],
-  type: ({ type }) => KYERO_TYPES[type],
+  type: byType(KYERO_TYPES),
   town: 'city',
   province: departmentOf,
-  country: () => 'France',
-  location: { latitude: ({ lat }) => lat?.toFixed(6), longitude: ({ lng }) => lng?.toFixed(6) },
+  country: always('France'),
+  location: { latitude, longitude },
   beds: 'bedrooms',
   baths: 'bathrooms',
   pool: feature('pool'),
-  surface_area: {
-    built: ({ type, surfaceM2 }) => type !== 'land' && Math.floor(surfaceM2),
-    plot: ({ type, surfaceM2, plotM2 }) => Math.floor(plotM2 ?? (type === 'land' ? surfaceM2 : 0)) || null,
-  },
+  surface_area: { built: builtArea, plot: plotArea },
   energy_rating: { consumption: rating('energyClass'), emissions: rating('climateClass') },
   url: ({ agency, url }) => ({ [agency.language]: url }),
-  // Kyero has no title, so the headline opens the text.
-  desc(ad) {
-    const { language } = ad.agency;
-    return { [language]: `${titleOf(ad, language, MAX.title)}\n\n${bodyOf(ad, language)}` };
-  },
+  desc: inEachLanguage(headedBodyOf),
   features: ({ features, agency }) =>
     features.length > 0 && { feature: features.map((name) => label('feature', name, agency.language)) },
   images: ({ photos }) => ({ image: photos.slice(0, MAX.photos).map((url, index) => ({ '@id': index + 1, url })) }),
@@ -51,6 +55,7 @@ const PROPERTY = {
 export const kyero = {
   code: 'kyero',
   name: 'Kyero XML',
+  asks: 'feed',
   needsOneAd: true,
   faults: (ad) => ({ address: !ad.city || !departmentOf(ad), price: ad.price > MAX.price }),
   entry: xmlEntry('property', PROPERTY),

@@ -1,20 +1,8 @@
-import { readFileSync } from 'node:fs';
 import { baseRentOf } from '@linteau/core/listing/legalMentions.js';
+import { accountIdOf, APP_VERSION, photoCells } from './cells.js';
 import { fitCharset } from './charsets.js';
-import {
-  bodyOf,
-  fileStem,
-  flagsWith,
-  isBlank,
-  isExempt,
-  ofRental,
-  plainText,
-  streetOf,
-  titleOf,
-  valueOf,
-} from './text.js';
-
-const APP_VERSION = JSON.parse(readFileSync(new URL('../../../package.json', import.meta.url))).version;
+import { rowOf, span } from './table.js';
+import { bodyOf, fileStem, flagsWith, isExempt, ofRental, plainText, streetOf, titleOf, valueOf } from './text.js';
 
 const POLIRIS_COLUMN_COUNTS = { 4.12: 334, 4.11: 333, '4.10': 330, 4.09: 329, '4.08-007': 323 };
 export const POLIRIS_TRANSACTIONS = { sale: 'vente', rent: 'location' };
@@ -28,7 +16,6 @@ const POLIRIS_TYPES = {
 export const POLIRIS_FEE_PAYERS = { buyer: 1, seller: 2 };
 export const POLIRIS_CHARGES_MODES = { flatRate: 1, provision: 2, actual: 3 };
 
-const span = (first, last) => Array.from({ length: last - first + 1 }, (_, index) => first + index);
 export const POLIRIS_PHOTO_COLUMNS = [...span(85, 93), ...span(164, 174), ...span(264, 273)];
 
 const MAX_URL = 256;
@@ -50,7 +37,7 @@ const underRentControl = (field) => ofRental((ad) => ad.rentControlled && ad[fie
 
 /** By rank in SeLoger's specification 4.12. Columns 114 to 122, which name the seller, stay empty. */
 const POLIRIS_COLUMNS = {
-  1: text((_, { accountId }) => accountId),
+  1: text(accountIdOf),
   2: text('reference', 20),
   3: ({ transaction }) => POLIRIS_TRANSACTIONS[transaction],
   4: ({ type }) => POLIRIS_TYPES[type],
@@ -81,7 +68,7 @@ const POLIRIS_COLUMNS = {
   64: feature('airConditioning'),
   65: feature('pool'),
   68: feature('fireplace'),
-  82: (_, { sites }) => sites,
+  82: (_, { site }) => site,
   83: flag('exclusive'),
   105: ({ agent }) => /^\+33\d{9}$/.test(agent?.phone) && agent.phone.replace('+33', '0'),
   106: text(({ agent }) => agent?.displayName, 64),
@@ -111,23 +98,18 @@ const POLIRIS_COLUMNS = {
   331: ofRental(baseRentOf),
   332: underRentControl('rentCeiling'),
   333: ofRental(flag('rentControlled')),
-  ...Object.fromEntries(POLIRIS_PHOTO_COLUMNS.map((rank, index) => [rank, ({ photos }) => photos[index]])),
+  ...photoCells(POLIRIS_PHOTO_COLUMNS),
 };
 
 const CELLS = Object.entries(POLIRIS_COLUMNS).map(([rank, cell]) => [rank - 1, cell]);
 
-function entry(ad, settings) {
-  const values = new Array(POLIRIS_COLUMN_COUNTS[settings.version]).fill('');
-  for (const [index, cell] of CELLS) {
-    const value = index < values.length && valueOf(cell, ad, settings);
-    if (!isBlank(value)) values[index] = value;
-  }
-  return `"${values.join('"!#"')}"\r\n`;
-}
+const entry = (ad, settings) =>
+  `"${rowOf(CELLS, POLIRIS_COLUMN_COUNTS[settings.version], ad, settings).join('"!#"')}"\r\n`;
 
 export const poliris = {
   code: 'poliris',
   name: 'Poliris',
+  asks: 'ftp',
   usuallyPushed: true,
   choices: { version: Object.keys(POLIRIS_COLUMN_COUNTS), encoding: ['windows-1252', 'iso-8859-1', 'utf-8'] },
   faults: ({ city, postcode, transaction, tenantFee, rentCharges, rentChargesMode, agency }) => ({

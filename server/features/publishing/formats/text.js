@@ -14,8 +14,18 @@ export function plainText(text) {
     .replace(/<(?=[a-z/!?])|&(?=#?\w+;)/gi, '$& ');
 }
 
+export const hasEnglish = ({ titleEn, descriptionEn }) => Boolean(titleEn || descriptionEn);
+
+/** The agency's language, and then English if the ad has a text in it. */
+export const languagesOf = (ad) =>
+  hasEnglish(ad) && ad.agency.language !== 'en' ? [ad.agency.language, 'en'] : [ad.agency.language];
+
+// With no English title, one made of the facts serves better than the French one.
+const typedTitle = ({ title, titleEn, agency }, language) =>
+  language === 'en' ? (titleEn ?? (agency.language === 'en' ? title : null)) : title;
+
 export const titleOf = (ad, language, max, clean = plainText) => {
-  const own = clean(ad.title ?? '').trim();
+  const own = clean(typedTitle(ad, language) ?? '').trim();
   return shorten(clean(headlineOf({ ...ad, title: own }, language)), max, ELLIPSIS);
 };
 
@@ -23,7 +33,7 @@ export const titleOf = (ad, language, max, clean = plainText) => {
 export function bodyOf(ad, language, { max = Infinity, clean = plainText } = {}) {
   const mentions = clean(`\n\n${Object.values(mentionsIn(ad, language)).join('\n')}`);
   const description =
-    clean(ad.description ?? '').trim() ||
+    clean((language === 'en' && ad.descriptionEn) || (ad.description ?? '')).trim() ||
     clean(`${[ad.city, ...keyFactsOf(ad, language)].filter(Boolean).join(', ')}.`);
   // A cut must not leave half of the <BR> that some formats put for a line break.
   return shorten(description, max - mentions.length, ELLIPSIS).replace(/<B?R?(?=\.{3}$)/, '') + mentions;

@@ -1,10 +1,11 @@
 import { label } from '@linteau/core/language.js';
 import { baseRentOf } from '@linteau/core/listing/legalMentions.js';
+import { lacksTown } from './cells.js';
 import { bodyOf, dayFirst, fileStem, flagsWith, ofRental, ofSale, streetOf, titleOf } from './text.js';
 import { cdata, xmlEntry, xmlFile } from './xml.js';
 
 const TYPES = { flat: 1100, house: 1200, land: 1300, commercial: 2300, other: 1900 };
-const MAX_TITLE = 200;
+export const UBIFLOW_MAX_TITLE = 200;
 
 const { flag, feature } = flagsWith('O', 'N');
 
@@ -12,9 +13,9 @@ const { flag, feature } = flagsWith('O', 'N');
 const decimal = (field) => (ad) => ad[field] && Math.round(ad[field] * 100) / 100;
 const inCoOwnership = (valueOf) => (ad) => ad.coOwnership && valueOf(ad);
 
-const AD = {
+export const UBIFLOW_AD = {
   reference: 'reference',
-  titre: (ad) => cdata(titleOf(ad, 'fr', MAX_TITLE)),
+  titre: (ad) => cdata(titleOf(ad, 'fr', UBIFLOW_MAX_TITLE)),
   texte: (ad) => cdata(bodyOf(ad, 'fr')),
   date_saisie: ({ listedAt, updatedAt }) => dayFirst(listedAt ?? updatedAt),
   mandat_numero: 'mandateNumber',
@@ -79,9 +80,11 @@ const AD = {
 export const ubiflow = {
   code: 'ubiflow',
   name: 'Ubiflow XML',
+  asks: 'ftp',
+  secondHand: true,
   usuallyPushed: true,
-  faults: ({ city, postcode }) => ({ address: !city || !postcode }),
-  entry: xmlEntry('annonce', AD),
+  faults: (ad) => ({ address: lacksTown(ad) }),
+  entry: xmlEntry('annonce', UBIFLOW_AD),
   file({ accountId }) {
     const stem = fileStem(accountId ?? 'linteau');
     return { name: `${stem}.zip`, archive: { entriesName: `${stem}.xml` }, ...xmlFile('client') };

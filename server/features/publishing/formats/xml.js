@@ -1,24 +1,32 @@
 import XmlBuilder from 'fast-xml-builder';
-import { isBlank, plainText, valueOf } from './text.js';
+import { filled } from './table.js';
 
-const builder = new XmlBuilder({ ignoreAttributes: false, attributeNamePrefix: '@', cdataPropName: '#cdata' });
+const builder = new XmlBuilder({
+  ignoreAttributes: false,
+  attributeNamePrefix: '@',
+  cdataPropName: '#cdata',
+  suppressBooleanAttributes: false,
+});
 
 export const cdata = (text) => text && { '#cdata': text };
 
-function filled(table, ad, settings) {
-  const element = {};
-  for (const tag in table) {
-    const cell = table[tag];
-    const value = typeof cell === 'object' ? filled(cell, ad, settings) : valueOf(cell, ad, settings);
-    if (!isBlank(value)) element[tag] = typeof value === 'string' ? plainText(value) : value;
-  }
-  return Object.keys(element).length > 0 ? element : null;
-}
+/** The elements that a table gives for an ad. */
+export const xmlOf = (table, ad, settings) => builder.build(filled(table, ad, settings));
 
-/** A format's `entry`, from a table of tags that may nest. A tag with no value is left out. */
-export const xmlEntry = (tag, table) => (ad, settings) => `${builder.build({ [tag]: filled(table, ad, settings) })}\n`;
+/** A format's `entry`, from a table of tags. */
+export const xmlEntry = (tag, table) => (ad, settings) => `${xmlOf({ [tag]: table }, ad, settings)}\n`;
 
-export const xmlFile = (root, preamble = '') => ({
-  head: `<?xml version="1.0" encoding="utf-8"?>\n<${root}>${preamble}\n`,
-  tail: `</${root}>\n`,
+/** `{head, tail}` for elements that nest. A tag may be followed by its attributes. */
+export const xmlFrame = (...tags) => ({
+  head: tags.map((tag) => `<${tag}>`).join(''),
+  tail: `${tags
+    .map((tag) => `</${tag.split(' ')[0]}>`)
+    .reverse()
+    .join('')}\n`,
 });
+
+/** The ends of a file whose entries stand in `root`, a tag or a list of tags that nest. */
+export function xmlFile(root, preamble = '') {
+  const { head, tail } = xmlFrame(...[root].flat());
+  return { head: `<?xml version="1.0" encoding="utf-8"?>\n${head}${preamble}\n`, tail };
+}
