@@ -10,7 +10,7 @@ import { createPhoneFiles, createPhoneStorage } from './phoneStorage.js';
 const never = () => new Promise(() => {});
 
 /** An axios adapter over one of the test clients' transports. */
-const adapterOf = (transport) => async (config) => {
+export const adapterOf = (transport) => async (config) => {
   const { method, url, params = {}, data, headers } = config;
   const query = new URLSearchParams(Object.entries(params).filter(([, value]) => value));
   const { 'Content-Type': type, ...others } = headers.toJSON();
