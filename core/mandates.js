@@ -41,7 +41,9 @@ export const mandateQuery = listQuery({ propertyId: id, sellerContactId: id, sta
 export const mandateAnswer = z.object({
   id,
   agencyId: id,
-  number: z.int(),
+  /** Null for an imported mandate, which keeps the number that it had, as `formerNumber`. */
+  number: z.int().nullable(),
+  formerNumber: z.string().nullable(),
   ...mandateFields,
   status: z.enum(MANDATE_STATUSES),
   sellers: z.array(z.object({ contactId: id, name: z.string(), postalAddress: z.string().nullable() })),
@@ -56,6 +58,9 @@ export const mandateAnswer = z.object({
   cancelledAt: instant.nullable(),
   createdAt: instant,
 });
+
+/** The number that stands on the client's copy. */
+export const numberOf = ({ number, formerNumber }) => number ?? formerNumber;
 
 /** Worked out on reading, so that a late job cannot keep a mandate alive. Both dates are inclusive. */
 export function mandateStatus({ cancelledAt, startDate, endDate }, today) {
@@ -83,6 +88,7 @@ export function newMandate({ coSellerContactIds, ...input }, { property, sellers
     transaction: property.transaction,
     price: property.price,
     authorName: member.displayName,
+    formerNumber: null,
     cancelReason: null,
     cancelledAt: null,
     createdAt: now,

@@ -3,7 +3,12 @@ import { id, instant, listQuery, wholeNumber } from './fields.js';
 import { mandateAnswer } from './mandates.js';
 
 /** What a line of the register records of a mandate: all of it, as it stood after that line. */
-export const registeredTerms = mandateAnswer.omit({ agencyId: true, status: true, ownerMemberId: true });
+export const registeredTerms = mandateAnswer.omit({
+  agencyId: true,
+  formerNumber: true,
+  status: true,
+  ownerMemberId: true,
+});
 
 /** A bound on a typing mistake, since a lost number stays in the register for good. */
 export const MAX_LOST_NUMBERS = 500;

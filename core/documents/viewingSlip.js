@@ -3,6 +3,7 @@ import { localDate, localTime } from '../dates.js';
 import { formatDate, formatPhone, propertyTitle } from '../format.js';
 import { markup, trusted } from '../html.js';
 import { fieldName, say } from '../language.js';
+import { numberOf } from '../mandates.js';
 import { printFacts, printLayout, printSection } from './printLayout.js';
 
 const TEXTS = {
@@ -50,7 +51,7 @@ export function viewingSlip({ appointment: { start, contact, property }, agent, 
       [field('description'), propertyTitle(property, language)],
       [field('address'), property.address],
       [text('reference'), property.reference],
-      [text('mandate'), mandate?.number],
+      [text('mandate'), mandate && numberOf(mandate)],
     ],
     [text('viewing')]: [
       [text('date'), text('moment', moment)],

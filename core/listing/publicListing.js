@@ -1,5 +1,5 @@
 import { isApproximate } from '../geo.js';
-import { feeOf } from '../mandates.js';
+import { feeOf, numberOf } from '../mandates.js';
 
 /** The facts of a property that anyone may know. A field that is not named here never leaves the agency. */
 export const PUBLIC_FACTS = [
@@ -91,7 +91,7 @@ function feesOf({ transaction, price }, mandate) {
 /** The one view of a property that alerts, portals, the website, print and partners get. `mandate` and `agent` may be null. */
 export function publicListing({ property, mandate, agency, agent }) {
   return Object.assign(pick(property, PUBLIC_FACTS), placeOf(property), feesOf(property, mandate), {
-    mandateNumber: mandate?.number ?? null,
+    mandateNumber: mandate ? numberOf(mandate) : null,
     exclusive: mandate?.kind === 'exclusive',
     agency: pick(agency, PUBLIC_AGENCY_FACTS),
     agent: agent ? pick(agent, PUBLIC_AGENT_FACTS) : null,

@@ -1,7 +1,6 @@
 import { z } from 'zod';
 import { editOf } from '../edits.js';
 import {
-  date,
   flag,
   id,
   instant,
@@ -18,7 +17,7 @@ import {
   year,
 } from '../fields.js';
 import { PRECISIONS } from '../geo.js';
-import { MANDATE_KINDS } from '../mandates.js';
+import { mandateAnswer } from '../mandates.js';
 import { placeFilters } from '../maps.js';
 import { mediaKey, PHOTO_LIMITS } from '../photos.js';
 
@@ -135,7 +134,9 @@ export const propertyAnswer = z.object({
   soldAt: instant.nullable(),
   createdAt: instant,
   updatedAt: instant,
-  mandate: z.object({ id, number: z.int(), kind: z.enum(MANDATE_KINDS), startDate: date, endDate: date }).nullable(),
+  mandate: mandateAnswer
+    .pick({ id: true, number: true, formerNumber: true, kind: true, startDate: true, endDate: true })
+    .nullable(),
 });
 
 /** Enough of a property to show it in another record's row. */

@@ -7,6 +7,7 @@ import { fold } from '@linteau/core/text.js';
 const SAMPLE_BYTES = 64 * 1024;
 const MAX_ROW_CHARACTERS = 1_000_000;
 const MAX_ROWS_ABOVE_HEADER = 20;
+const DELIMITERS = [',', ';', '\t', '|'];
 // chardet's other answers are 8-bit character sets, of which French spreadsheets write one.
 const UNICODE = { ASCII: 'utf8', 'UTF-8': 'utf8', 'UTF-16LE': 'utf16le', 'UTF-16BE': 'utf16be' };
 
@@ -31,16 +32,22 @@ async function* decode(chunks) {
   }
 }
 
+// Papa Parse guesses from the header alone where there is one: a title above it, or decimal commas below, mislead it.
+function delimiterOf(text, isHeader) {
+  const guess = (sample) => Papa.parse(sample, { delimitersToGuess: DELIMITERS, skipEmptyLines: true, preview: 1 });
+  const lines = text.split('\n', MAX_ROWS_ABOVE_HEADER).map(guess);
+  return (lines.find(({ data: [cells = []] }) => cells.length > 1 && isHeader(cells)) ?? guess(text)).meta.delimiter;
+}
+
 /** The rows of a CSV file, as batches of `{line, cells}`, less the blank ones. `chunks` is a stream or a list of buffers. */
-async function* readRows(chunks) {
+async function* readRows(chunks, isHeader) {
   const text = Readable.from(decode(chunks), { highWaterMark: 1 });
   const parsed = new Readable({ objectMode: true, highWaterMark: 1, read: () => text.resume() });
   let [characters, line] = [0, 0];
   text.on('data', (part) => (characters += part.length));
   Papa.parse(text, {
-    delimitersToGuess: [',', ';', '\t', '|'],
+    delimiter: (sample) => delimiterOf(sample, isHeader),
     newline: '\n',
-    skipEmptyLines: true,
     chunk: (result) => parsed.push({ ...result, unread: characters - result.meta.cursor }) || text.pause(),
     complete: () => parsed.push(null),
     error: (error) => parsed.destroy(error),
@@ -65,18 +72,25 @@ async function* readRows(chunks) {
 export const columnKey = (name) => fold(name).replaceAll(' ', '');
 
 /**
- * Batches of what a table's rows mean. `readerOf(columnKeys)` is asked about the first rows in turn, and gives nothing
- * until it sees the header. It then gives the function that reads each `{line, cells}` below.
+ * Batches of what batches of rows mean. `readerOf(columnKeys, cells)` is asked about the first rows in turn, and gives
+ * nothing until it sees the header. It then gives the function that reads each `{line, cells}` below.
  */
-export async function* readTable(chunks, readerOf) {
+export async function* readUnderHeader(batches, readerOf) {
   let read;
-  for await (const rows of readRows(chunks)) {
+  for await (const rows of batches) {
     while (!read && rows.length > 0) {
       const { line, cells } = rows.shift();
       if (line > MAX_ROWS_ABOVE_HEADER) throw new TableError('noHeader');
-      read = readerOf(cells.map(columnKey));
+      read = readerOf(cells.map(columnKey), cells);
     }
     if (read) yield rows.map(read);
   }
   if (!read) throw new TableError('noHeader');
 }
+
+/** The same for a CSV file. */
+export const readTable = (chunks, readerOf) =>
+  readUnderHeader(
+    readRows(chunks, (cells) => readerOf(cells.map(columnKey), cells)),
+    readerOf,
+  );

@@ -34,16 +34,16 @@ function bothKinds(ctx, { pairs, own, shared = empty }, { onward, upTo }) {
     sql`(select * from ${table} m where m.agency_id = ${ctx.agency.id} ${pairs} ${onward} limit (select null::int)) m`;
   const ownProperty = sql`cross join lateral (select * from properties where id = m.property_id offset 0) p where true`;
   return sql`(
-    (select ${PAIR}, false as shared from ${rowsOf(sql`matches`)} ${when(own, sql`${ownProperty} ${own}`)} ${upTo})
+    (select ${PAIR}, false as shared, m.imported from ${rowsOf(sql`matches`)} ${when(own, sql`${ownProperty} ${own}`)} ${upTo})
     union all
-    (select ${PAIR}, true from ${rowsOf(sql`shared_matches`)}
+    (select ${PAIR}, true, false from ${rowsOf(sql`shared_matches`)}
       cross join lateral (select * from shared_listings where id = m.property_id offset 0) p
       where ${isSharedWith(ctx, P)} ${shared} ${upTo})
   ) m where true`;
 }
 
 // Only one page of pairs is left by the time these are read.
-const COLUMNS = sql`${PAIR}, m.shared,
+const COLUMNS = sql`${PAIR}, m.shared, m.imported,
   case when m.shared then (select ${objectOf(sharedFacts, 'p')} from shared_listings p where p.id = m.property_id)
     else (select ${objectOf(propertySummary, 'p')} from properties p where p.id = m.property_id) end as property,
   case when m.shared then (select ${holderNameOf(P)} from shared_listings p where p.id = m.property_id) end as holder_name,
@@ -58,14 +58,15 @@ const readPairs = (ctx, conditions, list) =>
 async function readMatches(ctx, conditions, orderBy) {
   const { items, nextCursor } = await readPairs(ctx, conditions, { select: COLUMNS, orderBy });
   const windowStart = alertWindowStart(ctx.today, ctx.agency.timeZone);
-  function toAnswer({ contact: { email, consentEmail, ...contact }, availableSince, message, ...match }) {
+  function toAnswer({ contact: { email, consentEmail, ...contact }, availableSince, message, imported, ...match }) {
     const property = { status: match.property.status, availableSince };
     return {
       ...match,
       contact,
-      alert: match.shared
-        ? 'none'
-        : alertState({ match, message, contact: { email, consentEmail }, property, windowStart }),
+      alert:
+        match.shared || imported
+          ? 'none'
+          : alertState({ match, message, contact: { email, consentEmail }, property, windowStart }),
     };
   }
   return { items: items.map(toAnswer), nextCursor };

@@ -26,7 +26,7 @@ const PROPERTY = columnsOf(
   fieldsOf(propertyAnswer, [...PUBLIC_FACTS, 'showExactAddress', 'address', 'lat', 'lng', 'precision']),
   'p',
 );
-const MANDATE = objectOf(fieldsOf(mandateAnswer, ['number', 'kind', 'feePct', 'feePayer']), 'm');
+const MANDATE = objectOf(fieldsOf(mandateAnswer, ['number', 'formerNumber', 'kind', 'feePct', 'feePayer']), 'm');
 const AGENT = objectOf(fieldsOf(memberAnswer, PUBLIC_AGENT_FACTS), 'o');
 export const PUBLIC_AGENCY_COLUMNS = columnsOf(fieldsOf(agencyAnswer, PUBLIC_AGENCY_FACTS), 'a');
 
@@ -39,7 +39,7 @@ export async function readListings(ctx, ids) {
   const rows = await ctx.db.all(sql`
     select ${PROPERTY}, ${AGENT} as agent,
       (select ${MANDATE} from mandates m where m.property_id = p.id and ${isActiveOn(ctx.today)}
-        order by m.number desc limit 1) as mandate
+        order by m.number desc nulls last limit 1) as mandate
     from unnest(${ids}::uuid[]) with ordinality wanted (id, rank)
     join properties p on p.agency_id = ${ctx.agency.id} and p.id = wanted.id
     join members o on o.id = p.owner_member_id

@@ -9,13 +9,14 @@ import { isActiveOn } from '../portfolio/mandates/queries.js';
 async function readStored({ db, agency, today }, ids) {
   const rows = await db.all(sql`
     select wanted.id, l.version_id, l.digest, l.dated_at, l.waived_class,
-      (select end_date from mandates m where m.property_id = wanted.id and ${isActiveOn(today)} order by number desc limit 1)
+      (select released_at is null from imports where id = (select import_id from properties where id = wanted.id)) as unreleased,
+      (select end_date from mandates m where m.property_id = wanted.id and ${isActiveOn(today)} order by number desc nulls last limit 1)
     from unnest(${ids}::uuid[]) wanted (id) left join listings l on l.property_id = wanted.id and l.agency_id = ${agency.id}`);
   return new Map(rows.map((row) => [row.id, row]));
 }
 
 function judge(listing, stored, { today, now, agency }) {
-  const advertised = isAdvertised(listing);
+  const advertised = isAdvertised(listing) && !stored.unreleased;
   const blockers = advertised ? blockersOf(listing, { today, waivedClass: stored.waivedClass }) : [];
   const verdict = { listing, advertised, blockers, formerId: stored.versionId, datedAt: stored.datedAt };
   if (!advertised || blockers.length > 0) return { ...verdict, versionId: null };
@@ -36,8 +37,8 @@ async function addVersions({ db, agency, now }, verdicts) {
   const column = (field) => verdicts.map(({ listing }) => listing[field]);
   const contents = verdicts.map(({ listing, datedAt }) => adOf({ ...listing, updatedAt: datedAt }));
   const added = await db.all(sql`
-    insert into listing_versions (agency_id, published_at, property_id, mandate_number, transaction, type, content)
-    select ${agency.id}, ${now}, unnest(${column('id')}::uuid[]), unnest(${column('mandateNumber')}::int[]),
+    insert into listing_versions (agency_id, published_at, property_id, transaction, type, content)
+    select ${agency.id}, ${now}, unnest(${column('id')}::uuid[]),
       unnest(${column('transaction')}::text[]), unnest(${column('type')}::text[]), json_array_elements(${JSON.stringify(contents)})
     returning id, property_id`);
   const ids = new Map(added.map(({ id, propertyId }) => [propertyId, id]));
@@ -82,7 +83,7 @@ export async function reviseAds(ctx, ids) {
 
 export async function listVersions(ctx) {
   const { items, nextCursor } = await readPage(ctx, {
-    select: sql`id, mandate_number, published_at, ended_at, content`,
+    select: sql`id, published_at, ended_at, content`,
     from: sql`listing_versions where agency_id = ${ctx.agency.id} and property_id = ${ctx.query.propertyId}`,
     orderBy: ['id'],
     descending: true,
@@ -90,6 +91,7 @@ export async function listVersions(ctx) {
   return {
     items: items.map(({ content: ad, ...version }) => ({
       ...version,
+      mandateNumber: ad.mandateNumber,
       transaction: ad.transaction,
       price: ad.price,
       title: headlineOf(ad, ad.agency.language),

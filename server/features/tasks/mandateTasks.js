@@ -2,7 +2,7 @@ import { expiryTaskDue } from '@linteau/core/agenda/tasks.js';
 import { addDays } from '@linteau/core/dates.js';
 import { formatDate } from '@linteau/core/format.js';
 import { say } from '@linteau/core/language.js';
-import { EXPIRY_NOTICE_DAYS } from '@linteau/core/mandates.js';
+import { EXPIRY_NOTICE_DAYS, numberOf } from '@linteau/core/mandates.js';
 import { takeTurn } from '../../platform/context.js';
 import { filtersOf, sql } from '../../platform/sql.js';
 import { getMandate } from '../portfolio/mandates/queries.js';
@@ -23,7 +23,7 @@ function taskOf({ agency: { language } }, mandate, step, dueAt) {
   return {
     sourceRef: refOf(mandate.id, step),
     title: say(TITLES[step], language, {
-      number: String(mandate.number),
+      number: String(numberOf(mandate)),
       date: formatDate(mandate.endDate, language, 'long'),
     }),
     dueAt,
@@ -37,14 +37,14 @@ const expiryTaskOf = (ctx, mandate) => taskOf(ctx, mandate, 'expiry', expiryTask
 
 /** That a mandate aliased `m` is followed by a newer one, aliased `n`, which meets a condition. */
 const isFollowed = ({ today }, condition) => sql`exists (select from mandates n
-  where n.property_id = m.property_id and n.number > m.number and n.cancelled_at is null and n.end_date >= ${today} and (${condition}))`;
+  where n.property_id = m.property_id and n.number > coalesce(m.number, 0) and n.cancelled_at is null and n.end_date >= ${today} and (${condition}))`;
 const RUNS_ON = sql`n.start_date > m.start_date and n.end_date > m.end_date`;
 
 /** Makes the task of each mandate that has come within 30 days of its end. */
 export async function warnOfExpiries(ctx, { propertyId } = {}) {
   await takeTurn(ctx, 'mandateTasks');
   const mandates = await ctx.db.all(sql`
-    select m.id, m.number, m.end_date, m.seller_contact_id, m.property_id, p.owner_member_id
+    select m.id, m.number, m.former_number, m.end_date, m.seller_contact_id, m.property_id, p.owner_member_id
     from mandates m join properties p on p.id = m.property_id
     where m.agency_id = ${ctx.agency.id} ${filtersOf('m', { propertyId })} and m.cancelled_at is null and p.status <> 'sold'
       and m.end_date between ${ctx.today} and ${addDays(ctx.today, EXPIRY_NOTICE_DAYS)} and not ${isFollowed(ctx, RUNS_ON)}

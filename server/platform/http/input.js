@@ -25,14 +25,24 @@ function checkDepth(value, depth = 1) {
   for (const item of Object.values(value)) checkDepth(item, depth + 1);
 }
 
-async function readUpload(request, { megabytes }) {
+async function intoMemory(request, options) {
+  const part = await request.file(options);
+  return part && { name: part.filename, bytes: await part.toBuffer() };
+}
+
+// The plugin removes the file once the answer is sent.
+async function ontoDisk(request, options) {
+  const [part] = await request.saveRequestFiles(options);
+  return part && { name: part.filename, path: part.filepath };
+}
+
+async function readUpload(request, { megabytes, onDisk }) {
   if (!request.isMultipart()) throw invalid({ file: 'required' });
   let file;
   try {
-    const part = await request.file({
+    file = await (onDisk ? ontoDisk : intoMemory)(request, {
       limits: { fileSize: megabytes * MEGABYTE, files: 1, fields: 10, fieldSize: 1000 },
     });
-    file = part && { name: part.filename, bytes: await part.toBuffer() };
   } catch (error) {
     throw error.code === 'FST_REQ_FILE_TOO_LARGE'
       ? new Refusal('too_large', { params: { megabytes } })

@@ -8,6 +8,11 @@ export default {
     add: ['Add a mandate', 'Ajouter un mandat'],
     none: ['No active mandate', 'Aucun mandat actif'],
     number: ['No. {{number}}', 'N° {{number}}'],
+    formerRegister: ['Imported · former register', 'Importé · ancien registre'],
+    formerRegisterText: [
+      'This mandate was imported, and keeps its number in your former register. Enter its amendments or its cancellation there too.',
+      'Ce mandat importé garde son numéro dans votre ancien registre. Reportez-y aussi ses avenants ou son annulation.',
+    ],
     numbered: ['Mandate no. {{number}}', 'Mandat n° {{number}}'],
     until: ['until {{date}}', 'jusqu’au {{date}}'],
     daysLeft_one: ['{{count}} day left', '{{count}} jour restant'],

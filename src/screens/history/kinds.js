@@ -4,7 +4,7 @@ const SEARCH = { icon: 'search-outline', tone: 'teal' };
 const MANDATE = {
   icon: 'document-text-outline',
   tone: 'gold',
-  detail: ({ number }, { t }) => t('mandates.number', { number }),
+  detail: ({ number, note }, { t }) => [t('mandates.number', { number }), note].filter(Boolean).join(' · '),
 };
 
 export const HISTORY_KINDS = [

@@ -1,4 +1,4 @@
-import { mandateCancellation } from '@linteau/core/mandates.js';
+import { mandateCancellation, numberOf } from '@linteau/core/mandates.js';
 import { Chip, Notice, Row } from '../../components/index.js';
 import { FormSheet, TextField, useAppForm } from '../../forms/index.js';
 import { useWords } from '../../i18n/useWords.js';
@@ -18,7 +18,7 @@ export default function CancelSheet({ mandate, onClose }) {
     <FormSheet
       form={form}
       title={t('mandates.cancel')}
-      subtitle={t('mandates.numbered', { number: mandate.number })}
+      subtitle={t('mandates.numbered', { number: numberOf(mandate) })}
       submitTitle={t('mandates.confirmCancel')}
       tone="red"
       onClose={onClose}

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { numberOf } from '@linteau/core/mandates.js';
 import { Card, Pill, Row, Stack, Text } from '../../components/index.js';
 import { useWords } from '../../i18n/useWords.js';
 
@@ -16,12 +17,13 @@ export default function MandateCard({ mandate }) {
     <Card onPress={() => navigation.push('Mandate', { id: mandate.id })}>
       <Row>
         <Text as="section" ink="brand" grow>
-          {t('mandates.number', { number: mandate.number })}
+          {t('mandates.number', { number: numberOf(mandate) })}
         </Text>
         <Pill tone="gold" text={label('mandateKind', mandate.kind)} />
         <MandateStatusPill mandate={mandate} />
       </Row>
       <Stack gap="hair">
+        {mandate.formerNumber ? <Text as="caption">{t('mandates.formerRegister')}</Text> : null}
         <Text as="strong" lines={2}>
           {mandate.sellers.map(({ name }) => name).join(', ')}
         </Text>

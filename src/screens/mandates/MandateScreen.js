@@ -1,4 +1,4 @@
-import { feeOf } from '@linteau/core/mandates.js';
+import { feeOf, numberOf } from '@linteau/core/mandates.js';
 import { canEdit } from '@linteau/core/permissions.js';
 import { Avatar, Body, Card, Facts, ListRow, Notice, RecordScreen, RowGroup, Screen } from '../../components/index.js';
 import { useWords } from '../../i18n/useWords.js';
@@ -14,7 +14,7 @@ function MandatePage({ mandate, navigation }) {
 
   return (
     <Screen
-      title={t('mandates.numbered', { number: mandate.number })}
+      title={t('mandates.numbered', { number: numberOf(mandate) })}
       actions={<MandateStatusPill mandate={mandate} />}
     >
       <Body>
@@ -57,7 +57,11 @@ function MandatePage({ mandate, navigation }) {
           />
         </Card>
         {editable ? <MandateActions mandate={mandate} /> : null}
-        <RegisterLines mandateId={mandate.id} />
+        {mandate.formerNumber ? (
+          <Notice text={t('mandates.formerRegisterText')} />
+        ) : (
+          <RegisterLines mandateId={mandate.id} />
+        )}
       </Body>
     </Screen>
   );

@@ -1,5 +1,5 @@
 import { daysBetween } from '@linteau/core/dates.js';
-import { EXPIRY_NOTICE_DAYS } from '@linteau/core/mandates.js';
+import { EXPIRY_NOTICE_DAYS, numberOf } from '@linteau/core/mandates.js';
 import { ProgressBar, Row, Stack, Text } from '../../components/index.js';
 import { useWords } from '../../i18n/useWords.js';
 import { useTodayDate } from '../../queries/session.js';
@@ -13,7 +13,7 @@ export default function MandateProgress({ mandate }) {
   return (
     <Stack gap="xs">
       <Row justify="space-between">
-        <Text as="caption">{`${t('mandates.numbered', { number: mandate.number })} · ${label('mandateKind', mandate.kind)}`}</Text>
+        <Text as="caption">{`${t('mandates.numbered', { number: numberOf(mandate) })} · ${label('mandateKind', mandate.kind)}`}</Text>
         <Text as="label" ink={ending ? 'orange' : 'muted'}>
           {left}
         </Text>

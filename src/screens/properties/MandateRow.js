@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { numberOf } from '@linteau/core/mandates.js';
 import { ListRow } from '../../components/index.js';
 import { useWords } from '../../i18n/useWords.js';
 
@@ -21,7 +22,7 @@ export default function MandateRow({ property: { id, mandate }, editable }) {
     <ListRow
       icon="document-text-outline"
       tone="gold"
-      title={t('mandates.numbered', { number: mandate.number })}
+      title={t('mandates.numbered', { number: numberOf(mandate) })}
       detail={`${label('mandateKind', mandate.kind)} · ${t('mandates.until', { date: date(mandate.endDate) })}`}
       onPress={() => navigation.push('Mandate', { id: mandate.id })}
     />

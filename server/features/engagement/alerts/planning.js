@@ -9,7 +9,7 @@ import { wakeDelivery } from '../../messages/stops.js';
 export const deservingMatches = ({ agency }, scope) => sql`matches m
   join properties p on p.id = m.property_id
   join contacts c on c.id = m.contact_id and c.consent_email and c.email is not null
-  where m.agency_id = ${agency.id} ${filtersOf('m', scope)} and m.state = 'new' and m.score >= ${MATCH_THRESHOLD}`;
+  where m.agency_id = ${agency.id} ${filtersOf('m', scope)} and m.state = 'new' and not m.imported and m.score >= ${MATCH_THRESHOLD}`;
 
 /** Takes back the alerts that have not left and no longer fit. A released draft's is among them, to compete afresh. */
 const takeBackStale = (ctx, scope) =>

@@ -45,7 +45,7 @@ export const reportedColumns = ({
 }) => sql`p.id, p.owner_member_id, p.reference, p.status, p.title, p.type, p.transaction, p.price,
   p.rooms, p.surface_m2, p.address, p.city, p.listed_at,
   (select jsonb_path_query_array(m.sellers, '$[*].contactId') from mandates m
-    where m.property_id = p.id and ${isActiveOn(today)} order by m.number desc limit 1) as seller_ids`;
+    where m.property_id = p.id and ${isActiveOn(today)} order by m.number desc nulls last limit 1) as seller_ids`;
 
 export const insertReports = ({ db, agency, now }, reports) =>
   db.run(sql`

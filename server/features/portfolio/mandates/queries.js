@@ -32,7 +32,7 @@ export async function listMandates(ctx) {
     from: sql`mandates m where agency_id = ${ctx.agency.id} ${filtersOf('m', { propertyId })}
       ${sellerContactId ? sql`and m.sellers @> ${JSON.stringify([{ contactId: sellerContactId }])}` : empty}
       ${status ? sql`and ${STATUS_FILTERS[status](ctx.today)}` : empty}`,
-    orderBy: ['m.number'],
+    orderBy: ['coalesce(m.number, 0)', 'm.id'],
     descending: true,
     replan: Boolean(sellerContactId),
   });

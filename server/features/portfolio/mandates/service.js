@@ -1,5 +1,5 @@
 import { changedFields } from '@linteau/core/edits.js';
-import { amendMandate, cancelMandate, mandateStatus, newMandate } from '@linteau/core/mandates.js';
+import { amendMandate, cancelMandate, mandateStatus, newMandate, numberOf } from '@linteau/core/mandates.js';
 import { withoutMandate } from '@linteau/core/properties/rules.js';
 import { nextNumber } from '../../../platform/counters.js';
 import { recordEvent } from '../../../platform/events.js';
@@ -12,8 +12,12 @@ import { requireOpenRegister } from '../register/holds.js';
 import { appendLine } from '../register/lines.js';
 import { getMandate } from './queries.js';
 
-const announce = (ctx, kind, { id, propertyId, number }) =>
-  recordEvent(ctx, kind, { subjectId: id, propertyId, data: { number } });
+const announce = (ctx, kind, mandate, note) =>
+  recordEvent(ctx, kind, {
+    subjectId: mandate.id,
+    propertyId: mandate.propertyId,
+    data: { number: numberOf(mandate), note },
+  });
 
 async function write(ctx, mandate, changes) {
   await ctx.db.run(
@@ -63,7 +67,7 @@ export async function amend(ctx, id, { note, ...terms }) {
   const { act, changes } = amendMandate(before, terms, ctx);
   const mandate = await write(ctx, before, changes);
   await appendLine(ctx, { act, mandate, note });
-  await announce(ctx, 'mandate.amended', mandate);
+  await announce(ctx, 'mandate.amended', mandate, mandate.formerNumber ? note : undefined);
   // An inspector compares the ad's price with the mandate's.
   const property = await getProperty(ctx, mandate.propertyId);
   if (property.status !== 'sold')

@@ -22,6 +22,8 @@ export const termsOf = (mandate) =>
 
 /** Appends a line, chained to the one before it. The first is chained to the agency's id. */
 export async function appendLine(ctx, { act, mandate, number = mandate.number, note = null }) {
+  // An imported mandate belongs to the former register.
+  if (number === null) return;
   const { db, agency, member } = ctx;
   const id = await nextNumber(ctx, LINE_COUNTER);
   const previous = await db.one(sql`select hash from register_lines where agency_id = ${agency.id} and id = ${id - 1}`);

@@ -21,7 +21,7 @@ async function* faultsOf(db, agency) {
     yield 'lines are missing';
 
   for (const mandate of await db.all(
-    sql`select ${columnsOf(registeredTerms, 'm')} from mandates m where agency_id = ${agency.id}`,
+    sql`select ${columnsOf(registeredTerms, 'm')} from mandates m where agency_id = ${agency.id} and number is not null`,
   )) {
     if (!isDeepStrictEqual(mandate, latestTerms.get(mandate.number)))
       yield `mandate ${mandate.number} differs from what was entered`;
