@@ -5,7 +5,7 @@ import { LAW } from './law.js';
 
 export const CONSENTS = ['consentEmail', 'consentSms', 'consentCalls'];
 export const CONSENT_SOURCES_BY_HAND = ['spoken', 'written', 'webForm'];
-const CONSENT_SOURCES = [...CONSENT_SOURCES_BY_HAND, 'unstated', 'import', 'link', 'stop', 'expired'];
+const CONSENT_SOURCES = [...CONSENT_SOURCES_BY_HAND, 'unstated', 'import', 'link', 'stop', 'expired', 'merge'];
 
 export const consentFields = Object.fromEntries(CONSENTS.map((name) => [name, z.boolean()]));
 export const consentSource = z.enum(CONSENT_SOURCES_BY_HAND);

@@ -4,6 +4,7 @@ import common from './common.js';
 import deals from './deals.js';
 import messages from './messages.js';
 import portfolio from './portfolio.js';
+import privacy from './privacy.js';
 import prospecting from './prospecting.js';
 import publishing from './publishing.js';
 import sharing from './sharing.js';
@@ -20,6 +21,7 @@ export const WORD_LISTS = [
   sharing,
   deals,
   transfers,
+  privacy,
 ];
 
 const gather = (part) => Object.assign({}, ...WORD_LISTS.map((list) => list[part]));

@@ -190,6 +190,7 @@ export default {
       link: ['Unsubscribe link', 'Lien de désinscription'],
       stop: ['STOP by text', 'STOP par SMS'],
       expired: ['Lapsed after a year', 'Échu après un an'],
+      merge: ['Missing on a merged duplicate', 'Absent d’un doublon fusionné'],
     },
     matchState: {
       new: ['New', 'Nouveau'],

@@ -6,6 +6,7 @@ import { seedDeals } from './deals.js';
 import { seedEstimate } from './estimate.js';
 import { seedImports } from './imports.js';
 import { seedMessages } from './messages.js';
+import { seedPrivacy } from './privacy.js';
 import { seedProspecting } from './prospecting.js';
 import { seedPublishing } from './publishing.js';
 import { seedSharing } from './sharing.js';
@@ -26,6 +27,7 @@ const STEPS = [
   seedSharing,
   seedDeals,
   seedImports,
+  seedPrivacy,
 ];
 
 /** Two agencies in Nantes, entered through the API over the past weeks. Every person in them is invented. */

@@ -39,7 +39,7 @@ export async function addCriteria(ctx, contactId, input) {
   const contact = await getContact(ctx, contactId, { lock: true });
   const draft = newCriteria(input, { ...ctx, contact });
   const { count } = await ctx.db.one(
-    sql`select count(*) from criteria where agency_id = ${ctx.agency.id} and contact_id = ${contactId}`,
+    sql`select count(*) from criteria where agency_id = ${ctx.agency.id} and contact_id = ${contact.id}`,
   );
   if (count >= SEARCH_LIMITS.perContact)
     throw new Refusal('too_many_searches', { params: { max: SEARCH_LIMITS.perContact } });

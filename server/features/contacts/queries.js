@@ -25,10 +25,14 @@ const derivedColumns = (ctx, contact) => ({
   doNotContact: hasObjected(ctx, contact),
 });
 
-export const findContact = ({ db, agency }, id, { lock = false } = {}) =>
-  db.one(
-    sql`select ${COLUMNS} from contacts c where agency_id = ${agency.id} and id = ${id} ${when(lock, sql`for no key update`)}`,
-  );
+/** The id of a merged contact gives the one that it joined, and that of an erased one gives nothing. */
+export async function findContact({ db, agency }, id, { lock = false } = {}) {
+  const find = (wanted) =>
+    db.one(
+      sql`select ${COLUMNS} from contacts c where agency_id = ${agency.id} and id = ${wanted} and retired_at is null ${when(lock, sql`for no key update`)}`,
+    );
+  return (await find(id)) ?? find(sql`(select merged_into from contacts where id = ${id})`);
+}
 
 export const getContact = async (ctx, id, options) => found(await findContact(ctx, id, options));
 
@@ -36,7 +40,7 @@ export function listContacts(ctx) {
   const { kind, ownerMemberId, mine, inactive, q } = ctx.query;
   return answerPage(ctx, {
     select: ANSWER,
-    from: sql`contacts c where c.agency_id = ${ctx.agency.id}
+    from: sql`contacts c where c.agency_id = ${ctx.agency.id} and c.retired_at is null
       ${when(kind, sql`and c.kind in (${kind}, 'both')`)}
       ${filtersOf('c', { ownerMemberId: mine ? ctx.member.id : ownerMemberId, inactive })}
       ${containsWords('c.search_text', q && contactSearchWords(q))}`,

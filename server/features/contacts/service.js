@@ -57,6 +57,6 @@ export async function noteActivity(ctx, id, at = ctx.now) {
 
 export async function logCall(ctx, id, { note = null, at = ctx.now }) {
   const contact = await noteActivity(ctx, id, at);
-  await recordEvent(ctx, 'call.logged', { contactId: id, data: { note, at: at < ctx.now ? at : ctx.now } });
+  await recordEvent(ctx, 'call.logged', { contactId: contact.id, data: { note, at: at < ctx.now ? at : ctx.now } });
   return contact;
 }

@@ -50,7 +50,7 @@ const COLUMNS = sql`${PAIR}, m.shared, m.imported,
   (select available_since from properties where id = m.property_id and not m.shared),
   (select ${objectOf(BUYER, 'c')} from contacts c where c.id = m.contact_id) as contact,
   (select json_build_object('status', g.status, 'holdReason', g.hold_reason) from messages g
-    where g.purpose = 'alert' and g.property_id = m.property_id and g.contact_id = m.contact_id) as message`;
+    where g.purpose = 'alert' and g.property_id = m.property_id and g.contact_id = m.contact_id and g.source_ref is null) as message`;
 
 const readPairs = (ctx, conditions, list) =>
   readPage(ctx, { ...list, from: (page) => bothKinds(ctx, conditions, page), descending: true });

@@ -21,7 +21,7 @@ export const RECIPIENT_COLUMNS = columnsOf(contactAnswer, 'c', {
 
 export const findRecipients = ({ db, agency }, ids) =>
   db.all(sql`select ${RECIPIENT_COLUMNS} from unnest(${ids}::uuid[]) with ordinality wanted (id, rank)
-    join contacts c on c.id = wanted.id and c.agency_id = ${agency.id} order by wanted.rank`);
+    join contacts c on c.id = wanted.id and c.agency_id = ${agency.id} and c.retired_at is null order by wanted.rank`);
 
 async function valuesOf(ctx, propertyId) {
   if (!propertyId) return {};

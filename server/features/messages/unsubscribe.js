@@ -1,5 +1,5 @@
 import { say } from '@linteau/core/language.js';
-import { getContact } from '../contacts/queries.js';
+import { findContact } from '../contacts/queries.js';
 import { setConsents } from '../contacts/service.js';
 import { signedPage } from './links.js';
 
@@ -16,7 +16,8 @@ const TEXTS = {
 const { urlOf, route } = signedPage('/unsubscribe', 'contacts');
 export const unsubscribeUrlOf = urlOf;
 
-function pageOf({ agency, language }, { consentEmail }) {
+// Someone who has been erased is no contact any more, and is told that they are unsubscribed.
+function pageOf({ agency, language }, { consentEmail } = {}) {
   const text = (key) => say(TEXTS[key], language, agency);
   const buttons = consentEmail ? [{ label: text('confirm'), answer: 'stop', main: true }] : [];
   return { title: text(consentEmail ? 'ask' : 'done'), text: text('effect'), buttons };
@@ -26,11 +27,12 @@ export const unsubscribeRoutes = [
   route({
     method: 'GET',
     summary: 'Asks a client whether to stop e-mails',
-    page: async (ctx, id) => pageOf(ctx, await getContact(ctx, id)),
+    page: async (ctx, id) => pageOf(ctx, await findContact(ctx, id)),
   }),
   route({
     method: 'POST',
     summary: 'Withdraws e-mail consent, from the page or in one click (RFC 8058)',
-    page: async (ctx, id) => pageOf(ctx, await setConsents(ctx, id, { consentEmail: false }, 'link')),
+    page: async (ctx, id) =>
+      pageOf(ctx, (await findContact(ctx, id)) && (await setConsents(ctx, id, { consentEmail: false }, 'link'))),
   }),
 ];

@@ -4,6 +4,9 @@ import { invalid, Refusal } from '@linteau/core/refusal.js';
 import { sql } from '../sql.js';
 import { jsonAnswer, toAnswer } from './answers.js';
 
+/** Stands in for a stored answer that named a person who was then erased. */
+export const ERASED_ANSWER = 'erased';
+
 function replayKey(route, { headers, secrets, user, agency, params, query, body, file }) {
   const requestId = headers['x-request-id'];
   if (requestId === undefined) return null;
@@ -37,6 +40,7 @@ async function answerOnce(route, ctx, key) {
   }
   if (route.secret) return route.replay(ctx);
   const { answer } = await ctx.db.one(sql`select answer from request_answers where key = ${key}`);
+  if (answer === ERASED_ANSWER) throw new Refusal('answer_erased');
   return jsonAnswer(answer, route.status);
 }
 

@@ -4,6 +4,7 @@ import { readPage } from '../../../platform/paging.js';
 import { columnsOf, filtersOf, sql } from '../../../platform/sql.js';
 import { wordReason } from '../../messages/queries.js';
 import { isActiveOn } from '../../portfolio/mandates/queries.js';
+import { SELLER_IDS } from '../../portfolio/mandates/sellers.js';
 
 const COLUMNS = sql`${columnsOf(reportAnswer, 'r', { except: ['auto', 'recipients', 'sentMessageId'] })}, r.cycle is not null as auto,
   (select coalesce(json_agg(json_build_object(
@@ -44,7 +45,7 @@ export const reportedColumns = ({
   today,
 }) => sql`p.id, p.owner_member_id, p.reference, p.status, p.title, p.type, p.transaction, p.price,
   p.rooms, p.surface_m2, p.address, p.city, p.listed_at,
-  (select jsonb_path_query_array(m.sellers, '$[*].contactId') from mandates m
+  (select ${SELLER_IDS} from mandates m
     where m.property_id = p.id and ${isActiveOn(today)} order by m.number desc nulls last limit 1) as seller_ids`;
 
 export const insertReports = ({ db, agency, now }, reports) =>

@@ -2,6 +2,7 @@ import { mandateAnswer, mandateStatus } from '@linteau/core/mandates.js';
 import { found } from '@linteau/core/refusal.js';
 import { readPage } from '../../../platform/paging.js';
 import { columnsOf, empty, filtersOf, sql } from '../../../platform/sql.js';
+import { namesSeller } from './sellers.js';
 
 const COLUMNS = sql`${columnsOf(mandateAnswer, 'm', { except: ['status', 'ownerMemberId'] })},
   (select owner_member_id from properties where id = m.property_id)`;
@@ -30,7 +31,7 @@ export async function listMandates(ctx) {
   const { items, nextCursor } = await readPage(ctx, {
     select: COLUMNS,
     from: sql`mandates m where agency_id = ${ctx.agency.id} ${filtersOf('m', { propertyId })}
-      ${sellerContactId ? sql`and m.sellers @> ${JSON.stringify([{ contactId: sellerContactId }])}` : empty}
+      ${sellerContactId ? sql`and ${namesSeller(sellerContactId)}` : empty}
       ${status ? sql`and ${STATUS_FILTERS[status](ctx.today)}` : empty}`,
     orderBy: ['coalesce(m.number, 0)', 'm.id'],
     descending: true,
