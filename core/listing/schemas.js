@@ -48,7 +48,7 @@ export const listingAnswer = z.object({
 export const versionQuery = listQuery().extend({ propertyId: id });
 export const versionAnswer = z.object({
   id: z.int(),
-  mandateNumber: z.int(),
+  mandateNumber: z.int().or(z.string()),
   transaction: z.enum(TRANSACTIONS),
   price: z.int(),
   title: z.string(),

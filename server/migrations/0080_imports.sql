@@ -37,7 +37,7 @@ create table import_files (
   foreign key (agency_id, import_id) references imports (agency_id, id) on delete cascade
 );
 
--- A row leaves in the transaction that imports it. One with something to report stays, as settled.
+-- A row leaves in the transaction that imports it. One with something to report stays for a while.
 create table import_rows (
   agency_id uuid not null,
   import_id uuid not null,
@@ -47,7 +47,6 @@ create table import_rows (
   faults json,
   outcome text,
   problems json,
-  settled boolean not null default false,
   primary key (import_id, rank),
   foreign key (agency_id, import_id) references imports (agency_id, id) on delete cascade
 );

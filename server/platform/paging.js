@@ -4,6 +4,7 @@ import { jsonAnswer } from './http/answers.js';
 import { empty, join, raw, sql } from './sql.js';
 
 const SEPARATOR = '\x1f';
+const ITEMS_A_READ = 500;
 
 /**
  * One page of a list, by keyset, so that the last page costs what the first does.
@@ -32,6 +33,16 @@ export async function readPage(
   const items = rows.slice(0, limit);
   for (const item of items) item.pageKey = undefined;
   return { items, nextCursor };
+}
+
+/** Every item of such a list, read a page at a time. */
+export async function* everyItem({ db }, list) {
+  let cursor;
+  do {
+    const page = await readPage({ db, query: { limit: ITEMS_A_READ, cursor } }, { ...list, replan: true });
+    yield* page.items;
+    cursor = page.nextCursor;
+  } while (cursor);
 }
 
 /** The same page as an answer that PostgreSQL has written, which is much quicker. `select` comes from `answerColumnsOf`. */

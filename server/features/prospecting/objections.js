@@ -22,7 +22,7 @@ const allFingerprints = (ctx, person) =>
   [...personalFingerprints(ctx, person), fingerprintOf(ctx, 'postalAddress', person.postalAddress)].filter(Boolean);
 
 /** For each list of fingerprints, whether any is on the agency's list. */
-async function areListed({ db, agency }, lists) {
+export async function areListed({ db, agency }, lists) {
   const rows = await db.all(
     sql`select fingerprint from objections where agency_id = ${agency.id} and fingerprint = any (${lists.flat()})`,
   );

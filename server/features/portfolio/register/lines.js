@@ -1,12 +1,11 @@
 import { hash } from 'node:crypto';
 import { registeredTerms, registerLineAnswer } from '@linteau/core/register.js';
 import { nextNumber } from '../../../platform/counters.js';
-import { readPage } from '../../../platform/paging.js';
+import { everyItem, readPage } from '../../../platform/paging.js';
 import { columnsOf, filtersOf, sql, valuesOf } from '../../../platform/sql.js';
 
 export const LINE_COUNTER = 'registerLine';
 const COLUMNS = columnsOf(registerLineAnswer, 'l');
-const LINES_A_READ = 1000;
 
 const withSortedKeys = (key, value) =>
   value?.constructor === Object
@@ -41,18 +40,11 @@ export async function appendLine(ctx, { act, mandate, number = mandate.number, n
   );
 }
 
-export const listLines = (ctx) =>
-  readPage(ctx, {
-    select: COLUMNS,
-    from: sql`register_lines l where agency_id = ${ctx.agency.id} ${filtersOf('l', { mandateId: ctx.query.mandateId })}`,
-    orderBy: ['l.id'],
-  });
+const linesOf = ({ agency }, mandateId) => ({
+  select: COLUMNS,
+  from: sql`register_lines l where agency_id = ${agency.id} ${filtersOf('l', { mandateId })}`,
+  orderBy: ['l.id'],
+});
 
-export async function* everyLine(ctx) {
-  let cursor;
-  do {
-    const page = await listLines({ ...ctx, query: { limit: LINES_A_READ, cursor } });
-    yield* page.items;
-    cursor = page.nextCursor;
-  } while (cursor);
-}
+export const listLines = (ctx) => readPage(ctx, linesOf(ctx, ctx.query.mandateId));
+export const everyLine = (ctx) => everyItem(ctx, linesOf(ctx));

@@ -5,7 +5,7 @@ import { STOCK_FILE_LIMITS } from './limits.js';
 
 const WANTED = [/^annonces\.csv$/i, /^[^.].*\.(csv|xml)$/i];
 
-function orDamaged(work) {
+export function orDamaged(work) {
   try {
     return work();
   } catch (cause) {

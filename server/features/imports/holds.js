@@ -1,0 +1,48 @@
+import { sql } from '../../platform/sql.js';
+import { reconcileMatches } from '../matching/scoring.js';
+
+const SIDES = {
+  contact: { scored: sql`s.contact_id`, stored: sql`m.contact_id` },
+  property: { scored: sql`p.id`, stored: sql`m.property_id` },
+};
+
+/** Matches these contacts or properties, and marks what it finds as past, so that it is never mailed. */
+export async function matchQuietly(ctx, side, ids) {
+  if (ids.length === 0) return;
+  const { scored, stored } = SIDES[side];
+  const among = sql`and ${stored} = any (${ids})`;
+  await reconcileMatches(
+    ctx,
+    {},
+    {
+      table: sql`matches`,
+      stock: sql`properties`,
+      admits: sql`p.agency_id = ${ctx.agency.id} and ${scored} = any (${ids})`,
+      among,
+    },
+  );
+  await ctx.db.run(
+    sql`update matches m set imported = true where agency_id = ${ctx.agency.id} and created_at = ${ctx.now} ${among}`,
+    { replan: true },
+  );
+}
+
+/** Holds what Linteau would send by itself to, or about, a record of an import that is not released. */
+export const releaseCheck = {
+  reason: 'importUnreleased',
+  words: ['waiting for a manager to release the import', 'en attente de l’activation de l’import par un responsable'],
+  holds: true,
+  async appliesTo({ db, agency }, messages) {
+    const automatic = messages.filter(({ purpose }) => purpose !== 'manual');
+    const heldIn = (table, field) => sql`select r.id from imports i join ${table} r on r.import_id = i.id
+      where i.agency_id = ${agency.id} and i.released_at is null and r.id = any (${automatic.map((message) => message[field] ?? null)})`;
+    const rows =
+      automatic.length > 0
+        ? await db.all(sql`${heldIn(sql`contacts`, 'contactId')} union all ${heldIn(sql`properties`, 'propertyId')}`)
+        : [];
+    const held = new Set(rows.map(({ id }) => id));
+    return messages.map(
+      ({ purpose, contactId, propertyId }) => purpose !== 'manual' && (held.has(contactId) || held.has(propertyId)),
+    );
+  },
+};
