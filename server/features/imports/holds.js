@@ -46,3 +46,11 @@ export const releaseCheck = {
     );
   },
 };
+
+export async function oldestUnreleased({ db, agency, member }) {
+  const waiting =
+    member.role === 'manager' &&
+    (await db.one(sql`select id from imports where agency_id = ${agency.id}
+      and released_at is null and state in ('done', 'failed') and imported + merged > 0 order by created_at limit 1`));
+  return { unreleasedImportId: waiting?.id };
+}

@@ -9,7 +9,7 @@ import {
   importSummary,
   importUpload,
 } from '@linteau/core/imports.js';
-import { releaseCheck } from './holds.js';
+import { oldestUnreleased, releaseCheck } from './holds.js';
 import { photoQueue } from './photos.js';
 import { describeImport, listImports } from './queries.js';
 import { listRows, rejectedRowsCsv } from './report.js';
@@ -98,5 +98,6 @@ export default {
   queues: [importQueue, photoQueue],
   daily: [forgetOldRows],
   sendChecks: [releaseCheck],
+  today: [{ fields: { unreleasedImportId: id.optional() }, read: oldestUnreleased }],
   erasure: [scrubRows],
 };

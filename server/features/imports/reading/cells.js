@@ -69,8 +69,9 @@ function moment(text, agency, column) {
 function json(text) {
   try {
     return JSON.parse(text);
-  } catch {
-    return new Fault('malformed');
+  } catch (error) {
+    if (error instanceof SyntaxError) return new Fault('malformed');
+    throw error;
   }
 }
 
