@@ -1,1 +1,136 @@
-export default {};
+export default {
+  imports: {
+    title: ['Imports', 'Imports'],
+    hint: ['From your former software', 'Depuis votre ancien logiciel'],
+    one: ['Import', 'Import'],
+    new: ['New import', 'Nouvel import'],
+    newShort: ['New', 'Nouveau'],
+    empty: ['Bring your files with you', 'Reprenez vos fichiers'],
+    emptyHint: [
+      'Export your contacts and your stock from your former software, and import them here. No client is written to.',
+      'Exportez vos contacts et vos biens depuis votre ancien logiciel, puis importez-les ici. Aucun client n’est sollicité.',
+    ],
+    steps: {
+      file: ['Choose the file', 'Choisir le fichier'],
+      columns: ['Check the columns', 'Vérifier les colonnes'],
+      preview: ['Preview, then import', 'Contrôler, puis importer'],
+      result: ['Result', 'Résultat'],
+      release: ['Release the records', 'Activer les fiches'],
+    },
+    about: {
+      contacts: [
+        'One row for each buyer or seller, with their search and their consents.',
+        'Une ligne par acquéreur ou vendeur, avec sa recherche et ses consentements.',
+      ],
+      properties: [
+        'One row for each property, with its seller and its running mandate.',
+        'Une ligne par bien, avec son vendeur et son mandat en cours.',
+      ],
+    },
+    formats: {
+      contacts: ['CSV or Excel · up to {{megabytes}} MB', 'CSV ou Excel · {{megabytes}} Mo au plus'],
+      properties: [
+        'CSV, Excel, Poliris or Kyero · up to {{megabytes}} MB',
+        'CSV, Excel, Poliris ou Kyero · {{megabytes}} Mo au plus',
+      ],
+    },
+    pick: ['Choose a file', 'Choisir un fichier'],
+    promise: [
+      'Imported records send no message and publish no ad until you release them.',
+      'Les fiches importées n’envoient aucun message et ne diffusent aucune annonce tant que vous ne les activez pas.',
+    ],
+    rowCount_one: ['{{count}} row', '{{count}} ligne'],
+    rowCount_other: ['{{count, number}} rows', '{{count, number}} lignes'],
+    added_one: ['{{count}} record added', '{{count}} fiche ajoutée'],
+    added_other: ['{{count, number}} records added', '{{count, number}} fiches ajoutées'],
+    columnsUsed_one: ['{{count}} column of {{total}} is used.', '{{count}} colonne reprise sur {{total}}.'],
+    columnsUsed_other: ['{{count}} columns of {{total}} are used.', '{{count}} colonnes reprises sur {{total}}.'],
+    column: ['Column {{number}}', 'Colonne {{number}}'],
+    allColumns: ['Show all {{total}} columns', 'Voir les {{total}} colonnes'],
+    ignored: ['Ignored', 'Ignorée'],
+    missing: ['Tap the column that holds: {{fields}}.', 'Touchez la colonne qui contient : {{fields}}.'],
+    months_one: ['{{count}} month', '{{count}} mois'],
+    months_other: ['{{count}} months', '{{count}} mois'],
+    unknownLength: ['Not known', 'Inconnue'],
+    states: {
+      checking: ['Checking', 'Contrôle en cours'],
+      ready: ['To import', 'À importer'],
+      importing: ['Importing', 'Import en cours'],
+      unreleased: ['To release', 'À activer'],
+      done: ['Done', 'Terminé'],
+      failed: ['Failed', 'Échec'],
+    },
+    progress: {
+      checking: [
+        '{{done, number}} of {{total, number}} rows checked',
+        'Lignes contrôlées : {{done, number}} sur {{total, number}}',
+      ],
+      importing: [
+        '{{done, number}} of {{total, number}} rows done. You can leave this screen.',
+        'Lignes traitées : {{done, number}} sur {{total, number}}. Vous pouvez quitter cet écran.',
+      ],
+      photos: [
+        'Photos fetched: {{done, number}} of {{total, number}}',
+        'Photos récupérées : {{done, number}} sur {{total, number}}',
+      ],
+    },
+    photosFailed_one: ['{{count}} photo could not be fetched.', '{{count}} photo n’a pas pu être récupérée.'],
+    photosFailed_other: ['{{count}} photos could not be fetched.', '{{count}} photos n’ont pas pu être récupérées.'],
+    outcomes: { imported: ['New', 'Nouveaux'], merged: ['Duplicates', 'Doublons'], rejected: ['Rejected', 'Rejets'] },
+    previewHint: [
+      'Nothing is imported yet. Tap a figure for details.',
+      'Rien n’est encore importé. Touchez un chiffre pour le détail.',
+    ],
+    downloadRejected: ['Download the rejected rows', 'Télécharger les lignes rejetées'],
+    rejectedFile: ['Rejected rows', 'Lignes rejetées'],
+    rows: ['Rows to look at', 'Lignes à examiner'],
+    remarks: ['Remarks', 'Remarques'],
+    line: ['Line {{line}}', 'Ligne {{line}}'],
+    alreadyKnown: ['Already known, so no second record is made.', 'Fiche déjà connue : aucun doublon n’est créé.'],
+    noRows: ['Nothing to report', 'Rien à signaler'],
+    noRowsHint: [
+      'Only rows that call for a remark are listed, for {{keptDays}} days.',
+      'Seules les lignes qui appellent une remarque figurent ici, pendant {{keptDays}} jours.',
+    ],
+    commit: {
+      title: ['Import this file?', 'Importer ce fichier ?'],
+      text: [
+        'New: {{imported, number}}. Duplicates: {{merged, number}}. Rejected: {{rejected, number}}. An import cannot be undone.',
+        'Nouveaux : {{imported, number}}. Doublons : {{merged, number}}. Rejets : {{rejected, number}}. Un import ne peut pas être annulé.',
+      ],
+      action: ['Start the import', 'Lancer l’import'],
+    },
+    release: {
+      title: ['Release these records?', 'Activer ces fiches ?'],
+      text: [
+        'Available properties are advertised, and alerts, follow-ups and reports start from now. Nobody is written to about the past.',
+        'Les biens disponibles sont diffusés. Alertes, relances et comptes rendus démarrent à partir de maintenant : personne n’est sollicité sur le passé.',
+      ],
+      action: ['Release', 'Activer'],
+    },
+    discard: {
+      title: ['Discard this import?', 'Abandonner cet import ?'],
+      text: ['The file’s rows are deleted from the server.', 'Les lignes du fichier sont supprimées du serveur.'],
+      action: ['Discard', 'Abandonner'],
+    },
+    releasedOn: ['Released on {{moment}}.', 'Fiches activées le {{moment}}.'],
+    unreleased: [
+      'An import waits for your release. Until then its records send and publish nothing.',
+      'Un import attend votre activation. D’ici là, ses fiches n’envoient et ne diffusent rien.',
+    ],
+    seeResult: ['See the result', 'Voir le résultat'],
+    fromFile: ['Imported from a file', 'Fiche importée'],
+    formerReference: ['Former reference: {{formerReference}}', 'Ancienne référence : {{formerReference}}'],
+  },
+  exports: {
+    title: ['Exports', 'Exports'],
+    hint: ['A list, or the whole agency', 'Une liste, ou toute l’agence'],
+    agency: ['The whole agency', 'Toute l’agence'],
+    agencyText: [
+      'Your records, their history, the register and the photos, in one zip. It can be large, so your browser downloads it.',
+      'Vos fiches, leur historique, le registre et les photos, dans un seul zip. Il peut être volumineux : votre navigateur le télécharge.',
+    ],
+    download: ['Download the archive', 'Télécharger l’archive'],
+    lists: ['One list, for Excel', 'Une liste, pour Excel'],
+  },
+};

@@ -15,7 +15,7 @@ class Fault {
   }
 }
 
-const NOTHING = /^(-+|–|\?|n\/a|#n\/a|n\.?c\.?|null|non renseigné)$/i;
+const NOTHING = /^([-–?.*`_=]+|n\/a|#n\/a|n\.?c\.?|null|non renseigné)$/i;
 const YES = /^(oui|o|yes|y|true|vrai|1|x|ok)$/i;
 const NO = /^(non|n|no|false|faux|0)$/i;
 // A spreadsheet stores 5% as 0.05.
