@@ -271,3 +271,20 @@ test('an old e-mail’s unsubscribe link works after a merge, and after an erasu
   await erase(manager, kept);
   assert.match(String(await world.stranger.post(pathname, {})), /désinscription est enregistrée/);
 });
+
+test('a seller can be erased once the home is sold, and their reports and mandate still open', async () => {
+  const manager = await newManager();
+  const seller = await addSeller(manager, { email: 'vendu@example.org', consentEmail: true });
+  const { id: propertyId } = await addAvailableFlat(manager, {}, { sellerContactId: seller.id, endDate: '2027-04-15' });
+  await manager.post('/seller-reports', { propertyId });
+  await manager.patch(`/properties/${propertyId}`, { status: 'sold' });
+  await erase(manager, seller);
+  await manager.patch(`/properties/${propertyId}`, { status: 'available' });
+  world.advance(20, 'day');
+  await world.runDaily();
+
+  assertHas((await manager.list('/seller-reports')).at(-1).recipients[0], { name: 'Contact effacé', messageId: null });
+  assertHas((await manager.list('/tasks'))[0], { propertyId, contactId: null });
+  assert.equal((await manager.list('/mandates'))[0].sellers[0].name, seller.name);
+  assert.deepEqual(await manager.list('/messages'), []);
+});

@@ -52,10 +52,16 @@ async function eraseHoldings(ctx, person) {
     .filter((id) => id?.includes('-'));
 }
 
-async function keepFingerprints(ctx, contact, { details: { emails, phones } }) {
-  const ways = [contact, ...emails.map((email) => ({ email })), ...phones.map((phone) => ({ phone }))];
-  for (const way of ways) await addObjections(ctx, way, { hints: false });
-  return [...new Set(ways.flatMap((way) => personalFingerprints(ctx, way)))];
+/** The contact as it is, then with each other e-mail or number of theirs. */
+function guisesOf(contact, { details: { emails, phones } }) {
+  const withEach = (field, values) =>
+    values.filter((value) => value !== contact[field]).map((value) => ({ ...contact, [field]: value }));
+  return [contact, ...withEach('email', emails), ...withEach('phone', phones)];
+}
+
+async function keepFingerprints(ctx, guises) {
+  for (const guise of guises) await addObjections(ctx, guise, { hints: false });
+  return [...new Set(guises.flatMap((guise) => personalFingerprints(ctx, guise)))];
 }
 
 export async function erasePerson(ctx, id) {
@@ -67,7 +73,8 @@ export async function erasePerson(ctx, id) {
   const { obstacle, kept } = await weighErasure(ctx, contact);
   if (obstacle) throw new Refusal(obstacle);
 
-  for (const step of ctx.offered('erasure')) await step(ctx, contact);
+  const guises = guisesOf(contact, person);
+  for (const step of ctx.offered('erasure')) for (const guise of guises) await step(ctx, guise);
   await callOffPlans(ctx, contact);
   // An agency that answered a viewing request has the request's note in its stored answer.
   const holders = await db.all(sql`select holder_id as id from viewing_requests where contact_id = ${contact.id}`);
@@ -76,7 +83,7 @@ export async function erasePerson(ctx, id) {
   await eraseAnswers(ctx, { agencyIds: [agency, ...holders].map((holder) => holder.id), recordIds });
   await eraseMentions(ctx, person);
 
-  const fingerprints = await keepFingerprints(ctx, contact, person);
+  const fingerprints = await keepFingerprints(ctx, guises);
   const receipt = {
     id: contact.id,
     agencyId: agency.id,

@@ -8,8 +8,8 @@ import {
   RecordList,
   Screen,
   SearchBox,
-  Segmented,
   Sheet,
+  Tabs,
   useOverlay,
 } from '../../components/index.js';
 import { useWords } from '../../i18n/useWords.js';
@@ -77,22 +77,16 @@ function Erasures({ q }) {
 
 export default function PrivacyScreen({ navigation }) {
   const { t } = useWords();
-  const [{ part, q }, setView] = useState({ part: 'toReview' });
+  const [part, setPart] = useState('toReview');
+  const [q, setQ] = useState();
   const options = ['toReview', 'erasures'].map((value) => ({ value, label: t(`privacy.${value}`) }));
   return (
     <Screen
       title={t('privacy.title')}
       tools={
         <>
-          <Segmented
-            label={t('privacy.title')}
-            options={options}
-            value={part}
-            onChange={(value) => setView({ part: value })}
-          />
-          {part === 'erasures' ? (
-            <SearchBox placeholder={t('privacy.search')} onSearch={(typed) => setView({ part, q: typed })} />
-          ) : null}
+          <Tabs options={options} value={part} onChange={setPart} />
+          {part === 'erasures' ? <SearchBox placeholder={t('privacy.search')} onSearch={setQ} /> : null}
         </>
       }
     >
