@@ -208,6 +208,8 @@ test('a merged seller’s mandates and reports follow, and the register stays in
     [[kept.id, null]],
   );
   assert.deepEqual(await registerFaults(world.services), []);
+  assert.doesNotMatch(String(await manager.get('/exports/list.csv?list=contacts')), /effacé/);
+  assert.ok(String(await manager.get('/exports/list.csv?list=properties')).includes(kept.email));
   await assertRefused(erase(manager.attempt, kept), 409, 'erasure_running_mandate');
   await assertInvalid(merge(manager.attempt, kept, first), 'duplicateContactId');
 });

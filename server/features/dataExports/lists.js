@@ -3,7 +3,7 @@ import { IMPORT_FIELDS } from '@linteau/core/imports.js';
 import { fieldName } from '@linteau/core/language.js';
 import { csvStream } from '../../platform/downloads.js';
 import { everyItem } from '../../platform/paging.js';
-import { objectOf, raw, sql } from '../../platform/sql.js';
+import { empty, objectOf, raw, sql } from '../../platform/sql.js';
 import { cellOf } from '../imports/spelling.js';
 
 // Each list reads its table as `t`. A later column takes the place of an earlier one of the same name.
@@ -20,6 +20,7 @@ const except = (fields, ...left) => fields.filter((field) => !left.includes(fiel
 const LISTS = {
   contacts: {
     fields: except(IMPORT_FIELDS.contacts, 'firstName', 'otherPhone', 'postcode', 'city'),
+    among: sql`and t.retired_at is null`,
     orderBy: ['t.sort_name', 't.id'],
     select: () => sql`${member('owner_member_id')},
       array(select ${SEARCH} from criteria s where contact_id = t.id order by created_at, id) as searches`,
@@ -39,7 +40,8 @@ const LISTS = {
       (select json_build_object('mandateNumber', ${mandateNumber('m')}, 'mandateKind', m.kind, 'startDate', m.start_date,
           'endDate', m.end_date, 'feePct', m.fee_pct, 'feePayer', m.fee_payer,
           'sellerName', c.name, 'sellerEmail', c.email, 'sellerPhone', c.phone, 'sellerAddress', c.postal_address)
-        from mandates m left join contacts c on c.id = m.seller_contact_id
+        from mandates m join contacts c on c.retired_at is null
+          and c.id = (select coalesce(merged_into, id) from contacts where id = m.seller_contact_id)
         where m.property_id = t.id and m.cancelled_at is null
         order by ${today}::date between m.start_date and m.end_date desc, m.number desc nulls last limit 1) as mandate`,
     // Only a pin is the agency's own: any other position is found again from the address.
@@ -177,12 +179,12 @@ const LISTS = {
 /** One of the agency's lists as a stream of CSV, in the caller's language. Contacts and properties can be imported again. */
 export function listCsv(ctx, name) {
   const { agency, language } = ctx;
-  const { fields, groups, select, flatten, orderBy = ['t.id'] } = LISTS[name];
+  const { fields, groups, select, flatten, among = empty, orderBy = ['t.id'] } = LISTS[name];
   const spelling = { language, timeZone: agency.timeZone, groups };
   async function* rows() {
     const list = {
       select: sql`t.*, ${select(ctx)}`,
-      from: sql`${raw(name)} t where t.agency_id = ${agency.id}`,
+      from: sql`${raw(name)} t where t.agency_id = ${agency.id} ${among}`,
       orderBy,
     };
     for await (const stored of everyItem(ctx, list)) {

@@ -9,14 +9,12 @@ import { addObjections } from '../prospecting/objections.js';
 import { HOLDINGS } from './holdings.js';
 import { holdContacts, retireContact } from './shells.js';
 
-const progressOf = (alias) => raw(`case ${alias}.state when 'new' then 0 when 'sent' then 1 else 2 end`);
-
 /** Of two matches with one property, the one that went further stays. */
 async function settleMatches({ db }, kept, duplicate) {
   for (const table of ['matches', 'shared_matches'].map(raw)) {
-    await db.run(sql`delete from ${table} where id in (
-      select case when ${progressOf('theirs')} > ${progressOf('ours')} then ours.id else theirs.id end
-      from ${table} ours join ${table} theirs using (property_id) where ours.contact_id = ${kept.id} and theirs.contact_id = ${duplicate.id})`);
+    await db.run(sql`delete from ${table} where id = any (array(
+      select (array_agg(id order by state <> 'new', state <> 'sent', contact_id = ${kept.id}))[1]
+      from ${table} where contact_id in (${kept.id}, ${duplicate.id}) group by property_id having count(*) > 1))`);
   }
 }
 
