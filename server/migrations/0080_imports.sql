@@ -52,6 +52,16 @@ create table import_rows (
 );
 create index on import_rows (import_id, outcome, rank) where outcome is not null;
 
+-- The photos that came inside a zip, by their path, until the properties that name them have taken them.
+create table import_pictures (
+  agency_id uuid not null,
+  import_id uuid not null,
+  name text not null,
+  bytes bytea not null,
+  primary key (import_id, name),
+  foreign key (agency_id, import_id) references imports (agency_id, id) on delete cascade
+);
+
 create table import_photos (
   id uuid primary key default gen_random_uuid(),
   agency_id uuid not null,

@@ -1,7 +1,9 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { unzipSync } from 'fflate';
+import sharp from 'sharp';
 import { EXPORTED_LISTS } from '@linteau/core/imports.js';
+import { fileForm } from '../../dev/backend/client.js';
 import { assertHas, assertRefused } from '../support/assertions.js';
 import { furnishedAgency } from '../support/furnishedAgency.js';
 import { importFile } from '../support/imports.js';
@@ -64,6 +66,22 @@ for (const language of ['fr', 'en']) {
     );
   });
 }
+
+test('photos travel inside the archive', async () => {
+  const [leaver, arriver] = [await world.newManager(), await world.newManager()];
+  const photoKeys = [];
+  for (const width of [8, 16]) {
+    const jpeg = await sharp({ create: { width, height: 8, channels: 3, background: 'red' } })
+      .jpeg()
+      .toBuffer();
+    photoKeys.push((await leaver.post('/media', fileForm(jpeg))).key);
+  }
+  await addFlat(leaver, { photoKeys });
+  await run(arriver, 'properties', await leaver.get('/exports/agency.zip'));
+  const [flat] = await arriver.list('/properties');
+  const widthOf = async (key) => (await sharp(await arriver.get(`/media/${key}`)).metadata()).width;
+  assert.deepEqual(await Promise.all(flat.photoKeys.map(widthOf)), [8, 16]);
+});
 
 test('a link gives every list, record and photo, once, and no secret', async () => {
   const manager = await furnishedAgency(world);

@@ -159,6 +159,16 @@ test('imported records publish and send nothing until released, and nothing abou
   assertHas(await run(manager, 'properties', STOCK), { imported: 0, merged: 2 });
 });
 
+test('buyers with no date of last contact are not followed up a month later', async () => {
+  const manager = await world.newManager();
+  const { id } = await run(manager, 'contacts', 'Nom;E-mail;Accord e-mail\nAnne Roy;anne@example.org;oui');
+  assertHas(await manager.get('/today'), { unreleasedImportId: id });
+  await manager.post(`/imports/${id}/release`);
+  world.advance(35, 'day');
+  await world.runDaily();
+  assert.deepEqual(await world.db.all(sql`select id from messages where agency_id = ${manager.agency.id}`), []);
+});
+
 test('an imported mandate keeps its number, and leaves the register alone', async () => {
   const manager = await world.newManager();
   await run(manager, 'properties', STOCK);

@@ -6,7 +6,7 @@ import { raw, sql } from '../../platform/sql.js';
 import { getAgency } from '../accounts/agencies.js';
 import { readPhoto } from '../portfolio/photos/service.js';
 import { registerCsv } from '../portfolio/register/exports.js';
-import { listCsv } from './lists.js';
+import { listCsv, photoPathOf } from './lists.js';
 
 /** The agency's own records. No table of credentials, and nothing that a partner shares, is among them. */
 const TABLES = [
@@ -55,7 +55,7 @@ export async function agencyArchive(ctx) {
   add('records/agency.json', () => streamOf(contentOf(async () => jsonOf(await getAgency(ctx)))));
   for (const table of TABLES) add(`records/${table}.jsonl`, () => streamOf(jsonLines(ctx, table)));
   for (const { key } of photos)
-    add(`photos/${key}.jpg`, () => streamOf(contentOf(() => readPhoto(ctx, key, 'full'))), { compress: false });
+    add(photoPathOf(key), () => streamOf(contentOf(() => readPhoto(ctx, key, 'full'))), { compress: false });
   zip.end();
   return download(`linteau-${ctx.today}.zip`, 'application/zip', zip.outputStream);
 }

@@ -17,6 +17,9 @@ const SEARCH = objectOf(criteriaInput.omit({ id: true }), 's');
 const mandateNumber = (alias) => raw(`coalesce(${alias}.number::text, ${alias}.former_number)`);
 const except = (fields, ...left) => fields.filter((field) => !left.includes(field));
 
+/** Where a photo is in the agency's archive. */
+export const photoPathOf = (key) => `photos/${key}.jpg`;
+
 const LISTS = {
   contacts: {
     fields: except(IMPORT_FIELDS.contacts, 'firstName', 'otherPhone', 'postcode', 'city'),
@@ -34,7 +37,7 @@ const LISTS = {
     }),
   },
   properties: {
-    fields: except(IMPORT_FIELDS.properties, 'postcode', 'city', 'sellerFirstName', 'photoUrls'),
+    fields: except(IMPORT_FIELDS.properties, 'postcode', 'city', 'sellerFirstName', 'sellerNotes'),
     orderBy: ['t.reference'],
     select: ({ today }) => sql`${member('owner_member_id')},
       (select json_build_object('mandateNumber', ${mandateNumber('m')}, 'mandateKind', m.kind, 'startDate', m.start_date,
@@ -45,7 +48,11 @@ const LISTS = {
         where m.property_id = t.id and m.cancelled_at is null
         order by ${today}::date between m.start_date and m.end_date desc, m.number desc nulls last limit 1) as mandate`,
     // Only a pin is the agency's own: any other position is found again from the address.
-    flatten: ({ mandate, precision }) => ({ ...mandate, ...(precision !== 'pin' && { lat: null, lng: null }) }),
+    flatten: ({ mandate, precision, photoKeys }) => ({
+      ...mandate,
+      photoUrls: photoKeys.map(photoPathOf),
+      ...(precision !== 'pin' && { lat: null, lng: null }),
+    }),
   },
   mandates: {
     fields: [

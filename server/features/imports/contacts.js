@@ -107,8 +107,9 @@ async function insertPeople(ctx, job, people) {
     })),
   );
   await insertAll(ctx, 'consent_log', proofs);
+  // With no date of last contact, a silence may be of any age: following all of them up in 30 days would be a mass mailing.
   const silences = contacts
-    .filter(({ inactive }) => inactive)
+    .filter((contact, index) => contact.inactive || (isBuyer(contact) && !people[index].lastActivityAt))
     .map(({ id, lastActivityAt }) => ({
       contactId: id,
       agencyId: agency.id,

@@ -14,11 +14,12 @@ const MAX_ATTEMPTS = 3;
 const RETRY_MINUTES = 5;
 const LASTING_ERRORS = ['private_host', 'too_large', 'too_many_redirects', 'bad_protocol', 'ERR_INVALID_URL'];
 
-/** `{photo}`, or `{mayPass}` for a failure. */
-async function fetchPhoto({ gateways }, agencyId, url) {
-  const { status, body, code } = await gateways.http
-    .request({ url, maxBytes: PHOTO_LIMITS.megabytes * MEGABYTE })
-    .catch((error) => error);
+/** `{photo}`, or `{mayPass}` for a failure. `url` may also be a path in the imported zip. */
+async function fetchPhoto({ db, gateways }, { agencyId, importId }, url) {
+  const { status, body, code } =
+    (await db.one(
+      sql`select 200 as status, bytes as body from import_pictures where import_id = ${importId} and name = ${url}`,
+    )) ?? (await gateways.http.request({ url, maxBytes: PHOTO_LIMITS.megabytes * MEGABYTE }).catch((error) => error));
   if (status !== 200) return { mayPass: status ? status === 429 || status >= 500 : !LASTING_ERRORS.includes(code) };
   try {
     return { photo: await storePhoto({ gateways, agency: { id: agencyId } }, body) };
@@ -31,7 +32,7 @@ async function fetchPhoto({ gateways }, agencyId, url) {
 async function fetchAlbum(services, { id, agencyId, importId, propertyId, urls, attempts }) {
   const [photos, again] = [[], []];
   for (const url of urls) {
-    const { photo, mayPass } = await fetchPhoto(services, agencyId, url);
+    const { photo, mayPass } = await fetchPhoto(services, { agencyId, importId }, url);
     if (photo) photos.push(photo);
     else if (mayPass && attempts < MAX_ATTEMPTS) again.push(url);
   }

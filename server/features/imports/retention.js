@@ -9,6 +9,8 @@ const SUBSCRIBER_DIGITS = 9;
 /** Deletes the imports that were never committed, and the reported rows of the others, once their days are up. */
 export async function forgetOldRows({ db, agency, now }) {
   const isOld = sql`agency_id = ${agency.id} and created_at < ${later(now, -IMPORT_LIMITS.keptDays, 'day')}`;
+  await db.run(sql`delete from import_pictures where import_id in (select id from imports i where agency_id = ${agency.id}
+    and state in ('done', 'failed') and not exists (select from import_photos where import_id = i.id))`);
   await db.run(sql`delete from imports where ${isOld} and state in ('checking', 'ready')`);
   await db.run(
     sql`delete from import_rows where import_id in (select id from imports where ${isOld} and state <> 'importing')`,

@@ -9,7 +9,7 @@ import { MEGABYTE } from '../../platform/http/input.js';
 import { sql, valuesOf } from '../../platform/sql.js';
 import { TableError } from '../../platform/tables.js';
 import { writeImport } from './queries.js';
-import { CHUNK_BYTES, fileOfBytes, isLight, shapeOf, tablesOf } from './reading/files.js';
+import { CHUNK_BYTES, fileOfBytes, isLight, picturesIn, shapeOf, tablesOf } from './reading/files.js';
 import { guessFields, HEADER_TESTS } from './reading/headings.js';
 
 const LONGEST_HEADING = 200;
@@ -47,6 +47,12 @@ async function stageTable(ctx, job, table, isHeader) {
 
 async function stageFile(ctx, job, file) {
   const tables = await tablesOf(file, job.kind);
+  if (job.kind === 'properties' && file.shape === 'zip') {
+    for (const picture of picturesIn(await file.read()))
+      await ctx.db.run(
+        sql`insert into import_pictures ${valuesOf({ agencyId: ctx.agency.id, importId: job.id, ...picture })} on conflict do nothing`,
+      );
+  }
   for (const isHeader of HEADER_TESTS) {
     for (const table of tables) {
       try {

@@ -28,10 +28,10 @@ export default {
       ],
     },
     formats: {
-      contacts: ['CSV or Excel · up to {{megabytes}} MB', 'CSV ou Excel · {{megabytes}} Mo au plus'],
+      contacts: ['CSV or Excel\nUp to {{megabytes}} MB', 'CSV ou Excel\n{{megabytes}} Mo au plus'],
       properties: [
-        'CSV, Excel, Poliris or Kyero · up to {{megabytes}} MB',
-        'CSV, Excel, Poliris ou Kyero · {{megabytes}} Mo au plus',
+        'CSV, Excel, Poliris or Kyero\nUp to {{megabytes}} MB',
+        'CSV, Excel, Poliris ou Kyero\n{{megabytes}} Mo au plus',
       ],
     },
     pick: ['Choose a file', 'Choisir un fichier'],

@@ -41,6 +41,7 @@ function ImportPage({ job, refetch, navigation }) {
       title: t(`imports.${step}.title`),
       text: t(`imports.${step}.text`, job),
       confirm: t(`imports.${step}.action`),
+      tone: step === 'discard' ? 'red' : 'navy',
     });
 
   const step = isCommitted(job) ? awaitsRelease(job) && 'release' : 'commit';

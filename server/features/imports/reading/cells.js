@@ -126,7 +126,11 @@ const READERS = {
   rooms: (text) => text.replace(/^[tf](?=\d)| ?(pièces?|rooms?)$/gi, ''),
   feePct: percentage,
   energyCostYears: (text) => text.match(/\d{4}/g) ?? new Fault('not_a_year'),
-  photoUrls: (text) => text.split(/[\s,;|](?=https?:)/i).map((url) => url.trim().replace(/[,;|]$/, '')),
+  photoUrls: (text) =>
+    text
+      .split(/(?<=\.(?:jpe?g|png|webp))[\s,;|]+|[\s,;|](?=https?:)/i)
+      .filter(Boolean)
+      .map((url) => url.trim().replace(/[,;|]$/, '')),
 };
 
 /**

@@ -21,6 +21,7 @@ const SIGNATURES = {
   RTF: '{\\rtf',
   vCard: 'BEGIN:VCARD',
 };
+const PICTURE = /^(?!xl\/|__MACOSX)\P{Cc}{1,200}\.(jpe?g|png|webp)$/iu;
 const OLD_OFFICE = '\xd0\xcf\x11\xe0';
 
 const startsWith = (bytes, signature) => bytes.toString('latin1', 0, signature.length) === signature;
@@ -93,6 +94,12 @@ async function tablesOfZip(bytes, kind) {
   const inner = member && orDamaged(() => member.getData());
   if (!inner || shapeOf(inner, kind) === 'zip') throw notATable('zip');
   return tablesOf(fileOfBytes(inner, kind), kind);
+}
+
+/** `{name, bytes}` of each photo in a zip. */
+export function* picturesIn(bytes) {
+  for (const member of openZip(bytes).members.filter(({ entryName }) => PICTURE.test(entryName)))
+    yield { name: member.entryName, bytes: orDamaged(() => member.getData()) };
 }
 
 export const fileOfBytes = (bytes, kind) => ({
