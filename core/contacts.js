@@ -18,6 +18,8 @@ const detailFields = {
   notes: optional(paragraph(10_000)),
 };
 
+const NO_DETAILS = blanks(detailFields);
+
 const contactFields = {
   ...essentialFields,
   ...detailFields,
@@ -65,8 +67,8 @@ export function newContact({ consentSource: source, ...input }, { member, now })
   // A day's grace, since a phone's clock may run ahead of the server's.
   if (input.lastActivityAt > later(now, 1, 'day')) throw invalid({ lastActivityAt: 'in_the_future' });
   const contact = {
-    ...blanks(detailFields),
     agencyId: member.agencyId,
+    ...NO_DETAILS,
     ownerMemberId: member.id,
     consentEmail: false,
     consentSms: false,

@@ -2,11 +2,13 @@ import { formatPhone } from './format.js';
 import { fold } from './text.js';
 
 const digitsOf = (text) => text.replace(/\D/g, '');
+const nationalDigits = (phone) =>
+  phone.startsWith('+33') ? `0${phone.slice(3)}` : digitsOf(formatPhone(phone, { national: true }));
 const foldAll = (parts) => fold(parts.filter(Boolean).join(' '));
 
 /** What a search looks through. A phone is there in both forms, to be found however it is typed. */
 export const contactSearchText = ({ name, email, phone }) =>
-  foldAll([name, email, phone, phone && digitsOf(formatPhone(phone, { national: true }))]);
+  foldAll([name, email, phone, phone && nationalDigits(phone)]);
 
 export const propertySearchText = ({ reference, title, address, postcode, city }) =>
   foldAll([reference, title, address, postcode, city]);

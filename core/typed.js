@@ -22,8 +22,13 @@ export function readNumber(typed, { whole }) {
 // The overseas departments are dialled like the mainland, but have calling codes of their own.
 const DIALLING_REGIONS = ['FR', 'RE', 'GP', 'MQ', 'GF'];
 
+// Most numbers of a large file are these, which no overseas department shares, and the library is slow to say so.
+const MAINLAND = /^(?:0|\+33)?((?:[134]\d|2[0-57-9]|5[1-8]|6[0-24-8]|7[3-8])\d{7})$/;
+
 /** A phone number as people type it, in E.164, or null. */
 export function readPhone(typed) {
+  const mainland = MAINLAND.exec(typed.replace(/[ .]/g, ''));
+  if (mainland) return `+33${mainland[1]}`;
   const parse = (defaultCountry) => parsePhoneNumberFromString(typed.trim(), { defaultCountry, extract: false });
   for (const region of DIALLING_REGIONS) {
     const number = parse(region);

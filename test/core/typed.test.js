@@ -49,3 +49,10 @@ test('a phone number reads the same however it is written, and as it is shown', 
     null,
   ]);
 });
+
+test('a French number reads the same with hyphens, which only the library takes', () => {
+  for (let start = 100; start < 1000; start += 1) {
+    for (const prefix of ['', '0', '+33'])
+      assert.equal(readPhone(`${prefix}${start} 123456`), readPhone(`${prefix}${start}-123456`));
+  }
+});

@@ -1,3 +1,4 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import { ROW_OUTCOMES } from '@linteau/core/imports.js';
 import { fold } from '@linteau/core/text.js';
 import { sql } from '../../platform/sql.js';
@@ -12,6 +13,7 @@ export const IMPORTERS = {
   properties: { ...propertyImporter, read: readProperty },
 };
 const LONGEST_TOWN = 200;
+const ROWS_A_TURN = 10;
 
 const isEmpty = (object) => Object.keys(object).length === 0;
 
@@ -46,7 +48,7 @@ async function readRow({ rank, cells, faults }, readCells, setting) {
   if (!isEmpty(problems)) return rejected(problems);
   try {
     const record = await IMPORTERS[setting.job.kind].read(values, setting);
-    return { ...record, rank, remarks: { ...faults?.fields, ...record.remarks } };
+    return { rank, ...record, remarks: { ...faults?.fields, ...record.remarks } };
   } catch (error) {
     if (!error.problems) throw error;
     return rejected(error.problems);
@@ -63,7 +65,10 @@ export async function readBatch({ db }, setting, after) {
   );
   const readCells = cellReader(job.columns, agency);
   const rows = [];
-  for (const row of stored) rows.push(await readRow(row, readCells, setting));
+  for (const row of stored) {
+    if (row.rank % ROWS_A_TURN === 0) await nextTurn();
+    rows.push(await readRow(row, readCells, setting));
+  }
   return rows;
 }
 

@@ -55,7 +55,7 @@ async function storedLookalikes({ db, agency }, people) {
 /** Makes each row's `person` the one that it stands for, who may be a contact or an earlier row's, and says if `isKnown`. */
 export async function identifyPeople(ctx, rows, { directory }) {
   const people = rows.map(({ person }) => person);
-  for (const stored of await storedLookalikes(ctx, people)) directory.add({ ...stored, stored });
+  for (const stored of await storedLookalikes(ctx, people)) directory.add({ stored, ...stored });
   for (const row of rows) {
     const known = directory.find(row.person);
     if (known)
@@ -64,8 +64,9 @@ export async function identifyPeople(ctx, rows, { directory }) {
   }
 }
 
-function draftOf({ consentCallsAt, ...person }, { member, now, job, cutoffs }) {
-  const contact = newContact({ ...person, consentSource: 'import' }, { member, now });
+function draftOf(person, { member, now, job, cutoffs }) {
+  const { consentCallsAt } = person;
+  const contact = newContact({ consentSource: 'import', ...person }, { member, now });
   if (contact.consentCalls && consentCallsAt) {
     // An import must not renew a consent that lapses.
     contact.consentCalls = consentCallsAt >= cutoffs.calls;
@@ -182,7 +183,7 @@ async function writeSearches(ctx, rows) {
         continue;
       }
       own.push(search);
-      added.push({ ...placeColumns(search), ...search, contactId: row.person.id, agencyId: ctx.agency.id });
+      added.push({ agencyId: ctx.agency.id, ...placeColumns(search), ...search, contactId: row.person.id });
     }
   }
   await insertAll(ctx, 'criteria', added);

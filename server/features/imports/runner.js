@@ -51,10 +51,13 @@ async function workThrough(services, agencyId, id) {
   let [goesOn, rows] = [true, await readBatch(ctx, setting, rowsSeen(job))];
   while (goesOn && rows.length > 0) {
     const batch = rows;
-    goesOn = await inAgency(services, agencyId, (inTransaction) =>
-      settleBatch(inTransaction, setting, batch, checked ?? newMemory()),
-    );
-    rows = goesOn ? await readBatch(ctx, setting, batch.at(-1).rank) : [];
+    // The next batch is read while the database takes this one.
+    [goesOn, rows] = await Promise.all([
+      inAgency(services, agencyId, (inTransaction) =>
+        settleBatch(inTransaction, setting, batch, checked ?? newMemory()),
+      ),
+      readBatch(ctx, setting, batch.at(-1).rank),
+    ]);
   }
 }
 

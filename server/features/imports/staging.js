@@ -30,7 +30,7 @@ async function stageTable(ctx, job, table, isHeader) {
   const monthFirst = new Set();
   let rowCount = 0;
   for await (const batch of table(readerOf)) {
-    const rows = batch.filter((row) => !isHeaderAgain(row)).map((row) => ({ ...row, rank: (rowCount += 1) }));
+    const rows = batch.filter((row) => !isHeaderAgain(row)).map((row) => ({ rank: (rowCount += 1), ...row }));
     if (rowCount > IMPORT_LIMITS.rows) throw new Refusal('import_too_long', { params: IMPORT_LIMITS });
     for (const { cells } of rows) cells.forEach((cell, index) => isMonthFirst(cell) && monthFirst.add(index));
     await ctx.db.run(sql`insert into import_rows (agency_id, import_id, rank, line, cells, faults)
