@@ -41,6 +41,8 @@ export const listingAnswer = z.object({
   pageUrl: text,
   views: z.int().nullable(),
   waivedClass: text,
+  /** The property came in an import that no manager has released yet. */
+  unreleased: z.boolean().optional(),
   publications: z.array(publicationAnswer),
   accounts: z.array(z.object({ id, name: z.string(), paused: z.boolean(), confirmed: z.boolean() })),
 });

@@ -153,6 +153,7 @@ test('imported records publish and send nothing until released, and nothing abou
   await world.runDaily();
   assert.deepEqual([await ads(), await messages()], [[], [[newcomer.id, 'queued', 'importUnreleased']]]);
 
+  assertHas(await manager.get(`/properties/${flat.id}/listing`), { unreleased: true });
   for (const { id } of [buyers, stock]) await manager.post(`/imports/${id}/release`);
   await world.runDaily();
   assert.deepEqual([await ads(), await messages()], [[{ number: '2024-118' }], [[newcomer.id, 'sent', null]]]);

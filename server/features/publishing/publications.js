@@ -94,7 +94,8 @@ export async function readListingState(ctx, propertyId) {
         ${viewsOf(sql`own.id`, { from: addDays(today, 1 - VIEW_DAYS), to: today })} as views,
         (select waived_class from listings where property_id = own.id),
         (select coalesce(json_agg(json_build_object('id', a.id, 'name', name, 'paused', paused, 'confirmed', confirmed) order by a.created_at), '[]')
-          from portal_accounts a where a.agency_id = own.agency_id) as accounts
+          from portal_accounts a where a.agency_id = own.agency_id) as accounts,
+        exists (select from imports where id = own.import_id and released_at is null) as unreleased
       from properties own where own.agency_id = ${agency.id} and own.id = ${propertyId}`),
   );
   const rows = await db.all(sql`select ${COLUMNS} from ${publicationsOf(ctx)} and p.property_id = ${propertyId}`);

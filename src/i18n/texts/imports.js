@@ -118,6 +118,10 @@ export default {
       'An import waits for your release. Until then its records send and publish nothing.',
       'Un import attend votre activation. D’ici là, ses fiches n’envoient et ne diffusent rien.',
     ],
+    adHeld: [
+      'This property is in no ad until a manager releases its import.',
+      'Ce bien ne sera diffusé qu’une fois son import activé par un responsable.',
+    ],
     seeResult: ['See the result', 'Voir le résultat'],
     fromFile: ['Imported from a file', 'Fiche importée'],
     formerReference: ['Former reference: {{formerReference}}', 'Ancienne référence : {{formerReference}}'],

@@ -78,6 +78,7 @@ export default function PublishingPane({ property }) {
   return (
     <>
       {isAdvertised(listing) ? null : <Notice text={t(`publishing.idle.${isOver ? 'over' : idleReason}`)} />}
+      {state.data?.unreleased ? <Notice tone="orange" text={t('imports.adHeld')} /> : null}
       {isOver ? null : <Checklist property={property} listing={listing} waivedClass={state.data?.waivedClass} />}
       {property.reference ? (
         <Loaded query={state}>
