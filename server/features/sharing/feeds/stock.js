@@ -28,6 +28,7 @@ export async function rowsOfFile(ctx, feed, listings) {
     agentName,
     agentPhone,
     exclusive,
+    mandateNumber = null,
     feePayer,
     feePct,
   } of listings) {
@@ -48,7 +49,12 @@ export async function rowsOfFile(ctx, feed, listings) {
         photoKeys: [],
         energyCostYears: facts.energyCostYears ?? [],
       },
-      mandate: { kind: exclusive && 'exclusive', feePayer: feePayer === 'buyer' && !feePct ? null : feePayer, feePct },
+      mandate: {
+        formerNumber: mandateNumber,
+        kind: exclusive && 'exclusive',
+        feePayer: feePayer === 'buyer' && !feePct ? null : feePayer,
+        feePct,
+      },
       agency: {},
       agent: (agentName || agentPhone) && { displayName: agentName, phone: agentPhone },
     });
