@@ -5,20 +5,35 @@ const MAILS_A_VISIT = 50;
 const BYTES_READ = 1024 * 1024;
 const VISIT_MS = 90_000;
 
+const MAX_HTML_LENGTH = 300_000;
+// Portals lay their mails out in tables, whose cells would otherwise run into each other.
+const AS_TEXT = {
+  wordwrap: false,
+  limits: { maxDepth: 200 },
+  selectors: [
+    { selector: 'img', format: 'skip' },
+    ...['tr', 'td', 'th', 'h1', 'h2', 'h3', 'h4', 'h5', 'h6'].map((selector) => ({
+      selector,
+      format: 'block',
+      options: { leadingLineBreaks: 1, trailingLineBreaks: 1 },
+    })),
+  ],
+};
+
 const personOf = (header) =>
   header?.value?.[0] && { name: header.value[0].name, address: (header.value[0].address ?? '').toLowerCase() };
 
 /** `{messageId, from, replyTo, subject, text, headers}`. A mail that cannot be parsed is its own text. */
 async function parseMail(source) {
-  const { simpleParser } = await import('mailparser');
+  const [{ simpleParser }, { htmlToText }] = await Promise.all([import('mailparser'), import('html-to-text')]);
   const blank = { from: { name: '', address: '' }, subject: '', headers: {} };
-  return simpleParser(source, { skipTextToHtml: true, skipImageLinks: true })
+  return simpleParser(source, { skipHtmlToText: true, skipTextToHtml: true, skipImageLinks: true })
     .then((mail) => ({
       messageId: mail.messageId,
       from: personOf(mail.from) ?? blank.from,
       replyTo: personOf(mail.replyTo),
       subject: mail.subject ?? '',
-      text: mail.text ?? '',
+      text: mail.text?.trim() || htmlToText((mail.html || '').slice(0, MAX_HTML_LENGTH), AS_TEXT),
       headers: Object.fromEntries(mail.headerLines.map(({ key, line }) => [key, line.slice(key.length + 1).trim()])),
     }))
     .catch(() => ({ ...blank, text: source.toString() }));

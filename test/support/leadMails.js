@@ -43,6 +43,15 @@ export const PORTAL_MAILS = [
     ),
     reads: { sourceName: 'Figaro Immobilier', name: 'Abadie', email: 't.abadie@example.org', phone: '+33639980013' },
   },
+  {
+    source: mail(
+      'noreply@green-acres.com',
+      'Nouveau contact',
+      '--part\r\nContent-Type: text/html; charset=utf-8\r\n\r\n<style>td { color: red }</style><h1>Référence : LT0001</h1><table><tr><th>Nom :</th><td>Zo&eacute; Lemaire</td></tr><tr><th>Téléphone :</th><td>06&nbsp;39&nbsp;98&nbsp;00&nbsp;14</td></tr><tr><th>E-mail :</th><td>zoe@example.org</td><td>Répondre</td></tr></table>\r\n--part--',
+      ['Content-Type: multipart/alternative; boundary=part'],
+    ),
+    reads: { sourceName: 'Green-Acres', name: 'Zoé Lemaire', email: 'zoe@example.org', phone: '+33639980014' },
+  },
 ];
 
 export const UNREADABLE = mail('Vitres <vitres@example.org>', 'Vos vitrines', 'Un devis ? <script>\u0000');
