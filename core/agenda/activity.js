@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { date, id } from '../fields.js';
 import { inOrder, lengthOf } from './periods.js';
 
-export const MEASURES = ['calls', 'viewings', 'mandates', 'sales'];
+export const MEASURES = ['calls', 'viewings', 'mandates', 'sales', 'messages'];
 
 /** The longest period, in days, that is charted by each unit. */
 const CHART_UNITS = { day: 31, week: 190, month: 1100, year: Infinity };

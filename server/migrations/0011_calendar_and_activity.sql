@@ -46,6 +46,7 @@ create table activity_days (
   viewings integer not null default 0,
   mandates integer not null default 0,
   sales integer not null default 0,
+  messages integer not null default 0,
   primary key (agency_id, day, member_id),
   foreign key (agency_id, member_id) references members (agency_id, id)
 );

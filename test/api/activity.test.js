@@ -4,7 +4,7 @@ import { test } from 'node:test';
 import fc from 'fast-check';
 import { sql } from '../../server/platform/sql.js';
 import { assertHas, assertInvalid, assertRefused, seeded } from '../support/assertions.js';
-import { addAvailableFlat, addSeller } from '../support/records.js';
+import { addAvailableFlat, addBuyer, addSeller } from '../support/records.js';
 import { openTestWorld } from '../support/world.js';
 
 const world = await openTestWorld();
@@ -35,8 +35,8 @@ test('each fact counts once, for whoever did it, on the agency’s day, beside t
 
   const { items, slices, previous } = await manager.get('/activity');
   assert.deepEqual(items, [
-    { memberId: manager.member.id, calls: 0, viewings: 0, mandates: 0, sales: 0 },
-    { memberId: agent.member.id, calls: 2, viewings: 1, mandates: 1, sales: 1 },
+    { memberId: manager.member.id, calls: 0, viewings: 0, mandates: 0, sales: 0, messages: 0 },
+    { memberId: agent.member.id, calls: 2, viewings: 1, mandates: 1, sales: 1, messages: 0 },
   ]);
   assert.deepEqual(
     slices.filter((slice) => slice.items.length > 0).map(({ from }) => from),
@@ -44,6 +44,19 @@ test('each fact counts once, for whoever did it, on the agency’s day, beside t
   );
   assert.deepEqual([previous.from, previous.to, previous.items[1].calls], ['2030-02-01', '2030-02-28', 1]);
   await assertInvalid(manager.attempt.get('/activity?from=2030-03-02&to=2030-03-01'), 'to');
+});
+
+test('a message counts for its writer once it has left, and an alert for nobody', async () => {
+  const { manager, agent, counts } = await newTeam();
+  const buyer = await addBuyer(manager, { postalAddress: '1 rue Haute, 35000 Rennes' });
+  await addAvailableFlat(manager);
+  const write = (channel) =>
+    agent.post('/messages', { contactIds: [buyer.id], channel, subject: 'Objet', body: 'Texte' });
+  await write('email');
+  const { queued } = await write('letter');
+  assert.deepEqual(await counts('messages'), [0, 1]);
+  await manager.post('/letters/posted', { messageIds: [queued[0].id] });
+  assert.deepEqual(await counts('messages'), [0, 2]);
 });
 
 test('an undone sale takes its count back, and a second sale counts once', async () => {

@@ -35,6 +35,8 @@ export const countCall = (ctx, { id, memberId, at, data }) =>
 
 export const countMandate = (ctx, event) => recount(ctx, 'mandate', event.subjectId, () => event);
 
+export const countMessage = (ctx, event) => recount(ctx, 'message', event.subjectId, () => event);
+
 export const countViewing = (ctx, { subjectId }) =>
   recount(ctx, 'viewing', subjectId, async () => {
     const appointment = await getAppointment(ctx, subjectId);

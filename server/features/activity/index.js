@@ -1,6 +1,6 @@
 import { activityAnswer, activityQuery } from '@linteau/core/agenda/activity.js';
 import { touches } from '../../platform/events.js';
-import { countCall, countMandate, countSale, countViewing } from './counting.js';
+import { countCall, countMandate, countMessage, countSale, countViewing } from './counting.js';
 import { readActivity } from './report.js';
 
 export default {
@@ -18,6 +18,7 @@ export default {
   reactions: [
     { name: 'countCall', on: ['call.logged'], run: countCall },
     { name: 'countMandate', on: ['mandate.entered'], run: countMandate },
+    { name: 'countMessage', on: ['message.sent'], when: ({ memberId }) => memberId !== null, run: countMessage },
     {
       name: 'countViewing',
       on: ['appointment.booked', 'appointment.moved', 'appointment.changed', 'appointment.closed'],

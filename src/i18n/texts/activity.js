@@ -7,6 +7,7 @@ export default {
       viewings: ['Viewings', 'Visites'],
       mandates: ['Mandates', 'Mandats'],
       sales: ['Sales', 'Ventes'],
+      messages: ['Messages', 'Messages'],
     },
     comparedWith: ['In grey, the period before: {{period}}', 'En gris, la période précédente : {{period}}'],
     before: ['against {{total, number}}', 'contre {{total, number}}'],

@@ -10,6 +10,7 @@ const LOOKS = {
   viewings: { icon: 'key-outline', tone: 'green' },
   mandates: { icon: 'document-text-outline', tone: 'orange' },
   sales: { icon: 'ribbon-outline', tone: 'purple' },
+  messages: { icon: 'mail-outline', tone: 'teal' },
 };
 const DATE_STYLES = { day: 'short', week: 'short', month: 'medium', year: 'medium' };
 
