@@ -65,9 +65,17 @@ export const dealAnswer = z.object({
   ...linkedRecords,
 });
 
+/** A rent holds no fee: the landlord pays the mandate's, and the tenant the ad's. */
+export const feeTermsOf = ({ transaction, tenantFee }, { feePct, feePayer }) =>
+  transaction === 'rent'
+    ? { feePct, feePayer: 'seller', tenantFee: tenantFee ?? 0 }
+    : { feePct, feePayer, tenantFee: 0 };
+
+export const feeInCents = (deal) => Math.round((feeOf(deal) + deal.tenantFee) * 100);
+
 /** The fee and its three shares, in euros, which add up to the cent. The partner's comes off first. */
 export function splitFee(deal) {
-  const cents = Math.round((feeOf(deal) + deal.tenantFee) * 100);
+  const cents = feeInCents(deal);
   const partner = Math.round((cents * deal.partnerSharePct) / 100);
   const selling = Math.round(((cents - partner) * deal.sellingSharePct) / 100);
   return {

@@ -118,6 +118,27 @@ test('a deal follows its property when that is marked sold, or unsold, by hand',
   }
 });
 
+test('a property sold with no deal earns its mandate’s fee on its price, beside the deals', async () => {
+  const { manager, dealUrl, propertyUrl } = await withOffer();
+  const sell = ({ id }) => manager.patch(`/properties/${id}`, { status: 'sold' });
+  async function earned() {
+    await world.settle();
+    const { fees } = await manager.get(`/activity/sales?from=${day(-1)}&to=${day(0)}`);
+    return fees.find(({ memberId }) => memberId === manager.member.id).earned;
+  }
+  const flat = await sell(await addAvailableFlat(manager, { price: 330000 }, { feePayer: 'buyer' }));
+  await manager.patch(`/properties/${flat.id}`, { price: 315000 });
+  await sell(await addFlat(manager));
+  assert.equal(await earned(), 15000);
+
+  await sell(await addAvailableFlat(manager, { transaction: 'rent', price: 800, tenantFee: 640.5 }, { feePct: 100 }));
+  await dealUrl();
+  await manager.patch(propertyUrl, { status: 'sold' });
+  assert.equal(await earned(), 15000 + 1440.5 + 13500 / 2);
+  await manager.patch(`/properties/${flat.id}`, { status: 'available' });
+  assert.equal(await earned(), 1440.5 + 13500 / 2);
+});
+
 test('a letting earns both fees, and keeps them when the flat is let again', async () => {
   const { manager, dealUrl, propertyUrl } = await withOffer(
     { transaction: 'rent', price: 800, tenantFee: 640.5 },

@@ -1,5 +1,5 @@
 import { instantAt, localDate } from '@linteau/core/dates.js';
-import { editDeal, splitFee } from '@linteau/core/deals/deals.js';
+import { editDeal, feeTermsOf, splitFee } from '@linteau/core/deals/deals.js';
 import { standingAmount } from '@linteau/core/deals/offers.js';
 import { changedFields } from '@linteau/core/edits.js';
 import { editProperty } from '@linteau/core/properties/rules.js';
@@ -22,23 +22,16 @@ export async function openDeal(ctx, offer, property) {
   // Without a mandate there is no right to a fee.
   if (!property.mandate) throw new Refusal('mandate_required');
 
-  const { transaction } = property;
-  const { feePct, feePayer } = await db.one(
-    sql`select fee_pct, fee_payer from mandates where id = ${property.mandate.id}`,
-  );
+  const mandate = await db.one(sql`select fee_pct, fee_payer from mandates where id = ${property.mandate.id}`);
   const deal = {
     agencyId: agency.id,
     offerId: offer.id,
     propertyId: property.id,
     contactId: offer.contactId,
-    transaction,
+    transaction: property.transaction,
     state: 'open',
     price: standingAmount(offer),
-    feePct,
-    // A rent holds no fee: the landlord pays the mandate's, and the tenant the ad's.
-    ...(transaction === 'rent'
-      ? { feePayer: 'seller', tenantFee: property.tenantFee ?? 0 }
-      : { feePayer, tenantFee: 0 }),
+    ...feeTermsOf(property, mandate),
     listingMemberId: property.ownerMemberId,
     sellingMemberId: offer.memberId,
     sellingSharePct: USUAL_SELLING_SHARE,

@@ -1,6 +1,7 @@
 import { addDays, startOfDay } from '@linteau/core/dates.js';
 import { STAGES } from '@linteau/core/deals/funnel.js';
 import { raw, sql } from '../../platform/sql.js';
+import { readFees } from './fees.js';
 
 const stage = (name) => raw(String(STAGES.indexOf(name)));
 const OF_ENQUIRY = raw('r.contact_id = e.contact_id and (e.property_id is null or r.property_id = e.property_id)');
@@ -14,12 +15,12 @@ export const restage = ({ db, agency }, { contactId }) =>
       else 0 end
     where agency_id = ${agency.id} and contact_id = ${contactId}`);
 
-export async function readSales({ db, agency, query: { from, to } }) {
+export async function readSales(ctx) {
+  const { db, agency } = ctx;
+  const { from, to } = ctx.query;
   const [start, end] = [from, addDays(to, 1)].map((day) => startOfDay(day, agency.timeZone));
   const [fees, enquiries] = await Promise.all([
-    db.all(sql`select member_id, coalesce(sum(share) filter (where state = 'completed'), 0) as earned, coalesce(sum(share) filter (where state = 'open'), 0) as expected
-      from deals, lateral (values (listing_member_id, listing_share), (selling_member_id, selling_share)) part (member_id, share)
-      where agency_id = ${agency.id} and (state = 'open' or state = 'completed' and deed_date between ${from} and ${to}) group by member_id`),
+    readFees(ctx, { from, to, start, end }),
     // A mail that nobody has sorted may be anything, and is no lead until someone takes it up.
     db.all(
       sql`select assignee_id as member_id, source, source_name, greatest(stage, (wait_minutes is not null)::int) as stage, count(*), count(wait_minutes) as answered,
