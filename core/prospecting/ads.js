@@ -58,6 +58,8 @@ const logEntry = z.object({
   changes: z.looseObject({}),
 });
 
+const consents = { consentCalls: z.boolean(), consentSms: z.boolean(), consentProofs };
+
 export const adAnswer = z.object({
   id,
   agencyId: id,
@@ -73,10 +75,10 @@ export const adAnswer = z.object({
   objection: z.enum(['phone', 'postalAddress']).nullable(),
   state: z.enum(AD_STATES),
   nextFollowUp: date.nullable(),
-  consentCalls: z.boolean(),
-  consentSms: z.boolean(),
-  consentProofs,
+  ...consents,
   log: z.array(logEntry),
+  /** What the agency's other ads with this number hold, since the law counts by person. */
+  sameNumber: z.array(z.object({ phone: z.string(), ...consents, attempts: z.array(instant) })),
   contactId: id.nullable(),
   propertyId: id.nullable(),
   createdAt: instant,

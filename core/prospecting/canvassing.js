@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { callConsentCutoff, consentSource, withConsentProofs } from '../consent.js';
+import { callConsentCutoff, CONSENT_SOURCES_BY_HAND, consentSource, withConsentProofs } from '../consent.js';
 import { later } from '../dates.js';
 import { changedFields } from '../edits.js';
 import { instant } from '../fields.js';
@@ -24,11 +24,21 @@ export const adConsentInput = z.object({
   at: instant.optional(),
 });
 
+// A number that was changed with no signal still has the old one's ads beside it.
+const othersOf = (ad) => ad.sameNumber.filter(({ phone }) => phone === ad.phone);
+
+/** The proof of a consent, if the person's last word on any of their ads gave it. A change of number is nobody's word. */
+export function proofOf(ad, name) {
+  const words = [ad, ...othersOf(ad)]
+    .map((one) => ({ given: one[name], proof: one.consentProofs[name] }))
+    .filter(({ proof }) => CONSENT_SOURCES_BY_HAND.includes(proof?.source));
+  const last = words.filter(({ proof }) => words.every((other) => other.proof.at <= proof.at));
+  return last.every(({ given }) => given) ? last[0]?.proof : undefined;
+}
+
 /** The consents that hold now: each lapses after a year. */
 export const liveConsents = (ad, now) =>
-  Object.fromEntries(
-    AD_CONSENTS.map((name) => [name, ad[name] && ad.consentProofs[name].at >= callConsentCutoff(now)]),
-  );
+  Object.fromEntries(AD_CONSENTS.map((name) => [name, proofOf(ad, name)?.at >= callConsentCutoff(now)]));
 
 export function consentChanges(ad, { consentSource: source, at, ...consents }, ctx) {
   const live = { ...ad, ...liveConsents(ad, ctx.now) };
@@ -48,9 +58,12 @@ export function barOn(ad, channel, { now, timeZone }) {
   const { consent, hours } = RULES[channel];
   if (ad.objection === 'phone') return { reason: 'objection' };
   if (!ad.phone) return { reason: 'noPhone' };
-  if (!liveConsents(ad, now)[consent]) return { reason: ad[consent] ? 'lapsed' : 'noConsent' };
+  if (!liveConsents(ad, now)[consent]) return { reason: proofOf(ad, consent) ? 'lapsed' : 'noConsent' };
 
-  const times = ad.log.filter((entry) => ATTEMPT_CHANNELS.includes(entry.event)).map(({ at }) => at);
+  const times = [
+    ...ad.log.filter((entry) => ATTEMPT_CHANNELS.includes(entry.event)).map(({ at }) => at),
+    ...othersOf(ad).flatMap(({ attempts }) => attempts),
+  ];
   const oldestCounted = times.sort().at(-ATTEMPTS.max);
   const freed = oldestCounted && later(oldestCounted, ATTEMPTS.days, 'day');
   if (freed > now) return { reason: 'attempts', until: nextOpening(hours, freed, timeZone) };

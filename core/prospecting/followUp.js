@@ -50,6 +50,7 @@ export const newAd = (values, { now }) => ({
   consentSms: false,
   consentProofs: {},
   log: [],
+  sameNumber: [],
   contactId: null,
   propertyId: null,
   createdAt: now,

@@ -58,6 +58,7 @@ create index on ads (agency_id, posted_at, id);
 create index on ads (agency_id, state, posted_at, id);
 create index on ads (assignee_id, posted_at, id) where assignee_id is not null;
 create index on ads (assignee_id, next_follow_up, id) where next_follow_up is not null;
+create index on ads (agency_id, phone) where log <> '[]';
 create index on ads (contact_id) where contact_id is not null;
 create index on ads using gin (agency_id, search_text gin_trgm_ops) with (gin_pending_list_limit = 256);
 

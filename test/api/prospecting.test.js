@@ -38,6 +38,36 @@ test('calls and texts follow consent, hours and attempts', async () => {
   assertHas(await manager.patch(path, { phone: '06 39 98 00 02' }), { consentCalls: false });
 });
 
+test('consent and attempts belong to the number, whichever of its ads they were recorded on', async () => {
+  const { manager, path: first } = await addLead();
+  const { path: second } = await addLead({ phone: '+33639980001' }, manager);
+  const { path: neighbour } = await addLead({ phone: '06 39 98 00 02' }, manager);
+  const stranger = await addLead();
+  const barOf = async (path, client = manager) =>
+    barOn(await client.get(path), 'call', { now: TUESDAY, timeZone: 'Europe/Paris' })?.reason;
+  const answer = (path, consentCalls, day) =>
+    manager.post(`${path}/consent`, { consentCalls, consentSource: 'spoken', at: `2027-02-${day}T09:00:00Z` });
+
+  await answer(first, true, 10);
+  assert.deepEqual(
+    [await barOf(second), await barOf(neighbour), await barOf(stranger.path, stranger.manager)],
+    [undefined, 'noConsent', 'noConsent'],
+  );
+  await answer(second, false, 11);
+  assert.equal(await barOf(first), 'noConsent');
+
+  await answer(first, true, 12);
+  for (const path of [first, second, first, second])
+    await manager.post(`${path}/attempts`, { channel: 'call', at: TUESDAY });
+  assert.deepEqual([await barOf(first), await barOf(second)], ['attempts', 'attempts']);
+
+  const { contactId } = await manager.post(`${second}/convert`, { ...FLAT, name: 'Odile Perraud', phone: LEAD.phone });
+  assertHas(await manager.get(`/contacts/${contactId}`), {
+    consentCalls: true,
+    consentProofs: { consentCalls: { at: '2027-02-12T09:00:00.000Z', source: 'spoken' } },
+  });
+});
+
 test('a letter takes one request, needs a street, and is not made twice', async () => {
   const { manager, path } = await addLead({ address: '44100 Nantes' });
   await assertRefused(manager.attempt.post(`${path}/letter`), 409, 'ad_needs_address');

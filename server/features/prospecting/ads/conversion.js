@@ -1,4 +1,4 @@
-import { AD_CONSENTS, liveConsents } from '@linteau/core/prospecting/canvassing.js';
+import { AD_CONSENTS, liveConsents, proofOf } from '@linteau/core/prospecting/canvassing.js';
 import { conversionChanges } from '@linteau/core/prospecting/followUp.js';
 import { Refusal } from '@linteau/core/refusal.js';
 import { recordEvent } from '../../../platform/events.js';
@@ -10,8 +10,8 @@ import { changeAd, lockAd } from './service.js';
 function carryConsents(ctx, ad, contact) {
   const given = AD_CONSENTS.filter((name) => contact.phone === ad.phone && liveConsents(ad, ctx.now)[name]);
   if (given.length === 0) return null;
-  const from = (record) => Object.fromEntries(given.map((name) => [name, record[name]]));
-  return changeContact(ctx, contact, { ...from(ad), consentProofs: from(ad.consentProofs) });
+  const each = (valueOf) => Object.fromEntries(given.map((name) => [name, valueOf(name)]));
+  return changeContact(ctx, contact, { ...each(() => true), consentProofs: each((name) => proofOf(ad, name)) });
 }
 
 export async function convertAd(ctx) {

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { adAnswer } from '@linteau/core/prospecting/ads.js';
+import { adAnswer, ATTEMPT_CHANNELS } from '@linteau/core/prospecting/ads.js';
 import { adSearchText, lastDayOnToday } from '@linteau/core/prospecting/followUp.js';
 import { found } from '@linteau/core/refusal.js';
 import { contactSearchWords } from '@linteau/core/search.js';
@@ -22,7 +22,13 @@ const SHOWN_ON_TODAY = raw('20');
 
 const OBJECTION = sql`(select min(o.kind) from objections o
   where o.agency_id = a.agency_id and o.fingerprint = any (array[a.phone_fingerprint, a.address_fingerprint])) as objection`;
-const selectList = (columns) => sql`${columns(adAnswer, 'a', { except: ['objection'] })}, ${OBJECTION}`;
+const ATTEMPT_TIMES = raw(`'$[*] ? (${ATTEMPT_CHANNELS.map((channel) => `@.event == "${channel}"`).join(' || ')}).at'`);
+const SAME_NUMBER = sql`(select coalesce(json_agg(other), '[]') from (
+  select ${answerColumnsOf(adAnswer.shape.sameNumber.element, 's', { except: ['attempts'] })}, jsonb_path_query_array(s.log, ${ATTEMPT_TIMES}) as attempts
+  from ads s where s.agency_id = a.agency_id and s.phone = a.phone and s.id <> a.id and s.log <> '[]'
+    and (s.consent_proofs <> '{}' or jsonb_path_exists(s.log, ${ATTEMPT_TIMES}))) other) as "sameNumber"`;
+const selectList = (columns) =>
+  sql`${columns(adAnswer, 'a', { except: ['objection', 'sameNumber'] })}, ${OBJECTION}, ${SAME_NUMBER}`;
 export const AD_COLUMNS = selectList(columnsOf);
 const ANSWER = selectList(answerColumnsOf);
 
