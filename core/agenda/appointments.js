@@ -13,6 +13,8 @@ export const APPOINTMENT_KINDS = ['viewing', 'valuation', 'signing', 'other'];
 export const OUTCOMES = ['done', 'noShow', 'cancelled'];
 export const INTERESTS = ['high', 'some', 'none'];
 export const MAX_APPOINTMENT_DAYS = 31;
+/** How long Today asks for the outcome of a past viewing. */
+export const OUTCOME_DAYS = 7;
 const MAX_COUNTED_DAYS = 92;
 
 const essentialFields = { kind: z.enum(APPOINTMENT_KINDS), start: instant, end: instant };
@@ -106,6 +108,8 @@ export const isCancelled = ({ outcome }) => outcome === 'cancelled';
 
 /** True unless it was cancelled or nobody came. */
 export const takesPlace = ({ outcome }) => !outcome || outcome === 'done';
+
+export const awaitsOutcome = ({ kind, outcome, end }, now) => kind === 'viewing' && !outcome && end < now;
 
 /** Whether an appointment lies in a span of time. One that ends as the span starts does not. */
 export const fallsIn = ({ start, end }, span) => start < span.end && (end > span.start || start >= span.start);

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { linkedRecords } from '../agenda/links.js';
 import { editOf, mergeEdit } from '../edits.js';
-import { blanks, date, id, instant, listQuery, optional, paragraph, wholeNumber } from '../fields.js';
+import { blanks, date, flag, id, instant, listQuery, optional, paragraph, wholeNumber } from '../fields.js';
 import { canEdit } from '../permissions.js';
 import { MAX } from '../properties/schemas.js';
 import { invalid, Refusal } from '../refusal.js';
@@ -25,7 +25,8 @@ export const offerEdit = editOf({
   state: z.enum(DECISIONS),
   seenAmount: amount,
 });
-export const offerQuery = listQuery({ propertyId: id, contactId: id });
+/** `open` keeps those that still wait for an answer. */
+export const offerQuery = listQuery({ propertyId: id, contactId: id, open: flag });
 
 export const offerAnswer = offerInput.extend({
   id,

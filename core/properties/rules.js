@@ -45,6 +45,7 @@ export function newProperty(input, { member, now }) {
     ...NOWHERE,
     agencyId: member.agencyId,
     ownerMemberId: member.id,
+    contactId: null,
     status: 'draft',
     sharedScope: 'none',
     showExactAddress: false,

@@ -101,7 +101,8 @@ const settledFields = {
   photoKeys: listOf(mediaKey, PHOTO_LIMITS.perProperty),
 };
 
-export const propertyFields = { ...essentialFields, ...detailFields, ...settledFields };
+/** `contactId` is the seller or landlord. A new mandate sets it to its first seller. */
+export const propertyFields = { ...essentialFields, ...detailFields, ...settledFields, contactId: optional(id) };
 
 export const propertyInput = z
   .object({ id, ...propertyFields })
@@ -114,6 +115,7 @@ export const propertyQuery = listQuery({
   type: essentialFields.type,
   transaction: essentialFields.transaction,
   ownerMemberId: id,
+  contactId: id,
   mine: flag,
   sort: z.enum(PROPERTY_SORTS),
   ...placeFilters,

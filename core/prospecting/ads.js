@@ -32,9 +32,10 @@ const note = optional(paragraph(2000));
 export const leadInput = z.object({ id: id.optional(), ...adFields });
 export const adEdit = editOf({ ...adFields, state: z.enum(AD_OUTCOMES), nextFollowUp: optional(date), note });
 
+/** With a `contactId` the seller is that contact, whose details stay as they are. */
 export const conversionInput = contactInput
-  .pick({ name: true, phone: true, email: true })
-  .extend({ type, transaction, price, surfaceM2, rooms, address });
+  .pick({ name: true, phone: true, email: true, postalAddress: true, consentEmail: true, consentSource: true })
+  .extend({ contactId: optional(id), type, transaction, price, surfaceM2, rooms, address });
 
 export const adQuery = listQuery({
   state: z.enum(AD_STATES),
@@ -87,5 +88,7 @@ export const adAnswer = z.object({
 export const adInsightAnswer = z.object({
   /** Null when the ad gives no price. */
   buyerCount: z.int().nullable(),
+  /** The best twenty of them. */
+  buyers: z.array(z.object({ id, name: z.string(), score: z.int() })),
   twins: z.array(adAnswer),
 });

@@ -2,11 +2,13 @@ import {
   appointmentEdit,
   appointmentInput,
   appointmentQuery,
+  awaitsOutcome,
   busyDayQuery,
   editAppointment,
   fallsIn,
   isCancelled,
   newAppointment,
+  OUTCOME_DAYS,
 } from '@linteau/core/agenda/appointments.js';
 import { linkedContact, linkedProperty } from '@linteau/core/agenda/links.js';
 import { daysOf, spanOf } from '@linteau/core/agenda/periods.js';
@@ -21,6 +23,7 @@ import {
   taskQuery,
   TODAY_GROUPS,
 } from '@linteau/core/agenda/tasks.js';
+import { addDays, startOfDay } from '@linteau/core/dates.js';
 import { activityChanges } from '@linteau/core/contacts.js';
 import { found, invalid } from '@linteau/core/refusal.js';
 import { pageOf, put, recordsOf } from './records.js';
@@ -96,6 +99,11 @@ function readToday(ctx) {
     tasks: groups.flatMap(([, tasks]) => tasks),
     taskCounts: Object.fromEntries(groups.map(([due, tasks]) => [due, tasks.length])),
     appointments: keptOn(ctx, ctx.today, { mine: true }),
+    unreportedViewings: appointmentsOf(ctx, {
+      mine: true,
+      from: addDays(ctx.today, -OUTCOME_DAYS),
+      to: ctx.today,
+    }).filter((appointment) => awaitsOutcome(appointment, startOfDay(ctx.today, ctx.agency.timeZone))),
   };
 }
 

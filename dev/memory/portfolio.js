@@ -36,11 +36,12 @@ export function getProperty(ctx, id) {
 }
 
 function listProperties(ctx) {
-  const { status, type, transaction, ownerMemberId, mine, q } = ctx.query;
+  const { status, type, transaction, ownerMemberId, contactId, mine, q } = ctx.query;
   const properties = recordsOf(ctx, 'properties', {
     status,
     type,
     transaction,
+    contactId,
     ownerMemberId: mine ? ctx.member.id : ownerMemberId,
   });
   return pageOf(
@@ -76,7 +77,9 @@ function enterMandate(ctx) {
     sellers: [ctx.body.sellerContactId, ...ctx.body.coSellerContactIds].map((id) => ctx.own('contacts').get(id)),
   };
   const number = ctx.agency.firstMandateNumber + ctx.own('mandates').size;
-  return readMandate(ctx, put(ctx, 'mandates', { ...newMandate(ctx.body, { ...ctx, ...parties }), number }));
+  const mandate = put(ctx, 'mandates', { ...newMandate(ctx.body, { ...ctx, ...parties }), number });
+  put(ctx, 'properties', { ...parties.property, contactId: mandate.sellerContactId });
+  return readMandate(ctx, mandate);
 }
 
 function cancel(ctx) {

@@ -82,6 +82,8 @@ create table properties (
   id uuid primary key default gen_random_uuid(),
   agency_id uuid not null,
   owner_member_id uuid not null,
+  -- Its seller or landlord, who is known before there is a mandate.
+  contact_id uuid,
   reference text not null,
   type text not null,
   transaction text not null,
@@ -135,10 +137,12 @@ create table properties (
   updated_at timestamptz not null,
   unique (agency_id, id),
   unique (agency_id, reference),
+  foreign key (agency_id, contact_id) references contacts (agency_id, id),
   foreign key (agency_id, owner_member_id) references members (agency_id, id)
 );
 create index on properties (agency_id, created_at, id);
 create index on properties (agency_id, status, created_at, id);
+create index on properties (contact_id) where contact_id is not null;
 create index on properties (agency_id, price, id);
 create index on properties (agency_id, surface_m2, id);
 create index on properties (agency_id, lat, lng) include (id, status, owner_member_id);

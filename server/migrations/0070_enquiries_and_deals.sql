@@ -67,6 +67,7 @@ create table offers (
 );
 create index on offers (agency_id, created_at, id);
 create index on offers (property_id, created_at, id);
+create index on offers (agency_id, created_at, id) where state in ('pending', 'countered');
 create index on offers (contact_id);
 
 create table deals (

@@ -43,7 +43,7 @@ do $$
 declare
   linked text;
 begin
-  foreach linked in array array['tasks', 'appointments', 'enquiries', 'offers', 'viewing_requests'] loop
+  foreach linked in array array['properties', 'tasks', 'appointments', 'enquiries', 'offers', 'viewing_requests'] loop
     execute format('create trigger follows_contact before insert or update of contact_id on %I
       for each row when (new.contact_id is not null) execute function follow_contact()', linked);
   end loop;

@@ -12,7 +12,12 @@ import { getAppointment, listAppointments, listBusyDays, todaysAppointments } fr
 import { bookAppointment, handOverAppointments, updateAppointment } from './service.js';
 
 export default {
-  today: [{ fields: { appointments: z.array(appointmentAnswer) }, read: todaysAppointments }],
+  today: [
+    {
+      fields: { appointments: z.array(appointmentAnswer), unreportedViewings: z.array(appointmentAnswer) },
+      read: todaysAppointments,
+    },
+  ],
   handover: [handOverAppointments],
   routes: [
     {

@@ -1,6 +1,6 @@
-import { appointmentAnswer, MAX_APPOINTMENT_DAYS } from '@linteau/core/agenda/appointments.js';
+import { appointmentAnswer, fallsIn, MAX_APPOINTMENT_DAYS, OUTCOME_DAYS } from '@linteau/core/agenda/appointments.js';
 import { daysOf, spanOf } from '@linteau/core/agenda/periods.js';
-import { later, startOfDay } from '@linteau/core/dates.js';
+import { addDays, later, startOfDay } from '@linteau/core/dates.js';
 import { found } from '@linteau/core/refusal.js';
 import { readPage } from '../../platform/paging.js';
 import { assignmentsOf, empty, filtersOf, sql, valuesOf, when } from '../../platform/sql.js';
@@ -40,9 +40,18 @@ export function listAppointments(ctx) {
   return pageFrom(ctx, sql`${inPeriod(ctx, ctx.query)} ${filtersOf('a', filters)}`);
 }
 
+/** Today's, and the last days' viewings that have no outcome, in one walk of the index. */
 export async function todaysAppointments(ctx) {
-  const from = sql`${inPeriod(ctx, { from: ctx.today, to: ctx.today })} and a.member_id = ${ctx.member.id} ${NOT_CANCELLED}`;
-  return { appointments: (await pageFrom({ ...ctx, query: { limit: SHOWN_TODAY } }, from)).items };
+  const { today, member, agency } = ctx;
+  const day = spanOf({ from: today, to: today }, agency.timeZone);
+  const from = sql`${inPeriod(ctx, { from: addDays(today, -OUTCOME_DAYS), to: today })} and a.member_id = ${member.id}
+    ${NOT_CANCELLED} and (a.kind = 'viewing' and a.outcome is null or true ${reaches(day.start)})`;
+  const { items } = await pageFrom({ ...ctx, query: { limit: SHOWN_TODAY, latestFirst: true } }, from);
+  items.reverse();
+  return {
+    appointments: items.filter((item) => fallsIn(item, day)),
+    unreportedViewings: items.filter((item) => !fallsIn(item, day)),
+  };
 }
 
 /** How many appointments each agent has on each day. One that runs past midnight counts on every day that it touches. */

@@ -14,7 +14,7 @@ function eventOf(before, { outcome, start, contactId, propertyId }) {
 
 /** What a new or changed appointment sets off. `before` is empty for a new one. */
 async function followUp(ctx, before, appointment) {
-  const { id, kind, start, outcome, contactId, propertyId } = appointment;
+  const { id, kind, start, outcome, interest, contactId, propertyId } = appointment;
   const isNews = ['contactId', 'start', 'outcome'].some((field) => appointment[field] !== before[field]);
   if (contactId && isNews && takesPlace(appointment)) await noteActivity(ctx, contactId, start);
   await followSigning(ctx, before, appointment);
@@ -22,7 +22,7 @@ async function followUp(ctx, before, appointment) {
     subjectId: id,
     contactId,
     propertyId,
-    data: { kind, start, outcome },
+    data: { kind, start, outcome, ...(interest && interest !== before.interest && { interest }) },
   });
   return appointment;
 }

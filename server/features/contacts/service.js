@@ -4,7 +4,7 @@ import { changedFields, describeChanges } from '@linteau/core/edits.js';
 import { recordEvent } from '../../platform/events.js';
 import { requireActiveMember } from '../accounts/members.js';
 import { lapsedCallConsents, logConsents } from './consent.js';
-import { getContact, insertContact, writeContact } from './queries.js';
+import { findContact, getContact, insertContact, writeContact } from './queries.js';
 
 export async function createContact(ctx, input, author = ctx.member) {
   const draft = newContact(input, { ...ctx, member: author });
@@ -13,6 +13,12 @@ export async function createContact(ctx, input, author = ctx.member) {
   await logConsents(ctx, {}, contact);
   await recordEvent(ctx, 'contact.created', { contactId: contact.id });
   return contact;
+}
+
+/** A buyer who is named as a property's seller is both from then on. */
+export async function countAsSeller(ctx, id) {
+  if (!id || (await findContact(ctx, id))?.kind !== 'buyer') return;
+  await changeContact(ctx, await getContact(ctx, id, { lock: true }), { kind: 'both' });
 }
 
 /** Writes changes that the rules have already allowed, with their history. `before` must be locked. */

@@ -43,9 +43,9 @@ const LISTS = {
       (select json_build_object('mandateNumber', ${mandateNumber('m')}, 'mandateKind', m.kind, 'startDate', m.start_date,
           'endDate', m.end_date, 'feePct', m.fee_pct, 'feePayer', m.fee_payer,
           'sellerName', c.name, 'sellerEmail', c.email, 'sellerPhone', c.phone, 'sellerAddress', c.postal_address)
-        from mandates m join contacts c on c.retired_at is null
-          and c.id = (select coalesce(merged_into, id) from contacts where id = m.seller_contact_id)
-        where m.property_id = t.id and m.cancelled_at is null
+        from (select t.contact_id) p left join mandates m on m.property_id = t.id and m.cancelled_at is null
+        join contacts c on c.retired_at is null
+          and c.id = (select coalesce(merged_into, id) from contacts where id = coalesce(m.seller_contact_id, p.contact_id))
         order by ${today}::date between m.start_date and m.end_date desc, m.number desc nulls last limit 1) as mandate`,
     // Only a pin is the agency's own: any other position is found again from the address.
     flatten: ({ mandate, precision, photoKeys }) => ({

@@ -2,17 +2,20 @@ import { dealAnswer } from '@linteau/core/deals/deals.js';
 import { offerAnswer, offerState } from '@linteau/core/deals/offers.js';
 import { found } from '@linteau/core/refusal.js';
 import { readPage } from '../../platform/paging.js';
-import { filtersOf, raw, sql } from '../../platform/sql.js';
+import { filtersOf, raw, sql, when } from '../../platform/sql.js';
 import { getProperty } from '../portfolio/properties/queries.js';
 import { columnsWithLinks } from '../tasks/links.js';
 
 const OWNER = sql`(select owner_member_id from properties where id = r.property_id)`;
 
+const isOpenOffer = ({ today }) =>
+  sql`and r.state in ('pending', 'countered') and (r.expires_on < ${today}) is not true`;
+
 function readerOf(table, select, finish) {
   async function list(ctx, filters) {
     const { items, nextCursor } = await readPage(ctx, {
       select,
-      from: sql`${raw(table)} r where r.agency_id = ${ctx.agency.id} ${filtersOf('r', filters)}`,
+      from: sql`${raw(table)} r where r.agency_id = ${ctx.agency.id} ${filtersOf('r', filters)} ${when(ctx.query.open, isOpenOffer(ctx))}`,
       orderBy: ['r.created_at', 'r.id'],
       descending: true,
     });

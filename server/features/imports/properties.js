@@ -61,9 +61,10 @@ async function writeProperties(ctx, job, rows) {
   for (const property of properties)
     Object.assign(property, positionOf({ place: await locate(ctx, property.address), pin: pinOf(property) }));
   await writePeople(ctx, job, rows.filter(hasSeller));
-  for (const property of properties) {
+  for (const { property, person } of rows) {
     Object.assign(property, {
       id: randomUUID(),
+      contactId: person?.id ?? null,
       importId: job.id,
       reference: referenceOf(await nextNumber(ctx, 'property')),
     });

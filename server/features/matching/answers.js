@@ -12,6 +12,15 @@ export async function setMatchState(ctx, { id, contactId, ...match }, state) {
   await recordEvent(ctx, 'match.answered', { subjectId: id, propertyId, contactId, data: { state } });
 }
 
+/** Booking a viewing shows interest, and what the visitor then says has the last word. */
+export async function followViewing(ctx, { propertyId, contactId, data: { interest } }) {
+  await takeTurn(ctx, 'matches');
+  const match = await ctx.db.one(sql`select id, property_id, contact_id, state from matches
+    where agency_id = ${ctx.agency.id} and property_id = ${propertyId} and contact_id = ${contactId}`);
+  const state = interest === 'none' ? 'rejected' : 'interested';
+  if (match && match.state !== state) await setMatchState(ctx, match, state);
+}
+
 export async function updateMatch(ctx, id, edit) {
   await takeTurn(ctx, 'matches');
   const match = await getMatch(ctx, id);

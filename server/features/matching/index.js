@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { pageOf } from '@linteau/core/fields.js';
 import { matchAnswer, matchEdit, matchQuery } from '@linteau/core/matching.js';
 import { touches } from '../../platform/events.js';
-import { updateMatch } from './answers.js';
+import { followViewing, updateMatch } from './answers.js';
 import { listMatches, recentMatches } from './queries.js';
 import { recomputeMatches } from './scoring.js';
 import { announceShare, announceStocks, recomputeSharedMatches } from './sharedStock.js';
@@ -45,6 +45,13 @@ export default {
         await recomputeMatches(ctx, { contactId });
         await recomputeSharedMatches(ctx, { contactId });
       },
+    },
+    {
+      name: 'followViewing',
+      on: ['appointment.booked', 'appointment.closed', 'appointment.changed'],
+      when: ({ kind, propertyId, contactId, data }) =>
+        data.kind === 'viewing' && Boolean(propertyId && contactId && (kind === 'appointment.booked' || data.interest)),
+      run: followViewing,
     },
     {
       name: 'announceShare',

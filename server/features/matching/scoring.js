@@ -43,8 +43,8 @@ const bestScores = (agencyId, { propertyId, contactId }, properties, admits = sq
     and (v.budget is null or not s.only_within_budget) and (v.location or not s.only_in_areas)
   order by s.contact_id, p.id, score desc, s.id`;
 
-/** How many buyers would match a home that is no property of ours. A fact that is not known meets no criterion. */
-export async function countMatchingBuyers({ db, agency }, { type, transaction, price, surfaceM2, rooms, lat, lng }) {
+/** The buyers who would match a home that is no property of ours. A fact that is not known meets no criterion. */
+export function matchingBuyers({ db, agency }, { type, transaction, price, surfaceM2, rooms, lat, lng }) {
   const row = {
     agency_id: agency.id,
     type,
@@ -56,10 +56,13 @@ export async function countMatchingBuyers({ db, agency }, { type, transaction, p
     lng,
   };
   const scores = bestScores(agency.id, {}, sql`json_populate_record(null::properties, ${row})`);
-  const { count } = await db.one(sql`select count(*) from (${scores}) b where score >= ${MATCH_THRESHOLD}`, {
-    replan: true,
-  });
-  return count;
+  return db.one(
+    sql`with matching as (select contact_id, score from (${scores}) b where score >= ${MATCH_THRESHOLD})
+    select (select count(*) from matching) as buyer_count, coalesce(json_agg(best), '[]') as buyers from (
+      select id, name, score from (select * from matching order by score desc, contact_id limit 20) m
+      join contacts on id = contact_id order by score desc, sort_name) best`,
+    { replan: true },
+  );
 }
 
 /** Scores the pairs that `admits` lets in from the table `stock`, and writes them over those of `table` that are `among` them. */

@@ -7,7 +7,7 @@ import { mandateAnswer, mandateStatus } from '@linteau/core/mandates.js';
 import { PHOTO_LIMITS } from '@linteau/core/photos.js';
 import { newProperty } from '@linteau/core/properties/rules.js';
 import { propertyInput } from '@linteau/core/properties/schemas.js';
-import { fieldName, say } from '@linteau/core/language.js';
+import { fieldName } from '@linteau/core/language.js';
 import { invalid } from '@linteau/core/refusal.js';
 import { validate } from '@linteau/core/validate.js';
 
@@ -31,7 +31,6 @@ const SELLER_COLUMNS = {
   phone: 'sellerPhone',
   postalAddress: 'sellerAddress',
 };
-const OWNER_NOTE = ['Owner of: {{address}}', 'Propriétaire de : {{address}}'];
 
 const OTHER_SEARCHES = z.object({ otherSearches: listOf(criteriaInput.omit({ id: true }), SEARCH_LIMITS.perContact) });
 const PROPERTY_EXTRAS = z.object({
@@ -145,7 +144,7 @@ function mandateOf(
 
 /** `{property, terms, person, photoUrls, remarks}` of a row's values, where the person is the seller. */
 export function readProperty(values, setting) {
-  const { job, agency, now, today, memberNamed } = setting;
+  const { job, now, today, memberNamed } = setting;
   const ownerMemberId = memberNamed(values.ownerMemberId);
   const { status: wanted, ...input } = validate(propertyInput, {
     transaction: 'sale',
@@ -175,7 +174,7 @@ export function readProperty(values, setting) {
       email: values.sellerEmail,
       phone: values.sellerPhone,
       postalAddress: values.sellerAddress,
-      notes: joined('\n', !terms && say(OWNER_NOTE, agency.language, property), values.sellerNotes),
+      notes: values.sellerNotes,
       ownerMemberId,
     });
   const isDemoted = isOffered && !isMandated && (wanted || terms);

@@ -7,7 +7,7 @@ import { assignmentsOf, sql, valuesOf } from '../../../platform/sql.js';
 import { getAgency, MANDATE_COUNTER } from '../../accounts/agencies.js';
 import { findContact } from '../../contacts/queries.js';
 import { findProperty, getProperty } from '../properties/queries.js';
-import { changeProperty } from '../properties/service.js';
+import { changeProperty, followSeller } from '../properties/service.js';
 import { requireOpenRegister } from '../register/holds.js';
 import { appendLine } from '../register/lines.js';
 import { getMandate } from './queries.js';
@@ -46,6 +46,7 @@ export async function enterMandate(ctx, input) {
   const entry = newMandate(input, { ...ctx, property, sellers });
 
   await requireOpenRegister(ctx);
+  await followSeller(ctx, property, input.sellerContactId);
   const rank = await nextNumber(ctx, MANDATE_COUNTER);
   const { firstMandateNumber } = await getAgency(ctx);
   // The time is read under the counter's lock, so that entries are in date order as well as in number order.

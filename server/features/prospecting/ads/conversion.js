@@ -14,13 +14,19 @@ function carryConsents(ctx, ad, contact) {
   return changeContact(ctx, contact, { ...each(() => true), consentProofs: each((name) => proofOf(ad, name)) });
 }
 
+async function newSeller(ctx, ad, person) {
+  const contact = await createContact(ctx, { ...person, kind: 'seller' });
+  await carryConsents(ctx, ad, contact);
+  return contact.id;
+}
+
 export async function convertAd(ctx) {
   const ad = await lockAd(ctx);
   if (ad.state === 'converted') throw new Refusal('ad_converted');
-  const { name, phone, email, ...facts } = ctx.body;
-  const contact = await createContact(ctx, { kind: 'seller', name, phone, email });
-  await carryConsents(ctx, ad, contact);
-  const links = { contactId: contact.id, propertyId: (await createProperty(ctx, facts)).id };
+  const { contactId, type, transaction, price, surfaceM2, rooms, address, ...person } = ctx.body;
+  const facts = { type, transaction, price, surfaceM2, rooms, address };
+  const property = await createProperty(ctx, { ...facts, contactId: contactId ?? (await newSeller(ctx, ad, person)) });
+  const links = { contactId: property.contactId, propertyId: property.id };
   await recordEvent(ctx, 'ad.converted', { ...links, subjectId: ad.id });
   return changeAd(ctx, ad, conversionChanges(ad, links, ctx));
 }

@@ -7,7 +7,7 @@ import { Refusal } from '@linteau/core/refusal.js';
 import { recordEvent } from '../../../platform/events.js';
 import { sql } from '../../../platform/sql.js';
 import { requireActiveMember } from '../../accounts/members.js';
-import { countMatchingBuyers } from '../../matching/scoring.js';
+import { matchingBuyers } from '../../matching/scoring.js';
 import { sendOrRefuse } from '../../messages/byHand.js';
 import { locate } from '../../places/geocoder.js';
 import { identifyAddress } from '../../places/streetLines.js';
@@ -89,7 +89,9 @@ export async function readInsight(ctx) {
   const ad = await getAd(ctx, ctx.params.id);
   const place = ad.address && (await locate(ctx, ad.address));
   return {
-    buyerCount: ad.price && (await countMatchingBuyers(ctx, { ...ad, ...place, transaction: 'sale' })),
+    ...(ad.price
+      ? await matchingBuyers(ctx, { ...ad, ...place, transaction: 'sale' })
+      : { buyerCount: null, buyers: [] }),
     twins: await twinsOf(ctx, ad),
   };
 }
