@@ -8,6 +8,10 @@ const overview = (ctx) => ({
     mandate: ctx.own('mandates').size > 0,
     search: ctx.own('criteria').size > 0,
   },
+  // This API holds no enquiries and no imports.
+  enquiries: [],
+  enquiryCount: 0,
+  unreleasedImportId: null,
 });
 
 export default {

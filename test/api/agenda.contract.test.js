@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { addDays, instantAt, later } from '@linteau/core/dates.js';
+import { ROUTES } from '../../server/app.js';
 import { assertHas, assertInvalid } from '../support/assertions.js';
 import { onBothApis } from '../support/bothApis.js';
 import { addFlat, addSeller } from '../support/records.js';
@@ -99,6 +100,12 @@ await onBothApis(({ newManager }) => {
       ['late,early,tomorrow,seventh', 'early', 'late,early'],
     );
     assert.deepEqual(taskCounts, { overdue: 1, today: 1, week: 2 });
+  });
+
+  test('Today has every part that the server declares', async () => {
+    const { answer } = ROUTES.find(({ url }) => url === '/today');
+    const today = await (await newManager()).get('/today');
+    assert.deepEqual(Object.keys(today).sort(), Object.keys(answer.shape).sort());
   });
 
   test('one request finishes a task and books the next, about the same contact', async () => {
