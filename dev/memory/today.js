@@ -8,10 +8,9 @@ const overview = (ctx) => ({
     mandate: ctx.own('mandates').size > 0,
     search: ctx.own('criteria').size > 0,
   },
-  // This API holds no enquiries and no imports.
+  // This API holds no enquiries.
   enquiries: [],
   enquiryCount: 0,
-  unreleasedImportId: null,
 });
 
 export default {

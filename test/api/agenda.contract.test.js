@@ -105,7 +105,7 @@ await onBothApis(({ newManager }) => {
   test('Today has every part that the server declares', async () => {
     const { answer } = ROUTES.find(({ url }) => url === '/today');
     const today = await (await newManager()).get('/today');
-    assert.deepEqual(Object.keys(today).sort(), Object.keys(answer.shape).sort());
+    assert.equal(answer.safeParse(today).error, undefined);
   });
 
   test('one request finishes a task and books the next, about the same contact', async () => {
