@@ -68,7 +68,12 @@ const FORMS = {
   ]),
   'typed amounts': typed({ 9: '250\u202f000,00 €', 10: '64,5 m²' }),
   'a day-first date': typed({ 8: '03/02/2024' }),
+  'a month named in French': typed({ 8: 'samedi 3 févr. 2024' }),
+  'a month named as Excel shows it': typed({ 8: '03-Feb-24' }),
+  'a month named first': typed({ 8: 'February 3rd, 2024' }),
+  'a date as a count of days': typed({ 8: '45325' }),
   'oui and non': typed({ 6: 'OUI', 7: 'non' }),
+  'a full stop after the answer': typed({ 6: 'Oui.', 7: 'Non.' }),
   'an unknown consent': typed({ 7: 'peut-être' }),
   'lost leading zeros': typed({ 2: '639980001', 4: '1000' }),
   'a workbook': workbookOf([

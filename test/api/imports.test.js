@@ -212,6 +212,7 @@ test('stock comes from a Kyero feed or a Poliris zip, with its photos', async ()
     15: '5',
     16: '98',
     18: '4',
+    85: 'P1 salon.jpg',
     112: '771',
     113: '01/01/2026',
     116: 'Yann Thébaud',
@@ -222,11 +223,12 @@ test('stock comes from a Kyero feed or a Poliris zip, with its photos', async ()
   const { body } = await uploadFile(
     manager,
     'properties',
-    zipSync({ 'Annonces.csv': iconv.encode(line, 'windows-1252') }),
+    zipSync({ 'Annonces.csv': iconv.encode(line, 'windows-1252'), 'P1 salon.jpg': jpeg }),
   );
   await manager.patch(`/imports/${body.id}`, { mandateMonths: 12 });
   await manager.post(`/imports/${body.id}/commit`);
   await world.settle();
+  assert.equal((await manager.list('/properties?type=house'))[0].photoKeys.length, 1);
   assertHas((await manager.list('/mandates'))[0], {
     formerNumber: '771',
     endDate: '2026-12-31',

@@ -1,5 +1,5 @@
 import { CONSENTS } from '@linteau/core/consent.js';
-import { instantAt } from '@linteau/core/dates.js';
+import { addDays, instantAt } from '@linteau/core/dates.js';
 import { instant } from '@linteau/core/fields.js';
 import { label } from '@linteau/core/language.js';
 import { fold } from '@linteau/core/text.js';
@@ -16,13 +16,15 @@ class Fault {
 }
 
 const NOTHING = /^([-–?.*`_=]+|n\/a|#n\/a|n\.?c\.?|null|non renseigné)$/i;
-const YES = /^(oui|o|yes|y|true|vrai|1|x|ok)$/i;
-const NO = /^(non|n|no|false|faux|0)$/i;
+const YES = /^(oui|o|yes|y|true|vrai|1|x|ok)[.!]?$/i;
+const NO = /^(non|n|no|false|faux|0)[.!]?$/i;
+// A date whose cell lost its format is its count of days. These run from 1982 to 2064.
+const SPREADSHEET_DAYS = { pattern: /^[345]\d{4}(?=$|[.,]\d+$)/, since: '1899-12-30' };
 // A spreadsheet stores 5% as 0.05.
 const LARGEST_SHARE = 0.2;
 
-const yesOrNo = (text) => YES.test(text) || (NO.test(text) ? false : new Fault('not_yes_or_no'));
 const consent = (text) => YES.test(text) || (NO.test(text) ? false : undefined);
+const yesOrNo = (text) => consent(text) ?? new Fault('not_yes_or_no');
 const degrees = (text) => Number(text.replace(',', '.'));
 
 /** Reads a stored value by its name, its label in either language, or one of `synonyms`. */
@@ -55,7 +57,8 @@ function propertyType(text, agency) {
 
 function date(text, agency, { monthFirst }) {
   if (monthFirst && !/^\d{4}/.test(text)) return new Fault('month_first');
-  return readDate(text) ?? new Fault('not_a_date');
+  const [days] = SPREADSHEET_DAYS.pattern.exec(text) ?? [];
+  return days ? addDays(SPREADSHEET_DAYS.since, Number(days)) : (readDate(text) ?? new Fault('not_a_date'));
 }
 
 function moment(text, agency, column) {

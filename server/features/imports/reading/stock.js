@@ -26,6 +26,7 @@ export async function* stockRows(bytes) {
           reference: key,
           ...facts,
           ...extras,
+          photoUrls: [...extras.photoUrls, ...extras.photoFiles],
           sellerNotes: extras.privateNotes,
           ownerMemberId: extras.agentName,
           startDate: mandateDate,

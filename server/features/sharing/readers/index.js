@@ -18,6 +18,7 @@ const extras = {
   postcode: optional(line(12)),
   city: optional(line(100)),
   photoUrls: listOf(z.string().max(1000), PHOTO_LIMITS.perProperty).default([]),
+  photoFiles: z.array(z.string()).default([]),
   exclusive: z.boolean().optional(),
   feePayer: z.string().optional(),
   feePct: optional(decimal(0, 100)),

@@ -15,6 +15,7 @@ const FEWEST_COLUMNS = 175;
 const MOST_COLUMNS = 400;
 const MAX_LINES = 20 * STOCK_FILE_LIMITS.listings;
 const OTHER_SALES = ['vente de prestige', 'produit d investissement'];
+const PHOTO_IN_ZIP = /^[^:]{1,200}\.(jpe?g|png|webp)$/i;
 const FEATURE_COLUMNS = {
   balcony: 39,
   cellar: 42,
@@ -70,6 +71,7 @@ function entryOf(cells) {
   const transaction = OTHER_SALES.includes(fold(at(3) ?? '')) ? 'sale' : (nameIn(POLIRIS_TRANSACTIONS, at(3)) ?? at(3));
   const postcode = at(5)?.replace(/^\d{4}$/, (digits) => (/^fr/i.test(at(7) ?? 'France') ? `0${digits}` : digits));
   const type = typeOf(at(4));
+  const photos = POLIRIS_PHOTO_COLUMNS.map(at);
   const sale = { price: at(11), feePayer: nameIn(POLIRIS_FEE_PAYERS, at(302)), feePct: measure(unlessZero(at(15))) };
   return {
     key: at(175) ?? at(2),
@@ -92,7 +94,8 @@ function entryOf(cells) {
     lift: flag(41),
     features: Object.keys(FEATURE_COLUMNS).filter((name) => /^(oui|[1-9])/i.test(at(FEATURE_COLUMNS[name]))),
     exclusive: flag(83),
-    photoUrls: photoUrlsOf(POLIRIS_PHOTO_COLUMNS.map(at)),
+    photoUrls: photoUrlsOf(photos),
+    photoFiles: photos.filter((name) => PHOTO_IN_ZIP.test(name)),
     agentPhone: at(105),
     agentName: at(106),
     mandateNumber: at(112),
