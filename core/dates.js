@@ -7,8 +7,8 @@ const DATE = 'YYYY-MM-DD';
 const DAY_MS = 86_400_000;
 const wallClocks = new Map();
 
-// dayjs's timezone plugin is wrong on Hermes, so zones go through Intl.
-function wallClock(instant, timeZone) {
+/** The `{date, time}` of an instant in a zone. dayjs's timezone plugin is wrong on Hermes, so this goes through Intl. */
+export function wallClock(instant, timeZone) {
   if (!wallClocks.has(timeZone)) {
     const digits = { month: '2-digit', day: '2-digit', hour: '2-digit', minute: '2-digit' };
     wallClocks.set(

@@ -40,6 +40,8 @@ export function formatPrice({ price, transaction }, language) {
 }
 
 export function formatPhone(e164, { national = e164.startsWith('+33') } = {}) {
+  // Lists and exports show thousands of these, and the library is slow.
+  if (national && /^\+33[1-79]\d{8}$/.test(e164)) return `0${e164.slice(3)}`.replace(/\d\d(?=\d)/g, '$& ');
   const number = parsePhoneNumberFromString(e164);
   return national ? number.formatNational() : number.formatInternational();
 }

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
+import { parsePhoneNumberFromString } from 'libphonenumber-js/max';
 import { formatPhone } from '@linteau/core/format.js';
 import { AMBIGUOUS, readNumber, readPhone } from '@linteau/core/typed.js';
 import { seeded } from '../support/assertions.js';
@@ -54,5 +55,12 @@ test('a French number reads the same with hyphens, which only the library takes'
   for (let start = 100; start < 1000; start += 1) {
     for (const prefix of ['', '0', '+33'])
       assert.equal(readPhone(`${prefix}${start} 123456`), readPhone(`${prefix}${start}-123456`));
+  }
+});
+
+test('a French number is shown as the library shows it', () => {
+  for (let start = 100; start < 1000; start += 1) {
+    const number = `+33${start}123456`;
+    assert.equal(formatPhone(number), parsePhoneNumberFromString(number).formatNational());
   }
 });

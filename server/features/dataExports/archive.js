@@ -1,6 +1,6 @@
 import { Readable } from 'node:stream';
 import { EXPORTED_LISTS } from '@linteau/core/imports.js';
-import { download } from '../../platform/downloads.js';
+import { download, inChunks } from '../../platform/downloads.js';
 import { everyItem } from '../../platform/paging.js';
 import { raw, sql } from '../../platform/sql.js';
 import { getAgency } from '../accounts/agencies.js';
@@ -23,12 +23,16 @@ const TABLES = [
 ];
 const WORKING_FIELDS = /^(pageKey|searchText|sortName|polygons|radiusCentres|reach)$|(Fingerprint|Token)$/;
 
-const jsonOf = (record) =>
-  JSON.stringify(Object.fromEntries(Object.entries(record).filter(([field]) => !WORKING_FIELDS.test(field))));
+/** Records of one table, a line each. */
+function jsonLinesOf(records) {
+  const working = Object.keys(records[0]).filter((field) => WORKING_FIELDS.test(field));
+  const blanks = Object.fromEntries(working.map((field) => [field, undefined]));
+  return records.map((record) => `${JSON.stringify(Object.assign(record, blanks))}\n`).join('');
+}
 
 async function* jsonLines(ctx, table) {
   const list = { select: sql`t.*`, from: sql`${raw(table)} t where t.agency_id = ${ctx.agency.id}`, orderBy: ['t.id'] };
-  for await (const record of everyItem(ctx, list)) yield `${jsonOf(record)}\n`;
+  for await (const records of inChunks(everyItem(ctx, list))) yield jsonLinesOf(records);
 }
 
 async function* contentOf(read) {
@@ -52,7 +56,7 @@ export async function agencyArchive(ctx) {
 
   for (const list of EXPORTED_LISTS) add(`${list}.csv`, () => listCsv(ctx, list));
   add('register.csv', () => registerCsv(ctx).body);
-  add('records/agency.json', () => streamOf(contentOf(async () => jsonOf(await getAgency(ctx)))));
+  add('records/agency.json', () => streamOf(contentOf(async () => jsonLinesOf([await getAgency(ctx)]))));
   for (const table of TABLES) add(`records/${table}.jsonl`, () => streamOf(jsonLines(ctx, table)));
   for (const { key } of photos)
     add(photoPathOf(key), () => streamOf(contentOf(() => readPhoto(ctx, key, 'full'))), { compress: false });

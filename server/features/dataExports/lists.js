@@ -26,15 +26,15 @@ const LISTS = {
     among: sql`and t.retired_at is null`,
     orderBy: ['t.sort_name', 't.id'],
     select: () => sql`${member('owner_member_id')},
-      array(select ${SEARCH} from criteria s where contact_id = t.id order by created_at, id) as searches`,
-    flatten: ({ searches: [first = {}, ...otherSearches], consentCalls, consentProofs }) => ({
-      ...first,
-      searchTown: first.centerLabel,
-      searchCenter: first.center,
-      drawnAreas: first.areas,
-      consentCallsAt: consentCalls ? consentProofs.consentCalls?.at : null,
-      otherSearches,
-    }),
+      to_json(array(select ${SEARCH} from criteria s where contact_id = t.id order by created_at, id)) as searches`,
+    flatten: ({ searches: [first = {}, ...otherSearches], consentCalls, consentProofs }) =>
+      Object.assign(first, {
+        searchTown: first.centerLabel,
+        searchCenter: first.center,
+        drawnAreas: first.areas,
+        consentCallsAt: consentCalls ? consentProofs.consentCalls?.at : null,
+        otherSearches,
+      }),
   },
   properties: {
     fields: except(IMPORT_FIELDS.properties, 'postcode', 'city', 'sellerFirstName', 'sellerNotes'),
@@ -195,8 +195,8 @@ export function listCsv(ctx, name) {
       orderBy,
     };
     for await (const stored of everyItem(ctx, list)) {
-      const record = Object.assign(stored, flatten?.(stored));
-      yield fields.map((field) => cellOf(field, record[field], spelling));
+      const derived = flatten?.(stored) ?? {};
+      yield fields.map((field) => cellOf(field, (field in derived ? derived : stored)[field], spelling));
     }
   }
   return csvStream(ctx, Object.fromEntries(fields.map((field) => [field, fieldName(field, language)])), rows());

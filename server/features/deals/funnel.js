@@ -25,7 +25,8 @@ export async function readSales(ctx) {
     db.all(
       sql`select assignee_id as member_id, source, source_name, greatest(stage, (wait_minutes is not null)::int) as stage, count(*), count(wait_minutes) as answered,
         count(*) filter (where wait_minutes <= 60) as within_hour, coalesce(sum(wait_minutes), 0) as minutes
-      from enquiries where agency_id = ${agency.id} and created_at >= ${start} and created_at < ${end} and contact_id is not null group by 1, 2, 3, 4`,
+      from enquiries where agency_id = ${agency.id} and created_at >= ${start} and created_at < ${end} and contact_id is not null
+      group by 1, 2, 3, enquiries.stage, wait_minutes is not null`,
       { replan: true },
     ),
   ]);

@@ -1,4 +1,4 @@
-import { localDate, localTime } from '@linteau/core/dates.js';
+import { wallClock } from '@linteau/core/dates.js';
 import { formatPhone } from '@linteau/core/format.js';
 import { label, say } from '@linteau/core/language.js';
 
@@ -19,6 +19,8 @@ const DATE_FIELD = /(Date|Deadline|On|FollowUp)$/;
 const PHONE_FIELD = /phone$|^fax$/i;
 
 const dayFirst = (date) => date.split('-').reverse().join('/');
+
+const withTime = ({ date, time }) => `${dayFirst(date)} ${time}`;
 
 // Three decimals could be read as thousands.
 const decimalText = (number) =>
@@ -44,7 +46,7 @@ export function cellOf(field, value, { language, timeZone, groups }) {
   if (typeof value === 'number') return figureOf(field, value);
   if (Array.isArray(value) && typeof value[0] !== 'object') return value.join(', ');
   if (typeof value === 'object') return JSON.stringify(value);
-  if (INSTANT_FIELD.test(field)) return `${dayFirst(localDate(value, timeZone))} ${localTime(value, timeZone)}`;
+  if (INSTANT_FIELD.test(field)) return withTime(wallClock(value, timeZone));
   if (DATE_FIELD.test(field)) return dayFirst(value);
   return PHONE_FIELD.test(field) && /^\+\d+$/.test(value) ? formatPhone(value) : value;
 }
