@@ -2,17 +2,18 @@ import { BRAND, MARK } from '../brand.js';
 import { formatPhone } from '../format.js';
 import { markup, trusted } from '../html.js';
 
+// iOS ignores a page's margins, so they are the body's padding.
 const STYLE = trusted(`
-  @page { size: A4; margin: 14mm 16mm }
+  @page { size: A4; margin: 0 }
   * { box-sizing: border-box; -webkit-print-color-adjust: exact; print-color-adjust: exact }
-  body { margin: 0; color: ${BRAND.ink}; font: 12px/1.5 Inter, -apple-system, Roboto, Helvetica, Arial, sans-serif; overflow-wrap: anywhere }
+  body { width: 210mm; margin: 0 auto; padding: 14mm 16mm; box-decoration-break: clone; color: ${BRAND.ink}; font: 12px/1.5 Inter, -apple-system, Roboto, Helvetica, Arial, sans-serif; overflow-wrap: anywhere }
   header { display: flex; align-items: center; gap: 14px; padding-bottom: 12px; border-bottom: 3px solid ${BRAND.navy} }
   header img, header svg { flex: none; max-width: 110px; height: 46px; object-fit: contain }
   header b { flex: 1; color: ${BRAND.navy}; font-size: 18px; font-weight: 800 }
   header p { margin: 0; color: ${BRAND.slate}; font-size: 10px; text-align: right; white-space: pre-line }
   h1 { margin: 22px 0 14px; color: ${BRAND.navy}; font-size: 17px; letter-spacing: 1.5px; text-transform: uppercase }
   h1::after { content: ''; display: block; width: 30px; height: 3px; margin-top: 5px; background: ${BRAND.gold} }
-  section { margin-top: 16px; break-inside: avoid }
+  section { padding-top: 16px; break-inside: avoid }
   h2 { margin: 0 0 6px; padding: 5px 10px; border-radius: 5px; background: ${BRAND.navy}; color: ${BRAND.white}; font-size: 11px; letter-spacing: .6px; text-transform: uppercase }
   table { width: 100%; border-collapse: collapse }
   tr { break-inside: avoid }

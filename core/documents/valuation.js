@@ -46,7 +46,7 @@ const TEXTS = {
 };
 
 const STYLE = trusted(`
-  section { margin-top: 12px }
+  section { padding-top: 12px }
   .figures { display: flex; gap: 12px }
   .figures div { flex: 1; padding: 10px 14px; border-radius: 8px; background: ${BRAND.page} }
   .figures strong { display: block; color: ${BRAND.navy}; font-size: 26px; font-weight: 800; line-height: 1.25 }

@@ -21,11 +21,12 @@ export const PRINT_LAYOUTS = {
 const ONE_LINE = 35;
 
 // Mentions are never cut: the photo and the agent's words give way, and past that the ad grows.
+// iOS ignores a page's margins, so they are padding.
 const STYLE = trusted(`
-  @page { size: A4; margin: 10mm }
+  @page { size: A4; margin: 0 }
   * { box-sizing: border-box; margin: 0; -webkit-print-color-adjust: exact; print-color-adjust: exact }
   body { color: ${BRAND.ink}; font-family: Inter, -apple-system, Roboto, Helvetica, Arial, sans-serif; line-height: 1.3; overflow-wrap: anywhere }
-  .page { display: flex; flex-direction: column; gap: 3mm; max-width: 190mm; min-height: 274mm; margin: 0 auto }
+  .page { display: flex; flex-direction: column; gap: 3mm; width: 210mm; min-height: 284mm; margin: 0 auto; padding: 10mm 10mm 0; box-decoration-break: clone }
   .page + .page { break-before: page }
   header { display: flex; align-items: center; gap: 3mm; padding-bottom: 2mm; border-bottom: .7mm solid ${BRAND.gold}; color: ${BRAND.navy} }
   header img { max-width: 30mm; height: 9mm; object-fit: contain }

@@ -3,13 +3,15 @@ import { Directory, File, Paths } from 'expo-file-system';
 import { printAsync, printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 
-// expo-print's own page is US Letter.
-const A4 = { width: 595, height: 842 };
+// expo-print's own page is US Letter, and Android's text follows the phone's font size unless a zoom is given.
+const A4 = { width: 595, height: 842, textZoom: 100 };
 
 const folder = () => new Directory(Paths.cache, 'documents');
 
 function clear() {
-  if (folder().exists) folder().delete();
+  // The two libraries leave their own copies of what was printed or picked.
+  const copies = ['Print', 'DocumentPicker'].map((name) => new Directory(Paths.cache, name));
+  for (const cached of [folder(), ...copies]) if (cached.exists) cached.delete();
 }
 
 function freshFile(name) {
