@@ -24,6 +24,10 @@ export const LAW = {
     mainland: { G: '2025-01-01', F: '2028-01-01', E: '2034-01-01' },
     overseas: { G: '2028-01-01', F: '2031-01-01' },
   },
+  /** Loi 89-462, art. 22 and 25-6: a home's deposit, in months of rent without charges. */
+  depositMonths: { unfurnished: 1, furnished: 2 },
+  /** Loi 89-462, art. 5: euros per m² of living area, `letting` in the tightest zones. They are indexed each year. */
+  tenantFeeCaps: { year: 2026, letting: 12.1, inventory: 3.03 },
   /** CNIL guidance, counted from the last contact that came from the person. */
   prospectYears: 3,
 };

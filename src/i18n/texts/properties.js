@@ -46,6 +46,21 @@ export default {
   details: {
     title: ['Details', 'Caractéristiques'],
     blank: ['Not filled in yet', 'Pas encore renseigné'],
+    overCap: {
+      deposit: ['The law caps this deposit at {{cap}}.', 'La loi plafonne ce dépôt de garantie à {{cap}}.'],
+      tenantFee: [
+        'The tenant’s fee is over {{cap}}, its {{year}} cap in the tightest zones, inventory included.',
+        'Les honoraires du locataire dépassent {{cap}}, leur plafond {{year}} en zone très tendue, état des lieux compris.',
+      ],
+      inventoryFee: [
+        'The inventory fee is over {{cap}}, its {{year}} cap.',
+        'Les honoraires d’état des lieux dépassent {{cap}}, leur plafond {{year}}.',
+      ],
+      baseRent: [
+        'The base rent is over the increased reference rent of {{cap}}.',
+        'Le loyer de base dépasse {{cap}}, le loyer de référence majoré.',
+      ],
+    },
     titleHint: [
       'Without one, the type, rooms and surface serve.',
       'Sans titre, le type, les pièces et la surface en tiennent lieu.',

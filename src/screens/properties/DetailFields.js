@@ -2,6 +2,7 @@ import { CHARGES_MODES, ENERGY_CLASSES, ENERGY_EXEMPTIONS, FEATURES } from '@lin
 import { ChoiceField, FieldRow, NumberField, SelectField, SwitchField, TextField } from '../../forms/index.js';
 import { useWords } from '../../i18n/useWords.js';
 import { useTodayDate } from '../../queries/session.js';
+import RentalCapsNotice from './RentalCapsNotice.js';
 
 // Certificates from before this year have expired.
 const FIRST_PRICE_YEAR = 2021;
@@ -118,6 +119,7 @@ function RentalFields({ form }) {
           {euros('rentSupplement')}
         </>
       ) : null}
+      <RentalCapsNotice form={form} />
     </>
   );
 }
