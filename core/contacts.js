@@ -45,6 +45,8 @@ export const contactQuery = listQuery({
   ownerMemberId: id,
   mine: flag,
   inactive: flag,
+  email,
+  phone,
   q: optional(line(200)),
 });
 

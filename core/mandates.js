@@ -36,7 +36,13 @@ export const AMENDABLE_TERMS = Object.keys(amendable);
 export const amendmentInput = z.object({ ...amendable, note: optional(line(500)) }).partial();
 
 export const mandateCancellation = z.object({ status: z.literal('cancelled'), cancelReason: line(500) });
-export const mandateQuery = listQuery({ propertyId: id, sellerContactId: id, status: z.enum(MANDATE_STATUSES) });
+export const mandateQuery = listQuery({
+  number: wholeNumber(1, 200_000_000),
+  kind: mandateFields.kind,
+  propertyId: id,
+  sellerContactId: id,
+  status: z.enum(MANDATE_STATUSES),
+});
 
 export const mandateAnswer = z.object({
   id,

@@ -25,13 +25,14 @@ export const offerEdit = editOf({
   state: z.enum(DECISIONS),
   seenAmount: amount,
 });
+const anyState = z.enum(['pending', ...DECISIONS, 'expired']);
 /** `open` keeps those that still wait for an answer. */
-export const offerQuery = listQuery({ propertyId: id, contactId: id, open: flag });
+export const offerQuery = listQuery({ propertyId: id, contactId: id, state: anyState, open: flag });
 
 export const offerAnswer = offerInput.extend({
   id,
   counterAmount: amount.nullable(),
-  state: z.enum(['pending', ...DECISIONS, 'expired']),
+  state: anyState,
   /** The agent who brought the buyer, and the one in charge of the property. */
   memberId: id,
   ownerMemberId: id,

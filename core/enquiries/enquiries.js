@@ -23,7 +23,14 @@ const state = z.enum(ENQUIRY_STATES);
 
 export const enquiryInput = z.object({ id, source: z.enum(SOURCES), ...detailFields }).partial();
 export const enquiryEdit = editOf({ ...detailFields, source: z.enum(SOURCES), state });
-export const enquiryQuery = listQuery({ state, propertyId: id, contactId: id, assigneeId: id, mine: flag });
+export const enquiryQuery = listQuery({
+  state,
+  source: z.enum(SOURCES),
+  propertyId: id,
+  contactId: id,
+  assigneeId: id,
+  mine: flag,
+});
 
 export const enquiryAnswer = z.object({
   id,

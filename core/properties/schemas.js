@@ -112,6 +112,7 @@ export const propertyEdit = editOf(propertyFields);
 
 export const propertyQuery = listQuery({
   status: settledFields.status,
+  sharedScope: settledFields.sharedScope,
   type: essentialFields.type,
   transaction: essentialFields.transaction,
   ownerMemberId: id,

@@ -37,12 +37,12 @@ export async function findContact({ db, agency }, id, { lock = false } = {}) {
 export const getContact = async (ctx, id, options) => found(await findContact(ctx, id, options));
 
 export function listContacts(ctx) {
-  const { kind, ownerMemberId, mine, inactive, q } = ctx.query;
+  const { kind, ownerMemberId, mine, inactive, email, phone, q } = ctx.query;
   return answerPage(ctx, {
     select: ANSWER,
     from: sql`contacts c where c.agency_id = ${ctx.agency.id} and c.retired_at is null
       ${when(kind, sql`and c.kind in (${kind}, 'both')`)}
-      ${filtersOf('c', { ownerMemberId: mine ? ctx.member.id : ownerMemberId, inactive })}
+      ${filtersOf('c', { ownerMemberId: mine ? ctx.member.id : ownerMemberId, inactive, email, phone })}
       ${containsWords('c.search_text', q && contactSearchWords(q))}`,
     orderBy: ['c.sort_name', 'c.id'],
     replan: Boolean(q),

@@ -8,14 +8,15 @@ import { columnsWithLinks } from '../tasks/links.js';
 
 const OWNER = sql`(select owner_member_id from properties where id = r.property_id)`;
 
-const isOpenOffer = ({ today }) =>
-  sql`and r.state in ('pending', 'countered') and (r.expires_on < ${today}) is not true`;
+const WAITING = sql`('pending', 'countered')`;
 
-function readerOf(table, select, finish) {
-  async function list(ctx, filters) {
+function readerOf(table, select, { finish = (row) => row, stateOn = () => sql`r.state` } = {}) {
+  async function list(ctx, { state, ...filters }) {
     const { items, nextCursor } = await readPage(ctx, {
       select,
-      from: sql`${raw(table)} r where r.agency_id = ${ctx.agency.id} ${filtersOf('r', filters)} ${when(ctx.query.open, isOpenOffer(ctx))}`,
+      from: sql`${raw(table)} r where r.agency_id = ${ctx.agency.id} ${filtersOf('r', filters)}
+        ${when(state, sql`and ${stateOn(ctx.today)} = ${state}`)}
+        ${when(ctx.query.open, sql`and ${stateOn(ctx.today)} in ${WAITING}`)}`,
       orderBy: ['r.created_at', 'r.id'],
       descending: true,
     });
@@ -38,11 +39,14 @@ function readerOf(table, select, finish) {
 export const offers = readerOf(
   'offers',
   sql`${columnsWithLinks(offerAnswer, 'r', { except: ['ownerMemberId', 'dealId'] })}, ${OWNER}, (select id from deals where offer_id = r.id) as deal_id`,
-  (offer, { today }) => ({ ...offer, state: offerState(offer, today) }),
+  {
+    finish: (offer, { today }) => ({ ...offer, state: offerState(offer, today) }),
+    stateOn: (today) =>
+      sql`case when r.state in ${WAITING} and r.expires_on < ${today} then 'expired' else r.state end`,
+  },
 );
 
 export const deals = readerOf(
   'deals',
   sql`${columnsWithLinks(dealAnswer, 'r', { except: ['ownerMemberId'] })}, ${OWNER}`,
-  (deal) => deal,
 );

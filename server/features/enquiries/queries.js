@@ -19,10 +19,10 @@ export const getEnquiry = async ({ db, agency }, id, { lock = false } = {}) =>
   );
 
 export function listEnquiries(ctx) {
-  const { state, propertyId, contactId, assigneeId, mine } = ctx.query;
+  const { state, source, propertyId, contactId, assigneeId, mine } = ctx.query;
   return readPage(ctx, {
     select: COLUMNS,
-    from: sql`enquiries e where e.agency_id = ${ctx.agency.id} ${filtersOf('e', { state, propertyId, contactId, assigneeId })} ${when(mine, isMine(ctx))}`,
+    from: sql`enquiries e where e.agency_id = ${ctx.agency.id} ${filtersOf('e', { state, source, propertyId, contactId, assigneeId })} ${when(mine, isMine(ctx))}`,
     orderBy: ['e.created_at', 'e.id'],
     descending: true,
   });

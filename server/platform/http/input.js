@@ -62,9 +62,17 @@ function readParams(params, schemas = {}) {
   return Object.fromEntries(entries);
 }
 
+// Ignoring such a filter would pass the whole list off as its result.
+function checkFilters(asked, { query, answer }) {
+  const fields = answer?.shape?.items?.element?.shape ?? {};
+  const name = Object.keys(asked).find((key) => Object.hasOwn(fields, key) && !query?.shape[key]);
+  if (name) throw invalid({ [name]: 'not_a_filter' });
+}
+
 /** A request's path, query, body and file, each checked against what its route declares. */
 export async function readInput(request, route) {
   checkDepth(request.body);
+  checkFilters(request.query, route);
   return {
     params: readParams(request.params, route.params),
     query: route.query ? validate(route.query, request.query) : {},

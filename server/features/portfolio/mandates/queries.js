@@ -27,10 +27,10 @@ export async function getMandate({ db, agency, today }, id) {
 }
 
 export async function listMandates(ctx) {
-  const { propertyId, sellerContactId, status } = ctx.query;
+  const { number, kind, propertyId, sellerContactId, status } = ctx.query;
   const { items, nextCursor } = await readPage(ctx, {
     select: COLUMNS,
-    from: sql`mandates m where agency_id = ${ctx.agency.id} ${filtersOf('m', { propertyId })}
+    from: sql`mandates m where agency_id = ${ctx.agency.id} ${filtersOf('m', { number, kind, propertyId })}
       ${sellerContactId ? sql`and ${namesSeller(sellerContactId)}` : empty}
       ${status ? sql`and ${STATUS_FILTERS[status](ctx.today)}` : empty}`,
     orderBy: ['coalesce(m.number, 0)', 'm.id'],

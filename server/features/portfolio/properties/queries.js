@@ -42,9 +42,9 @@ const ORDERS = {
 };
 
 function filtered({ agency, member, query }) {
-  const { status, type, transaction, ownerMemberId, contactId, mine, q } = query;
+  const { status, sharedScope, type, transaction, ownerMemberId, contactId, mine, q } = query;
   return sql`properties p where p.agency_id = ${agency.id}
-    ${filtersOf('p', { status, type, transaction, contactId, ownerMemberId: mine ? member.id : ownerMemberId })}
+    ${filtersOf('p', { status, sharedScope, type, transaction, contactId, ownerMemberId: mine ? member.id : ownerMemberId })}
     ${containsWords('p.search_text', q)} ${placeConditions('p', query)}`;
 }
 
