@@ -49,7 +49,10 @@ export default {
     // The session token is in unencrypted storage, which must stay out of cloud backups.
     allowBackup: false,
     adaptiveIcon: { foregroundImage: './assets/mark.png', backgroundColor: BRAND.navy },
-    blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW', 'android.permission.VIBRATE'],
+    // Libraries ask for these and we use none. WRITE_EXTERNAL_STORAGE stays, since the camera needs it up to Android 9.
+    blockedPermissions: ['ACCESS_WIFI_STATE', 'READ_EXTERNAL_STORAGE', 'SYSTEM_ALERT_WINDOW', 'VIBRATE'].map(
+      (name) => `android.permission.${name}`,
+    ),
   },
   plugins: [
     ['expo-splash-screen', { image: './assets/mark.png', imageWidth: 200, backgroundColor: BRAND.night }],

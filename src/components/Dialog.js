@@ -1,4 +1,5 @@
-import { Modal, StyleSheet, View } from 'react-native';
+import { Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { color, radius, shadow, space } from '../constants/theme.js';
 import { useWords } from '../i18n/useWords.js';
 import { Button } from './Button.js';
@@ -8,11 +9,12 @@ import { Text } from './Text.js';
 
 const styles = StyleSheet.create({
   scrim: { flex: 1, justifyContent: 'center', padding: space.xxl, backgroundColor: color.scrim },
-  dialog: { borderRadius: radius.panel, backgroundColor: color.card, boxShadow: shadow.heavy },
+  dialog: { flexShrink: 1, borderRadius: radius.panel, backgroundColor: color.card, boxShadow: shadow.heavy },
 });
 
 function Dialog({ title, text, confirm, dismiss, tone = 'red', onClose }) {
   const { t } = useWords();
+  const { top, bottom } = useSafeAreaInsets();
   return (
     <Modal
       transparent
@@ -22,12 +24,14 @@ function Dialog({ title, text, confirm, dismiss, tone = 'red', onClose }) {
       aria-label={title}
       onRequestClose={() => onClose(false)}
     >
-      <View style={styles.scrim}>
+      <View style={[styles.scrim, { paddingVertical: Math.max(top, bottom) + space.lg }]}>
         <Stack pad="xl" style={styles.dialog}>
           <Text as="section" role="heading">
             {title}
           </Text>
-          <Text ink="muted">{text}</Text>
+          <ScrollView alwaysBounceVertical={false}>
+            <Text ink="muted">{text}</Text>
+          </ScrollView>
           <Stack gap="xs">
             <Button title={confirm} tone={tone} onPress={() => onClose(true)} />
             <Button title={dismiss ?? t('common.cancel')} kind="plain" tone="navy" onPress={() => onClose(false)} />

@@ -1,4 +1,5 @@
 import { createContext, useCallback, useContext, useState } from 'react';
+import { Keyboard } from 'react-native';
 
 const ShowContext = createContext(null);
 const ShownContext = createContext(null);
@@ -10,6 +11,8 @@ export function OverlayProvider({ children }) {
   const show = useCallback(
     (render) =>
       new Promise((resolve) => {
+        // An overlay does not know of a keyboard that is already up, which would cover it.
+        Keyboard.dismiss();
         const key = (shownSoFar += 1);
         function close(result) {
           setShown((current) => (current?.key === key ? null : current));

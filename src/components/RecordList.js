@@ -43,6 +43,7 @@ export function RecordList({ query, renderRow, empty, filtered, header }) {
           onEndReachedThreshold={2}
           maintainVisibleContentPosition={FOLLOW_THE_TOP}
           keyboardShouldPersistTaps="handled"
+          keyboardDismissMode="on-drag"
           contentContainerStyle={styles.content}
           {...pull}
         />

@@ -11,6 +11,7 @@ import { Icon } from './Icon.js';
 import { Row, Stack } from './Layout.js';
 import { OverlayOutlet, useOverlay } from './Overlay.js';
 import { Text } from './Text.js';
+import { ToastHost } from './Toast.js';
 
 const styles = StyleSheet.create({
   scrim: { flex: 1, justifyContent: 'flex-end', backgroundColor: color.scrim },
@@ -89,6 +90,7 @@ export function Sheet(props) {
       onRequestClose={() => panel.current.dismiss()}
     >
       <Panel ref={panel} {...props} />
+      <ToastHost />
       <OverlayOutlet />
     </Modal>
   );

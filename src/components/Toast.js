@@ -1,5 +1,5 @@
-import { useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { useEffect, useState } from 'react';
+import { AccessibilityInfo, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 import { radius, shadow, space, tone } from '../constants/theme.js';
@@ -36,12 +36,28 @@ function Banner({ text1, isVisible, props }) {
 
 const LAYOUTS = { success: (toast) => <Banner {...toast} /> };
 
+let latest = { until: 0 };
+
+function showLatest() {
+  const { until, ...content } = latest;
+  if (until > Date.now()) Toast.show({ ...content, visibilityTime: until - Date.now() });
+}
+
+function announce(text1, milliseconds, props) {
+  latest = { text1, props, until: Date.now() + milliseconds };
+  showLatest();
+  // A phone's screen reader says nothing of a new alert by itself.
+  AccessibilityInfo.announceForAccessibility(text1);
+}
+
 export const toast = {
-  done: (text1) => Toast.show({ text1, visibilityTime: 2500, props: { tone: 'green', icon: 'checkmark-circle' } }),
-  failed: (text1) => Toast.show({ text1, visibilityTime: 5000, props: { tone: 'red', icon: 'alert-circle' } }),
+  done: (text) => announce(text, 2500, { tone: 'green', icon: 'checkmark-circle' }),
+  failed: (text) => announce(text, 5000, { tone: 'red', icon: 'alert-circle' }),
 };
 
+/** A modal covers the app's host, so each sheet has its own, which hands its toast down when the sheet closes. */
 export function ToastHost() {
+  useEffect(() => showLatest, []);
   return <Toast config={LAYOUTS} topOffset={useSafeAreaInsets().top + HEADER_CLEARANCE} />;
 }
 

@@ -25,8 +25,11 @@ const toBounds = ({ latitude, longitude, latitudeDelta, longitudeDelta }) => ({
 function Map({ label, still, frame, pins, areas, circles, sketch, here, onPress, onPinPress, onMove }) {
   const map = useRef(null);
   const { south, north, west, east, again } = frame;
+  // The first frame is `initialRegion`. Android drops a move before the map is ready, and throws on one before its layout.
+  const isPlaced = useRef(false);
   useEffect(() => {
-    map.current?.animateToRegion(toRegion({ south, north, west, east }));
+    if (isPlaced.current) map.current?.animateToRegion(toRegion({ south, north, west, east }));
+    isPlaced.current = true;
   }, [south, north, west, east, again]);
 
   function press({ nativeEvent: { action, coordinate } }) {

@@ -4,18 +4,27 @@ import { launchCameraAsync, launchImageLibraryAsync, requestCameraPermissionsAsy
 
 const JPEG_QUALITY = 0.85;
 
+async function takePhoto() {
+  if (!(await requestCameraPermissionsAsync()).granted) return null;
+  try {
+    return (await launchCameraAsync({ mediaTypes: ['images'] })).assets ?? [];
+  } catch (error) {
+    // Up to Android 9, opening the camera asks for storage as well.
+    if (error.code === 'ERR_USER_REJECTED_PERMISSIONS') return null;
+    throw error;
+  }
+}
+
 export const photos = {
   /** What the user took with the `camera` or chose from the `library`. Null when the camera is refused. */
   async pick(source, limit) {
-    if (source === 'camera' && !(await requestCameraPermissionsAsync()).granted) return null;
-    const { assets } = await (source === 'camera'
-      ? launchCameraAsync({ mediaTypes: ['images'] })
-      : launchImageLibraryAsync({
-          mediaTypes: ['images'],
-          allowsMultipleSelection: limit > 1,
-          orderedSelection: true,
-          selectionLimit: limit,
-        }));
+    if (source === 'camera') return takePhoto();
+    const { assets } = await launchImageLibraryAsync({
+      mediaTypes: ['images'],
+      allowsMultipleSelection: limit > 1,
+      orderedSelection: true,
+      selectionLimit: limit,
+    });
     return assets ?? [];
   },
 

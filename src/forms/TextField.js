@@ -68,6 +68,8 @@ export function TextField({
           onFocus={() => setFocused(true)}
           onBlur={() => setFocused(false)}
           multiline={multiline}
+          // iOS brings a long text above the keyboard only if it leaves scrolling to the form.
+          scrollEnabled={multiline ? false : undefined}
           secureTextEntry={kind === 'password' ? !revealed : false}
           placeholderTextColor={color.muted}
           style={[styles.input, multiline && styles.multiline]}

@@ -1,5 +1,6 @@
 import { useRef, useState } from 'react';
 import { useForm } from 'react-hook-form';
+import { AccessibilityInfo } from 'react-native';
 import { validate } from '@linteau/core/validate.js';
 import { useDevice } from '../lib/device.js';
 import { describeFailure } from '../lib/failures.js';
@@ -29,6 +30,7 @@ export function useAppForm({ schema, defaults = {}, prepare = (values) => values
       const described = describeFailure(error);
       if (described.isBug) crashes.report(error);
       setFailure(described);
+      AccessibilityInfo.announceForAccessibility(described.message);
       if (described.fields) controls.setFocus(Object.keys(described.fields)[0]);
       return null;
     } finally {

@@ -46,6 +46,10 @@ async function paramsByScreen(manager) {
     ViewingRequestForm: { propertyId: (await first('/shared-listings?direction=in')).id },
     Grouping: { id: groupings[0].id },
     OutsideGrouping: { id: feeds[0].id },
+    Import: await first('/imports'),
+    ImportRows: { ...(await first('/imports')), outcome: 'rejected' },
+    MergeContact: { id: contactId },
+    EraseContact: { id: contactId, name: 'Juliette Faure' },
   };
 }
 
@@ -73,6 +77,10 @@ test('every screen and tab renders on the sample network, with all its text insi
     ...Object.keys(SCREENS).map((name) => ({ name, params: params[name] ?? {} })),
     ...tabsOf('Property', 'propertyTabs'),
     ...tabsOf('Contact', 'contactTabs'),
+    // An account's screens differ by how it is delivered: a file, a feed or an API.
+    ...(await manager.list('/portal-accounts')).flatMap(({ id }) =>
+      ['Portal', 'PortalForm'].map((name) => ({ name, params: { id } })),
+    ),
   ];
   for (const route of routes) {
     act(() => navigation.reset({ routes: [route] }));

@@ -26,6 +26,7 @@ export default {
     yes: ['Yes', 'Oui'],
   },
   failure: {
+    callNotPlaced: ['The call was not placed.', 'L’appel n’a pas été passé.'],
     crashHint: ['What you saved is safe.', 'Ce que vous avez enregistré est conservé.'],
     crashTitle: ['Something went wrong', 'Une erreur est survenue'],
     needsConnection: [
@@ -36,6 +37,7 @@ export default {
       'This uses a record whose last change was refused. Fix it in Sync first.',
       'Cette action utilise une fiche dont la dernière modification a été refusée. Corrigez-la d’abord dans Synchronisation.',
     ],
+    notOpened: ['No app on this phone can open this.', 'Aucune application de ce téléphone ne peut ouvrir ce lien.'],
     photoMissing: ['This photo is no longer on the phone.', 'Cette photo n’est plus sur le téléphone.'],
     server: [
       'The server ran into a problem. Please try again.',

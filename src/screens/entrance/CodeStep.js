@@ -1,3 +1,4 @@
+import { usePreventRemove } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { Button, toast, useAction } from '../../components/index.js';
 import { Form, SubmitArea, TextField, useAppForm } from '../../forms/index.js';
@@ -36,6 +37,8 @@ function ResendButton({ onResend }) {
 export default function CodeStep({ url, schema, known, submitTitle, onResend, onBack, children }) {
   const { t } = useWords();
   const form = useAppForm({ schema, defaults: known, onSubmit: useSignInAt(url) });
+  // The phone's own back goes one step, like the arrow, and keeps what was typed there.
+  usePreventRemove(true, onBack);
   return (
     <EntranceFrame
       title={t('entrance.codeTitle')}

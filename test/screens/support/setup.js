@@ -6,6 +6,18 @@ jest.mock(
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
 
+// Hermes has none of these, so nothing in the app or in its libraries may lean on them.
+for (const name of [
+  'DisplayNames',
+  'ListFormat',
+  'Locale',
+  'PluralRules',
+  'RelativeTimeFormat',
+  'Segmenter',
+  'supportedValuesOf',
+])
+  delete Intl[name];
+
 configure({ asyncUtilTimeout: 15_000 });
 
 // Queues and queries update the screen on their own timers, as they do on a phone, and so outside act().
