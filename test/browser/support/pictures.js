@@ -6,9 +6,9 @@ const SETTLE_MS = 600;
 const RAW_CODE = /\b(undefined|NaN|null)\b|\[object|\d{4}-\d\d-\d\dT\d/;
 
 /** Saves a picture under .cache/screens, and checks what a picture cannot show. */
-export async function takePicture(page, name) {
+export async function takePicture(page, name, { fullPage } = {}) {
   await page.waitForTimeout(SETTLE_MS);
-  await page.screenshot({ path: `.cache/screens/${name}.png` });
+  await page.screenshot({ path: `.cache/screens/${name}.png`, fullPage });
   expect.soft(await page.locator('body').innerText(), name).not.toMatch(RAW_CODE);
 
   const { violations } = await new AxeBuilder({ page })
