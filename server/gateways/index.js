@@ -2,6 +2,7 @@ import { createDatabaseDump } from './databaseDump.js';
 import { createFileTransfer } from './fileTransfer.js';
 import { createGuard } from './guard.js';
 import { createHttpGateway } from './http.js';
+import { createImageGateway } from './images.js';
 import { createInboxGateway } from './inbox.js';
 import { createMailGateway } from './mail.js';
 import { openMediaStore } from './mediaStore.js';
@@ -19,6 +20,7 @@ export async function createGateways(settings) {
     mail: createMailGateway(settings, guard),
     inbox: createInboxGateway(guard),
     sms: createSmsGateway(http),
+    images: createImageGateway(),
     pdf: createPdfGateway(),
     databaseDump: createDatabaseDump(settings),
     media: await openMediaStore(settings),

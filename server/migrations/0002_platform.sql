@@ -4,6 +4,7 @@ create table request_answers (
   answer text,
   created_at timestamptz not null
 );
+create index on request_answers (agency_id);
 
 -- A locked row, not a sequence: a transaction that fails gives its number back.
 create table counters (
@@ -24,6 +25,7 @@ create table events (
   data jsonb not null,
   at timestamptz not null
 );
+create index on events (agency_id, id);
 create index on events (property_id, id) where property_id is not null;
 create index on events (contact_id, id) where contact_id is not null;
 create index on events (subject_id, id) where subject_id is not null;

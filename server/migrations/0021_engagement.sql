@@ -30,3 +30,4 @@ create table seller_reports (
   foreign key (agency_id, property_id) references properties (agency_id, id)
 );
 create index on seller_reports (agency_id, created_at, id);
+create index on seller_reports using gin (recipients jsonb_path_ops);

@@ -3,8 +3,8 @@ import pg from 'pg';
 
 const MAX_PREPARED = 600;
 const { builtins } = pg.types;
-// Instants are read and spelled as text in UTC. Compiling a query costs more than any of ours takes.
-const SESSION = "set timezone = 'UTC'; set datestyle = 'ISO'; set jit = off";
+// Instants are read and spelled as text in UTC. Compiling a query, or starting workers for it, costs more than ours take.
+const SESSION = "set timezone = 'UTC'; set datestyle = 'ISO'; set jit = off; set max_parallel_workers_per_gather = 0";
 
 // Rows come out in the shape that the API gives them: dates and instants as ISO text, numbers as numbers.
 const types = new pg.TypeOverrides();

@@ -1,4 +1,3 @@
-import sharp from 'sharp';
 import { propertyTitle } from '@linteau/core/format.js';
 import { label } from '@linteau/core/language.js';
 import { adOf, withLinks } from '@linteau/core/listing/ads.js';
@@ -13,13 +12,8 @@ import { publish } from './engine.js';
 const PRINT_PHOTO = { side: 1400, quality: 72 };
 
 export async function servePrintPhoto(ctx) {
-  const { side, quality } = PRINT_PHOTO;
   const answer = await servePhoto({ ...ctx, query: { size: 'full' } });
-  const body = await sharp(answer.body)
-    .resize(side, side, { fit: 'inside', withoutEnlargement: true })
-    .jpeg({ quality })
-    .toBuffer();
-  return Object.assign(answer, { body });
+  return Object.assign(answer, { body: await ctx.gateways.images.shrink(answer.body, PRINT_PHOTO) });
 }
 
 async function verdictsOf(ctx) {

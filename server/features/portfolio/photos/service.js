@@ -3,7 +3,6 @@ import { PHOTO_SIZES } from '@linteau/core/photos.js';
 import { found, invalid } from '@linteau/core/refusal.js';
 import { RawAnswer } from '../../../platform/http/answers.js';
 import { sql, valuesOf } from '../../../platform/sql.js';
-import { renderPhoto } from './images.js';
 
 const fileOf = (key, size) => `${key}-${size}.jpg`;
 
@@ -14,7 +13,7 @@ export const readPhoto = ({ gateways }, key, size) => gateways.media.read(fileOf
 /** Writes a photo's files. The key comes from the content, so an upload sent twice is one photo. */
 export async function storePhoto({ agency, gateways }, bytes) {
   const key = createHash('sha256').update(agency.id).update(bytes).digest('hex').slice(0, 32);
-  const { width, height, ...sizes } = await renderPhoto(bytes);
+  const { width, height, ...sizes } = await gateways.images.renderPhoto(bytes);
   await Promise.all(Object.entries(sizes).map(([size, jpeg]) => gateways.media.write(fileOf(key, size), jpeg)));
   return { key, width, height };
 }

@@ -18,14 +18,16 @@ async function orRefuse(work) {
 }
 
 // sharp writes no metadata unless asked, so GPS tags go no further.
-const toJpeg = (bytes, side) =>
+const toJpeg = (bytes, side, quality = 82) =>
   sharp(bytes, { autoOrient: true, failOn: 'error' })
     .resize(side, side, { fit: 'inside', withoutEnlargement: true })
     .flatten({ background: BRAND.white })
-    .jpeg({ quality: 82 })
+    .jpeg({ quality })
     .toBuffer({ resolveWithObject: true });
 
-/** `{width, height, full, thumb}` of an upload, or its refusal. Sizes are read from the header, before any decoding. */
+export const shrink = async (bytes, { side, quality }) => (await toJpeg(bytes, side, quality)).data;
+
+// Sizes are read from the header, before any decoding.
 export async function renderPhoto(bytes) {
   const { format, width, height } = await orRefuse(() => sharp(bytes, { limitInputPixels: false }).metadata());
   if (!PHOTO_FORMATS.includes(format)) throw new Refusal('not_an_image');
