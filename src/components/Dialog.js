@@ -1,10 +1,10 @@
-import { Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { color, radius, shadow, space } from '../constants/theme.js';
 import { useWords } from '../i18n/useWords.js';
 import { Button } from './Button.js';
 import { Stack } from './Layout.js';
-import { useOverlay } from './Overlay.js';
+import { OverlayModal, useOverlay } from './Overlay.js';
 import { Text } from './Text.js';
 
 const styles = StyleSheet.create({
@@ -16,14 +16,7 @@ function Dialog({ title, text, confirm, dismiss, tone = 'red', onClose }) {
   const { t } = useWords();
   const { top, bottom } = useSafeAreaInsets();
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      aria-label={title}
-      onRequestClose={() => onClose(false)}
-    >
+    <OverlayModal label={title} onBack={() => onClose(false)}>
       <View style={[styles.scrim, { paddingVertical: Math.max(top, bottom) + space.lg }]}>
         <Stack pad="xl" style={styles.dialog}>
           <Text as="section" role="heading">
@@ -38,7 +31,7 @@ function Dialog({ title, text, confirm, dismiss, tone = 'red', onClose }) {
           </Stack>
         </Stack>
       </View>
-    </Modal>
+    </OverlayModal>
   );
 }
 

@@ -1,5 +1,5 @@
 import { useImperativeHandle, useRef } from 'react';
-import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { color, radius, space } from '../constants/theme.js';
 import { useWords } from '../i18n/useWords.js';
@@ -9,7 +9,7 @@ import { ListRow, RowGroup } from './Card.js';
 import { useConfirmDiscard } from './Dialog.js';
 import { Icon } from './Icon.js';
 import { Row, Stack } from './Layout.js';
-import { OverlayOutlet, useOverlay } from './Overlay.js';
+import { OverlayModal, OverlayOutlet, useOverlay } from './Overlay.js';
 import { Text } from './Text.js';
 import { ToastHost } from './Toast.js';
 
@@ -81,18 +81,11 @@ function Panel({ ref, title, subtitle, tall, dirty, footer, onClose, children })
 export function Sheet(props) {
   const panel = useRef(null);
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      aria-label={props.title}
-      onRequestClose={() => panel.current.dismiss()}
-    >
+    <OverlayModal label={props.title} onBack={() => panel.current.dismiss()}>
       <Panel ref={panel} {...props} />
       <ToastHost />
       <OverlayOutlet />
-    </Modal>
+    </OverlayModal>
   );
 }
 

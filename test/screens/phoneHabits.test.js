@@ -1,10 +1,12 @@
-import { act, screen, waitFor, within } from '@testing-library/react-native';
+import { act, render, screen, waitFor, within } from '@testing-library/react-native';
 import { AccessibilityInfo, DeviceEventEmitter, Linking, Modal, Platform, StyleSheet } from 'react-native';
+import App from '../../App.js';
 import { toast } from '../../src/components/index.js';
 import { links } from '../../src/device/links.js';
 import TabNavigator from '../../src/navigation/TabNavigator.js';
+import SignUpScreen from '../../src/screens/entrance/SignUpScreen.js';
 import { addSeller } from '../support/records.js';
-import { openApp, sees, tap, type } from './support/openApp.js';
+import { createTestDevice, openApp, sees, tap, type } from './support/openApp.js';
 
 // What a phone does and a browser does not: the back button, the keyboard, and modals in windows of their own.
 
@@ -64,6 +66,24 @@ test('a sheet stays above the keyboard, and the back button closes it unless it 
   expect(screen.getByLabelText('Note')).toHaveDisplayValue('Rappeler lundi');
 });
 
+test('on iOS, a sheet starts to close only once the dialog over it has gone', async () => {
+  await openCallSheet();
+  await type('Note', 'Rappeler lundi');
+  await pressBack();
+  const leavesAtOnce = Modal.getMockImplementation();
+  Modal.mockImplementation(({ children }) => children);
+  await tap('Discard');
+  await act(async () => {});
+
+  const stages = [];
+  while (modals().length > 0) {
+    stages.push(modals().map(({ props }) => props.visible));
+    await act(async () => modals().at(-1).props.onDismiss());
+  }
+  Modal.mockImplementation(leavesAtOnce);
+  expect(stages).toEqual(Platform.select({ ios: [[true, false], [false]], android: [] }));
+});
+
 test('a toast shows over an open sheet, outlasts it, and is read aloud', async () => {
   await openCallSheet();
   act(() => toast.failed('Not sent'));
@@ -80,4 +100,18 @@ test('a call that the phone does not place is neither logged nor reported as a c
   await tap('Call Hélène Marchand');
   await sees('The call was not placed.');
   await waitFor(() => expect([modals(), device.crashes.report.mock.calls]).toEqual([[], []]));
+});
+
+test('back from the code step returns to the sign-up form as it was typed', async () => {
+  const accepting = async () => ({ status: 200, headers: {}, data: {} });
+  render(<App device={createTestDevice(accepting)} />);
+  await tap(/Create an account/);
+  await type('E-mail', 'camille@example.org');
+  await type('Password', 'a long password');
+  await type(/name/i, 'Camille Martin');
+  await tap(/code/i);
+  await screen.findByLabelText('Code');
+
+  await act(async () => screen.UNSAFE_getByType(SignUpScreen).props.navigation.goBack());
+  expect(screen.getByLabelText(/name/i)).toHaveDisplayValue('Camille Martin');
 });

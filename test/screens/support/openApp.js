@@ -1,4 +1,4 @@
-import { fireEvent, render, screen } from '@testing-library/react-native';
+import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { View } from 'react-native';
 import App from '../../../App.js';
 import { TEST_PASSWORD } from '../../../dev/backend/people.js';
@@ -11,7 +11,7 @@ import { createPhoneFiles, createPhoneStorage } from '../../support/phoneStorage
 export const tap = async (name, role = 'button') =>
   void fireEvent.press((await screen.findAllByRole(role, { name, disabled: false })).at(-1));
 export const type = async (label, text) => fireEvent.changeText((await screen.findAllByLabelText(label)).at(-1), text);
-export const sees = async (text) => expect((await screen.findAllByText(text))[0]).toBeOnTheScreen();
+export const sees = (text) => waitFor(() => expect(screen.getAllByText(text)[0]).toBeOnTheScreen());
 
 /** A device for Jest. Set its `fault` to the name of one to get such answers. */
 export function createTestDevice(adapter, overrides) {

@@ -6,6 +6,18 @@ jest.mock(
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
 
+// The preset's Modal never reports its dismissal, as iOS does.
+jest.mock('react-native/Libraries/Modal/Modal', () => {
+  const { useEffect } = jest.requireActual('react');
+  function Modal({ visible, onDismiss, children }) {
+    useEffect(() => {
+      if (!visible) onDismiss();
+    }, [visible, onDismiss]);
+    return children;
+  }
+  return { __esModule: true, default: jest.fn(Modal) };
+});
+
 // Hermes has none of these, so nothing in the app or in its libraries may lean on them.
 for (const name of [
   'DisplayNames',
