@@ -52,8 +52,8 @@ export function RecordList({ query, renderRow, empty, filtered, header }) {
   );
 }
 
-/** A list inside a page that already scrolls. */
-export function InlineList({ query, renderRow, empty }) {
+/** A list inside a page that already scrolls. With `keepsAction`, the empty state's button stays under its rows. */
+export function InlineList({ query, renderRow, empty, keepsAction }) {
   return (
     <Loaded query={query} rows={2}>
       {(items) =>
@@ -65,6 +65,7 @@ export function InlineList({ query, renderRow, empty }) {
               <Fragment key={item.id}>{renderRow(item)}</Fragment>
             ))}
             <MoreButton query={query} />
+            {keepsAction ? <Button small kind="plain" icon="add" {...empty.action} /> : null}
           </Stack>
         )
       }

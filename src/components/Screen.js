@@ -1,7 +1,7 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useNavigation } from '@react-navigation/native';
-import { useContext, useState } from 'react';
-import { RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
+import { createContext, useContext, useRef, useState } from 'react';
+import { RefreshControl, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { color, shadow, space } from '../constants/theme.js';
 import { useWords } from '../i18n/useWords.js';
@@ -75,16 +75,39 @@ export function usePullToRefresh(refetch) {
   return { refreshing, onRefresh };
 }
 
+const ScrollerContext = createContext(null);
+
+/** A child of a Body, at which the screen opens if it is `wanted` then. */
+export function Anchor({ wanted, children }) {
+  const scroller = useContext(ScrollerContext);
+  const isDue = useRef(wanted);
+  // Room to scroll to before the content has loaded, which also keeps the screen still when the content changes.
+  const minHeight = useWindowDimensions().height / 2;
+
+  function reach({ nativeEvent }) {
+    if (isDue.current) scroller.current.scrollTo({ y: nativeEvent.layout.y, animated: false });
+    isDue.current = false;
+  }
+
+  return (
+    <View onLayout={reach} style={wanted ? { minHeight } : null}>
+      {children}
+    </View>
+  );
+}
+
 /** A screen's scrolling content. */
 export function Body({ onRefresh, children }) {
   const pull = usePullToRefresh(onRefresh);
+  const scroller = useRef(null);
   return (
     <ScrollView
+      ref={scroller}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.body}
       refreshControl={onRefresh ? <RefreshControl {...pull} /> : undefined}
     >
-      {children}
+      <ScrollerContext value={scroller}>{children}</ScrollerContext>
     </ScrollView>
   );
 }

@@ -17,7 +17,7 @@ export { Photo, Thumbnail } from './Photo.js';
 export { FactChips, Notice, Pill, ProgressBar, SyncPill } from './Pill.js';
 export { Press } from './Press.js';
 export { InlineList, RecordList, RecordScreen } from './RecordList.js';
-export { Body, Screen } from './Screen.js';
+export { Anchor, Body, Screen } from './Screen.js';
 export { SearchBox } from './SearchBox.js';
 export { Sheet, useChoose } from './Sheet.js';
 export { EmptyState, Loaded } from './States.js';

@@ -78,26 +78,29 @@ export function SelectField({ options, onPick, ...field }) {
   return <PickedField control={control} text={options.find((option) => option.value === value)?.label} pick={pick} />;
 }
 
-function CreateButton({ create: { title, render }, onCreated }) {
+function CreateButton({ create: { title, render }, searched, onCreated }) {
   const show = useOverlay();
   async function open() {
-    const record = await show(render);
+    const record = await show((close) => render(close, searched));
     if (record) onCreated(record);
   }
   return <Button kind="outline" icon="add" title={title} onPress={open} />;
 }
 
-/** Closes with the record that was picked. `rowOf(record)` gives a ListRow's props; `create` is `{title, render(close)}`. */
-export function RecordPickerSheet({ title, resource, filters, rowOf, empty, create, onClose }) {
+/**
+ * Closes with the record that was picked. `rowOf(record)` gives a ListRow's props, `atFirst` holds filters that a search
+ * lifts, and `create` is `{title, render(close, searched)}`.
+ */
+export function RecordPickerSheet({ title, resource, filters, atFirst, rowOf, empty, create, onClose }) {
   const { t } = useWords();
   const [q, setQ] = useState();
-  const query = useList(resource, { ...filters, q });
+  const query = useList(resource, { ...filters, ...(q ? { q } : atFirst) });
   return (
     <Sheet
       tall
       title={title}
       onClose={onClose}
-      footer={create ? <CreateButton create={create} onCreated={onClose} /> : null}
+      footer={create ? <CreateButton create={create} searched={q} onCreated={onClose} /> : null}
     >
       <SearchBox placeholder={t('common.search')} onSearch={setQ} />
       <RecordList
@@ -115,11 +118,14 @@ export function RecordPickerSheet({ title, resource, filters, rowOf, empty, crea
 }
 
 /** The id of another record, from a searchable sheet. `picker` holds that sheet's props. */
-export function RecordField({ picker, ...field }) {
+export function RecordField({ picker, onPick, ...field }) {
   const show = useOverlay();
   const control = useField(field);
   const { data: record } = useRecord(picker.resource, control.value);
-  const pick = async () =>
-    (await show((close) => <RecordPickerSheet title={control.frame.label} {...picker} onClose={close} />))?.id;
+  async function pick() {
+    const picked = await show((close) => <RecordPickerSheet title={control.frame.label} {...picker} onClose={close} />);
+    if (picked) onPick?.(picked);
+    return picked?.id;
+  }
   return <PickedField control={control} text={record ? picker.rowOf(record).title : null} pick={pick} />;
 }

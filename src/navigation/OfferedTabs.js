@@ -1,5 +1,5 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
-import { Stack, Tabs } from '../components/index.js';
+import { Anchor, Stack, Tabs } from '../components/index.js';
 import { useWords } from '../i18n/useWords.js';
 import { useOffered } from './offered.js';
 
@@ -12,14 +12,16 @@ export default function OfferedTabs({ of, record, paneProps }) {
   const open = tabs.find(({ name }) => name === params.tab) ?? tabs[0];
   if (!open) return null;
   return (
-    <Stack gap="lg">
-      <Tabs
-        ground="page"
-        options={tabs.map(({ name, title }) => ({ value: name, label: t(title) }))}
-        value={open.name}
-        onChange={(tab) => navigation.setParams({ tab })}
-      />
-      <open.Pane {...paneProps} />
-    </Stack>
+    <Anchor wanted={Boolean(params.tab)}>
+      <Stack gap="lg">
+        <Tabs
+          ground="page"
+          options={tabs.map(({ name, title }) => ({ value: name, label: t(title) }))}
+          value={open.name}
+          onChange={(tab) => navigation.setParams({ tab })}
+        />
+        <open.Pane {...paneProps} />
+      </Stack>
+    </Anchor>
   );
 }

@@ -57,6 +57,14 @@ export function useAppointment(id) {
   return { ...query, data: useWithLinks()(query.data) };
 }
 
+/** Less those whose outcome this phone has recorded since Today was read. */
+export function useUnreportedViewings({ unreportedViewings }) {
+  const { queryClient } = useWorkspace();
+  const items = unreportedViewings.map((viewing) => cachedRecord(queryClient, resource, viewing.id) ?? viewing);
+  const edits = useUnsent().filter(({ action }) => action === 'edit');
+  return overlayList({ resource, params: {}, items }, edits).filter(({ outcome }) => !outcome);
+}
+
 export function useTodaysAppointments({ appointments }) {
   const { member } = useMe();
   return useWithin(periodAround(useTodayDate(), 'day'), appointments).filter(

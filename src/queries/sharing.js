@@ -13,6 +13,15 @@ export function useSharedListing(id) {
 }
 
 export const useAllies = () => useRead('partners').data?.items ?? [];
+/** Gives a function that asks whether the agency has nobody to share with. With no signal, it says no. */
+export function useIsAlone() {
+  const { refetch } = useRead('sharing', {}, { enabled: false, saved: false });
+  return async () => {
+    const { data } = await refetch();
+    return ['partners', 'groupings', 'outlets'].every((list) => data?.[list].length === 0);
+  };
+}
+
 export const useViewingRequests = (filters) => useList('viewing-requests', filters, ALWAYS_FRESH);
 export const useViewingRequest = (id) => useRecord('viewing-requests', id);
 

@@ -17,7 +17,7 @@ test('11. Denying calendar permission', async ({ phone, people }) => {
   expect(await phone.page.evaluate(() => localStorage.getItem('linteau-dev|opened'))).toBe('the phone’s settings');
 });
 
-test('a match becomes a viewing in three taps, which the phone copies and Activity counts until it is called off', async ({
+test('a match becomes a viewing, which the phone copies and Activity counts until it is called off', async ({
   phone,
   page,
   people,

@@ -20,5 +20,11 @@ export default {
     ],
     chooseDates: ['Choose the dates', 'Choisir les dates'],
     show: ['Show', 'Afficher'],
+    lists: {
+      viewings: ['See the calendar', 'Voir l’agenda'],
+      mandates: ['See the register', 'Voir le registre'],
+      sales: ['See the signed deals', 'Voir les affaires signées'],
+      messages: ['See the messages', 'Voir les messages'],
+    },
   },
 };

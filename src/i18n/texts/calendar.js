@@ -50,6 +50,10 @@ export default {
       changed: ['Appointment edited', 'Rendez-vous modifié'],
       closed: ['Outcome of an appointment', 'Issue d’un rendez-vous'],
     },
+    next: ['What comes next', 'Suite à donner'],
+    bookAgain: ['Book another time', 'Reprendre rendez-vous'],
+    unreported_one: ['{{count}} past viewing', '{{count}} visite passée'],
+    unreported_other: ['{{count}} past viewings', '{{count}} visites passées'],
   },
   periods: {
     label: ['Period', 'Période'],

@@ -40,5 +40,6 @@ export default {
     save: ['Log the call', 'Enregistrer l’appel'],
     logged: ['Call logged', 'Appel enregistré'],
     notePlaceholder: ['What was said (optional)', 'Ce qui a été dit (facultatif)'],
+    callBack: ['Call back', 'Rappeler'],
   },
 };

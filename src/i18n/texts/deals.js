@@ -25,6 +25,11 @@ export default {
       revised: ['The buyer revises it', 'L’acquéreur la révise'],
       withdrawn: ['The buyer withdraws it', 'L’acquéreur la retire'],
     },
+    mandateFirst: [
+      'Without a mandate, the agency has no right to a fee. Enter it, then accept the offer.',
+      'Sans mandat, l’agence n’a pas droit à ses honoraires. Inscrivez-le, puis acceptez l’offre.',
+    ],
+    noneOpen: ['No offer is waiting for an answer', 'Aucune offre en attente de réponse'],
   },
   deals: {
     title: ['Deals', 'Affaires'],
@@ -64,6 +69,7 @@ export default {
     ],
     fail: ['The deal fell through', 'L’affaire est annulée'],
     relistHint: ['Otherwise it is withdrawn.', 'Sinon, il est retiré.'],
+    bookSigning: ['Book the signing', 'Planifier la signature'],
   },
   sales: {
     earned: ['Earned in the period', 'Acquis sur la période'],
@@ -79,5 +85,7 @@ export default {
       offered: ['Offers', 'Offres'],
       signed: ['Signed', 'Signatures'],
     },
+    seeDeals: ['See the deals', 'Voir les affaires'],
+    seeEnquiries: ['See the enquiries', 'Voir les demandes'],
   },
 };

@@ -39,5 +39,6 @@ export default {
       'Recorded sales: DGFiP and Etalab, Licence Ouverte. They must not be used to identify anyone.',
       'Ventes enregistrées : DGFiP et Etalab, Licence Ouverte. Elles ne doivent servir à identifier personne.',
     ],
+    takeOn: ['Make it a property', 'Créer la fiche du bien'],
   },
 };

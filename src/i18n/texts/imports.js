@@ -125,6 +125,8 @@ export default {
     seeResult: ['See the result', 'Voir le résultat'],
     fromFile: ['Imported from a file', 'Fiche importée'],
     formerReference: ['Former reference: {{formerReference}}', 'Ancienne référence : {{formerReference}}'],
+    thenProperties: ['Import your properties', 'Importer vos biens'],
+    see: { contacts: ['See the contacts', 'Voir les contacts'], properties: ['See the properties', 'Voir les biens'] },
   },
   exports: {
     title: ['Exports', 'Exports'],

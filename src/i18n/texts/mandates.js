@@ -70,5 +70,15 @@ export default {
       'Il restera au registre comme annulé. Un bien disponible sans autre mandat sera retiré.',
     ],
     cancelledOn: ['Cancelled on {{date}}: {{reason}}', 'Annulé le {{date}} : {{reason}}'],
+    standing: [
+      'This property already has mandate no. {{number}}, from {{from}} to {{to}}.',
+      'Ce bien a déjà le mandat n° {{number}}, du {{from}} au {{to}}.',
+    ],
+    changePrice: ['Change the price first if it differs', 'Corrigez d’abord le prix s’il diffère'],
+    priceNeedsAmendment: [
+      'The register keeps the former price. Amending the mandate changes both.',
+      'Le registre garde l’ancien prix. Un avenant au mandat change les deux.',
+    ],
+    rentFeeHint: ['Of one month’s rent, paid by the landlord', 'D’un mois de loyer, à la charge du bailleur'],
   },
 };

@@ -45,6 +45,10 @@ export default {
       'Otherwise a good fit at another price matches too.',
       'Sinon, un bien adapté hors budget est aussi proposé.',
     ],
+    ofColleague: [
+      'Only this contact’s agent or a manager can save their searches.',
+      'Seuls l’agent de ce contact et les responsables peuvent enregistrer ses recherches.',
+    ],
   },
   matches: {
     title: ['Matches', 'Rapprochements'],
@@ -87,5 +91,6 @@ export default {
       'The {{count}} best matches. Tap a pin to open its property.',
       'Les {{count}} meilleurs rapprochements. Touchez un repère pour ouvrir le bien.',
     ],
+    addBuyer: ['Add a buyer', 'Ajouter un acquéreur'],
   },
 };

@@ -42,6 +42,12 @@ export default {
       sale: ['As advertised, with any fee that the buyer pays', 'Prix affiché, honoraires acquéreur inclus'],
       rent: ['Monthly rent, charges included', 'Loyer mensuel, charges comprises'],
     },
+    owners: { sale: ['Seller', 'Vendeur'], rent: ['Landlord', 'Bailleur'] },
+    putOnMarket: ['Put it on the market', 'Lancer la commercialisation'],
+    putOnMarketHint: [
+      'Its ad goes out, and matching buyers are alerted.',
+      'L’annonce part, et les acquéreurs rapprochés sont alertés.',
+    ],
   },
   details: {
     title: ['Details', 'Caractéristiques'],

@@ -75,6 +75,7 @@ export default {
       switchedOff: ['Target switched off', 'Support désactivé'],
       banOverridden: ['Letting ban overridden', 'Dérogation à l’interdiction de louer'],
     },
+    completeAd: ['Complete the ad', 'Compléter l’annonce'],
   },
   portals: {
     title: ['Portals', 'Portails'],

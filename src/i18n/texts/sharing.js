@@ -56,6 +56,7 @@ export default {
       'It may have been sold, or its holder has ended the share.',
       'Il a peut-être été vendu, ou son titulaire a mis fin au partage.',
     ],
+    alone: ['No other agency can see it yet', 'Aucune autre agence ne le voit encore'],
   },
   viewingRequests: {
     one: ['Viewing request', 'Demande de visite'],

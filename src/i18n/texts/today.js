@@ -8,6 +8,21 @@ export default {
     ],
     start: {
       title: ['Getting started', 'Pour bien démarrer'],
+      agency: ['Complete the agency’s details', 'Compléter la fiche de l’agence'],
+      agencyHint: [
+        'Your fee schedule, which ads need, and your next mandate number.',
+        'Votre barème, exigé dans les annonces, et votre prochain numéro de mandat.',
+      ],
+      team: ['Invite your team', 'Inviter votre équipe'],
+      teamHint: [
+        'Before importing, so that each keeps their clients.',
+        'Avant l’import, pour que chacun garde ses clients.',
+      ],
+      files: ['Import your files', 'Importer vos fichiers'],
+      filesHint: [
+        'The contacts and stock of your former software.',
+        'Les contacts et les biens de votre ancien logiciel.',
+      ],
       property: ['Add a property', 'Ajouter un bien'],
       propertyHint: ['A price and an address are enough to begin.', 'Un prix et une adresse suffisent pour commencer.'],
       mandate: ['Enter its mandate', 'Inscrire son mandat'],

@@ -40,7 +40,7 @@ function AppointmentForm({ appointment, defaults }) {
     <FormScreen form={form} title={t(appointment ? 'calendar.edit' : 'calendar.new')}>
       <Card>
         <SegmentedField name="kind" options={options('appointmentKind', APPOINTMENT_KINDS)} />
-        {kind === 'other' || appointment?.title ? <TextField name="title" /> : null}
+        {kind === 'other' || (appointment ?? defaults)?.title ? <TextField name="title" /> : null}
         <MomentField name="start" onMove={keepLength} />
         <MomentField name="end" />
         {team.options.some(({ value }) => value !== memberId) ? (

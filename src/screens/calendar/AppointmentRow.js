@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
-import { appointmentTitle, isCancelled, placeOf } from '@linteau/core/agenda/appointments.js';
+import { appointmentTitle, awaitsOutcome, isCancelled, placeOf } from '@linteau/core/agenda/appointments.js';
 import { ListRow, Pill, Row, Stack, SyncPill, Text } from '../../components/index.js';
 import { radius, tone as tones } from '../../constants/theme.js';
 import { useWords } from '../../i18n/useWords.js';
@@ -15,18 +15,17 @@ const styles = StyleSheet.create({
   edge: { alignSelf: 'stretch', width: 4, borderRadius: radius.round },
 });
 
-const awaitsOutcome = ({ kind, outcome, end }) => kind === 'viewing' && !outcome && end < new Date().toISOString();
-
 /** `agent` is a member of `useTeam`, where the screen shows more than one. */
 export function AppointmentPills({ appointment, agent }) {
   const { t, label } = useWords();
   const { outcome, sync } = appointment;
-  if (!agent?.displayName && !outcome && !sync && !awaitsOutcome(appointment)) return null;
+  const isUnreported = awaitsOutcome(appointment, new Date().toISOString());
+  if (!agent?.displayName && !outcome && !sync && !isUnreported) return null;
   return (
     <Row wrap gap="xs">
       {agent?.displayName ? <Pill tone={agent.tone} text={agent.displayName} /> : null}
       {outcome ? <Pill tone={OUTCOME_TONES[outcome]} text={label('appointmentOutcome', outcome)} /> : null}
-      {awaitsOutcome(appointment) ? <Pill tone="orange" text={t('calendar.awaitsOutcome')} /> : null}
+      {isUnreported ? <Pill tone="orange" text={t('calendar.awaitsOutcome')} /> : null}
       <SyncPill record={appointment} />
     </Row>
   );

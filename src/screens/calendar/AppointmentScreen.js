@@ -20,6 +20,7 @@ import { useMe, useWorkspace } from '../../queries/session.js';
 import LinkRows from '../tasks/LinkRows.js';
 import { OutcomeButtons, SlipButton } from './AppointmentActions.js';
 import { AppointmentPills } from './AppointmentRow.js';
+import NextRows from './NextRows.js';
 import { useTeam } from './useTeam.js';
 
 const ICONS = {
@@ -96,6 +97,7 @@ function AppointmentPage({ appointment, navigation }) {
           <LinkRows record={appointment} />
         </Stack>
         <Feedback appointment={appointment} />
+        <NextRows appointment={appointment} />
         {kind === 'viewing' && !isCancelled(appointment) ? (
           <SlipButton appointment={appointment} agent={agent} />
         ) : null}

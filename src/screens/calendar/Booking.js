@@ -13,7 +13,8 @@ const linkOf = ({ contact, property }) => (contact ? { contactId: contact.id } :
 function useBook({ contact, property }) {
   const navigation = useNavigation();
   const kind = contact?.kind === 'seller' || property?.status === 'draft' ? 'valuation' : 'viewing';
-  return () => navigation.push(...bookingOf({ kind, ...linkOf({ contact, property }) }));
+  const contactId = kind === 'valuation' ? property?.contactId : null;
+  return () => navigation.push(...bookingOf({ kind, contactId, ...linkOf({ contact, property }) }));
 }
 
 /** Takes a `contact` or a `property`. */

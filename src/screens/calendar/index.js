@@ -16,7 +16,7 @@ const IN_HISTORY = {
 
 export default {
   tabs: [{ order: 4, name: 'Calendar', title: 'calendar.title', icon: 'calendar', Screen: CalendarScreen }],
-  screens: { Appointment: AppointmentScreen, AppointmentForm: AppointmentFormScreen },
+  screens: { Agenda: CalendarScreen, Appointment: AppointmentScreen, AppointmentForm: AppointmentFormScreen },
   records: [{ resource: 'appointments', screen: 'Appointment', form: 'AppointmentForm' }],
   quickActions: [{ order: 4, title: 'calendar.book', icon: 'calendar-outline', tone: 'purple', opens: bookingOf() }],
   todayFigures: [
@@ -37,6 +37,16 @@ export default {
       title: 'calendar.bookViewing',
       ...CALENDAR_LOOK,
       opens: ({ contactId, propertyId }) => bookingOf({ kind: 'viewing', contactId, propertyId }),
+    },
+  ],
+  appointmentActions: [
+    {
+      order: 90,
+      title: 'calendar.bookAgain',
+      ...CALENDAR_LOOK,
+      when: ({ outcome }) => Boolean(outcome),
+      opens: ({ kind, title, place, contactId, propertyId }) =>
+        bookingOf({ kind, title, place, contactId, propertyId }),
     },
   ],
   contactTabs: [{ ...TAB, order: 35 }],

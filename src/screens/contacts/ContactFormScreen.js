@@ -16,7 +16,7 @@ import { CONTACT, useContact } from '../../queries/contacts.js';
 import { useMe } from '../../queries/session.js';
 import IdentityFields from './IdentityFields.js';
 
-function ContactForm({ contact, defaults, navigation }) {
+function ContactForm({ contact, defaults, onDone }) {
   const { t, options } = useWords();
   const { timeZone } = useMe().agency;
   const isDay = (value) => value?.length === 'YYYY-MM-DD'.length;
@@ -33,11 +33,7 @@ function ContactForm({ contact, defaults, navigation }) {
   });
 
   return (
-    <FormScreen
-      form={form}
-      title={t(contact ? 'contacts.edit' : 'contacts.new')}
-      onDone={({ id }) => (contact ? navigation.goBack() : navigation.replace('Contact', { id }))}
-    >
+    <FormScreen form={form} title={t(contact ? 'contacts.edit' : 'contacts.new')} onDone={onDone}>
       <Card>
         <SegmentedField name="kind" options={options('contactKind', CONTACT_KINDS)} />
         <IdentityFields form={form} contact={contact} />
@@ -71,12 +67,18 @@ function changesConsent(contact, values) {
 
 export default function ContactFormScreen({ navigation, route }) {
   const { t } = useWords();
-  const { id, defaults } = route.params ?? {};
+  const { id, defaults, likePropertyId } = route.params ?? {};
   const query = useContact(id);
-  if (!id) return <ContactForm defaults={defaults} navigation={navigation} />;
+
+  function openNew(contact) {
+    navigation.replace('Contact', { id: contact.id });
+    if (likePropertyId) navigation.push('SearchForm', { contactId: contact.id, likePropertyId });
+  }
+
+  if (!id) return <ContactForm defaults={defaults} onDone={openNew} />;
   return (
     <RecordScreen query={query} title={t('contacts.edit')}>
-      {(contact) => <ContactForm contact={contact} navigation={navigation} />}
+      {(contact) => <ContactForm contact={contact} />}
     </RecordScreen>
   );
 }

@@ -23,6 +23,8 @@ import { useTeam } from '../calendar/useTeam.js';
 import LinkRows from '../tasks/LinkRows.js';
 import { CompletionSheet, FailureSheet, MoneySheet, ScheduleSheet } from './DealSheets.js';
 import { DEAL_TONES } from './looks.js';
+import OffersScreen from './OffersScreen.js';
+import SigningButton from './SigningButton.js';
 
 function FeeCard({ deal }) {
   const { t, money, percent } = useWords();
@@ -100,6 +102,7 @@ function DealPage({ deal }) {
             </Card>
           </Section>
         ) : null}
+        {state === 'open' ? <SigningButton deal={deal} /> : null}
         <Section title={field('feePct')} action={decides ? editButton(field('feePct'), MoneySheet) : null}>
           <FeeCard deal={deal} />
         </Section>
@@ -109,11 +112,12 @@ function DealPage({ deal }) {
   );
 }
 
+/** Takes an `id` or a `propertyId`. A property that was put under offer by hand has no deal, and shows its offers. */
 export default function DealScreen({ route }) {
   const { t } = useWords();
   return (
-    <RecordScreen query={useDeal(route.params.id)} title={t('deals.one')}>
-      {(deal) => <DealPage deal={deal} />}
+    <RecordScreen query={useDeal(route.params)} title={t('deals.one')}>
+      {(deal) => (deal ? <DealPage deal={deal} /> : <OffersScreen route={route} />)}
     </RecordScreen>
   );
 }

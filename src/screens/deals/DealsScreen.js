@@ -1,10 +1,11 @@
-import { useState } from 'react';
 import { DEAL_DATES, DEAL_STATES } from '@linteau/core/deals/deals.js';
-import { Card, ListRow, Pill, RecordList, Row, Screen, SyncPill, Tabs, Text } from '../../components/index.js';
+import { Button, Card, ListRow, Pill, RecordList, Row, Screen, SyncPill, Tabs, Text } from '../../components/index.js';
 import { useWords } from '../../i18n/useWords.js';
-import { useDeals } from '../../queries/deals.js';
+import { useOpenRecord } from '../../navigation/offered.js';
+import { useDeals, useOffers } from '../../queries/deals.js';
 import { useTodayDate } from '../../queries/session.js';
-import { DEAL_LOOK, DEAL_TONES } from './looks.js';
+import { DEAL_LOOK, DEAL_TONES, OFFER_LOOK } from './looks.js';
+import OfferCard from './OfferCard.js';
 
 function DealCard({ deal, onPress }) {
   const { t, field, date, money, titleOf } = useWords();
@@ -26,26 +27,49 @@ function DealCard({ deal, onPress }) {
   );
 }
 
-export default function DealsScreen({ navigation }) {
+function DealList({ state, action }) {
   const { t } = useWords();
-  const [state, setState] = useState('open');
+  const open = useOpenRecord();
+  return (
+    <RecordList
+      query={useDeals({ state })}
+      empty={{ ...DEAL_LOOK, title: t('deals.empty'), hint: t('deals.emptyHint'), action }}
+      renderRow={(deal) => <DealCard deal={deal} onPress={() => open('deals', deal.id)} />}
+    />
+  );
+}
+
+function OpenOffers({ action }) {
+  const { t } = useWords();
+  return (
+    <RecordList
+      query={useOffers({ open: true })}
+      empty={{ ...OFFER_LOOK, title: t('offers.noneOpen'), action }}
+      renderRow={(offer) => <OfferCard offer={offer} shows="both" />}
+    />
+  );
+}
+
+export default function DealsScreen({ navigation, route }) {
+  const { t } = useWords();
+  const { tab = 'open' } = route.params ?? {};
   const action = { title: t('offers.record'), onPress: () => navigation.navigate('OfferForm') };
   return (
     <Screen
       title={t('deals.title')}
+      actions={<Button small icon="add" title={t('offers.one')} label={action.title} onPress={action.onPress} />}
       tools={
         <Tabs
-          options={DEAL_STATES.map((value) => ({ value, label: t(`deals.states.${value}`) }))}
-          value={state}
-          onChange={setState}
+          options={[
+            { value: 'offers', label: t('offers.title') },
+            ...DEAL_STATES.map((value) => ({ value, label: t(`deals.states.${value}`) })),
+          ]}
+          value={tab}
+          onChange={(chosen) => navigation.setParams({ tab: chosen })}
         />
       }
     >
-      <RecordList
-        query={useDeals({ state })}
-        empty={{ ...DEAL_LOOK, title: t('deals.empty'), hint: t('deals.emptyHint'), action }}
-        renderRow={(deal) => <DealCard deal={deal} onPress={() => navigation.navigate('Deal', { id: deal.id })} />}
-      />
+      {tab === 'offers' ? <OpenOffers action={action} /> : <DealList state={tab} action={action} />}
     </Screen>
   );
 }

@@ -4,11 +4,12 @@ import { useWords } from '../../i18n/useWords.js';
 import { OFFER_TONES } from './looks.js';
 import { useOfferMenu } from './useOfferMenu.js';
 
+/** `shows` is the `buyer`, the `property` or `both`. */
 export default function OfferCard({ offer, shows }) {
   const { t, label, money, date, day, titleOf } = useWords();
-  const onPress = useOfferMenu(offer);
+  const { open, prompt } = useOfferMenu(offer);
   const { state, contact, property, financing, expiresOn } = offer;
-  const about = shows === 'buyer' ? contact?.name : property && titleOf(property);
+  const about = [shows !== 'property' && contact?.name, shows !== 'buyer' && property && titleOf(property)];
   const facts = [
     offer.counterAmount && t('offers.offered', { amount: money(offer.amount) }),
     financing && label('financing', financing),
@@ -16,7 +17,7 @@ export default function OfferCard({ offer, shows }) {
   ];
 
   return (
-    <Card onPress={onPress ? () => onPress() : undefined}>
+    <Card onPress={() => open()}>
       <Stack gap="hair">
         <Row>
           <Text as="title" ink="brand" grow>
@@ -24,14 +25,14 @@ export default function OfferCard({ offer, shows }) {
           </Text>
           <Pill tone={OFFER_TONES[state]} text={label('offerState', state)} />
         </Row>
-        <Text as="detail">{[about, day(offer.createdAt)].filter(Boolean).join(' · ')}</Text>
+        <Text as="detail">{[...about, day(offer.createdAt)].filter(Boolean).join(' · ')}</Text>
       </Stack>
       {facts.some(Boolean) ? <FactChips facts={facts} /> : null}
       {offer.note ? <Text lines={3}>{offer.note}</Text> : null}
       <SyncPill record={offer} />
-      {onPress ? (
+      {prompt ? (
         <Text as="control" ink="blue">
-          {t(offer.dealId ? 'offers.openDeal' : 'offers.nextStep')}
+          {prompt}
         </Text>
       ) : null}
     </Card>

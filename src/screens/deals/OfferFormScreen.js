@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { FINANCINGS, offerInput } from '@linteau/core/deals/offers.js';
 import { Card, RecordScreen } from '../../components/index.js';
 import { ChoiceField, DateField, FormScreen, NumberField, TextField, useRecordForm } from '../../forms/index.js';
@@ -9,10 +10,16 @@ import PropertyField from '../properties/PropertyField.js';
 
 function OfferForm({ offer, defaults }) {
   const { t, options, priceOf } = useWords();
+  const navigation = useNavigation();
   const form = useRecordForm({ kind: OFFER, record: offer, schema: offerInput, defaults });
   const { data: property } = useProperty(form.watch('propertyId'));
   return (
-    <FormScreen form={form} title={t(offer ? 'offers.revise' : 'offers.record')} subtitle={offer?.contact?.name}>
+    <FormScreen
+      form={form}
+      title={t(offer ? 'offers.revise' : 'offers.record')}
+      subtitle={offer?.contact?.name}
+      onDone={offer ? undefined : ({ propertyId }) => navigation.popTo('Offers', { propertyId })}
+    >
       {offer?.contact ? null : (
         <Card>
           <PropertyField required />

@@ -32,6 +32,7 @@ export function BuyerOffers({ contact }) {
   const of = { contactId: contact.id };
   return (
     <InlineList
+      keepsAction
       query={useOffers(of)}
       empty={useEmptyState(of)}
       renderRow={(offer) => <OfferCard offer={offer} shows="property" />}

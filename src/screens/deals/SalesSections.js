@@ -1,5 +1,6 @@
+import { useNavigation } from '@react-navigation/native';
 import { STAGES } from '@linteau/core/deals/funnel.js';
-import { BarChart, Card, Loaded, Row, Stack, Text } from '../../components/index.js';
+import { BarChart, Button, Card, Loaded, Row, Stack, Text } from '../../components/index.js';
 import { useDuration } from '../../i18n/useDuration.js';
 import { useWords } from '../../i18n/useWords.js';
 import { useSales } from '../../queries/deals.js';
@@ -25,6 +26,7 @@ function Figures({ figures }) {
 }
 
 function FeesCard({ fees }) {
+  const navigation = useNavigation();
   const { t, field, money } = useWords();
   const { memberOf } = useTeam();
   const euros = (amount) => money(Math.round(amount));
@@ -44,11 +46,13 @@ function FeesCard({ fees }) {
         ]}
       />
       <BarChart tone="gold" bars={largestFirst(bars)} format={euros} describe={describe} />
+      <Button small kind="plain" title={t('sales.seeDeals')} onPress={() => navigation.push('Deals')} />
     </Card>
   );
 }
 
 function FunnelCards({ enquiries }) {
+  const navigation = useNavigation();
   const { t, label, number, percent } = useWords();
   const duration = useDuration();
   const [count, answered] = [total(enquiries, 'count'), total(enquiries, 'answered')];
@@ -79,6 +83,7 @@ function FunnelCards({ enquiries }) {
         <Card>
           <Text as="eyebrow">{t('sales.bySource')}</Text>
           <BarChart tone="teal" format={number} describe={describe} bars={largestFirst(sources)} />
+          <Button small kind="plain" title={t('sales.seeEnquiries')} onPress={() => navigation.push('Enquiries')} />
         </Card>
       ) : null}
     </>

@@ -14,6 +14,15 @@ export default {
   ],
   moreTiles: [{ order: 15, title: 'deals.title', hint: 'deals.hint', ...DEAL_LOOK, opens: ['Deals'] }],
   propertyActions: [{ order: 30, Action: OffersAction }],
+  appointmentActions: [
+    {
+      order: 10,
+      title: 'offers.record',
+      ...OFFER_LOOK,
+      when: ({ kind, outcome, interest }) => kind === 'viewing' && outcome === 'done' && interest !== 'none',
+      opens: ({ contactId, propertyId }) => ['OfferForm', { defaults: { contactId, propertyId } }],
+    },
+  ],
   contactTabs: [{ order: 46, name: 'offers', title: 'offers.title', Pane: BuyerOffers, when: isBuyer }],
   activitySections: [{ order: 10, Section: SalesSections }],
   historyKinds: [

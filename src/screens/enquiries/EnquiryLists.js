@@ -49,7 +49,7 @@ export function TodaysEnquiries({ today }) {
 
 export function EnquiriesPane({ property, contact }) {
   const of = property ? { propertyId: property.id } : { contactId: contact.id };
-  return <InlineList query={useEnquiries(of)} empty={useEmptyState(of)} renderRow={renderRow} />;
+  return <InlineList keepsAction query={useEnquiries(of)} empty={useEmptyState(of)} renderRow={renderRow} />;
 }
 
 export function EnquiriesScreen({ route }) {

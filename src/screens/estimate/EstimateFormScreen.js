@@ -11,15 +11,17 @@ import {
   useAppForm,
 } from '../../forms/index.js';
 import { useWords } from '../../i18n/useWords.js';
+import { USUAL_PROPERTY } from '../properties/EssentialFields.js';
 import SizeFields from './SizeFields.js';
 
 /** It saves nothing, and stays under its answer so that one figure can be changed and tried again. */
 export default function EstimateFormScreen({ navigation, route }) {
   const { t, options } = useWords();
+  const { defaults, ...origin } = route.params ?? {};
   const form = useAppForm({
     schema: estimateQuery,
-    defaults: { type: 'flat', transaction: 'sale', ...route.params?.defaults },
-    onSubmit: (query) => navigation.push('Estimate', { query }),
+    defaults: { ...USUAL_PROPERTY, ...defaults },
+    onSubmit: (query) => navigation.push('Estimate', { query, ...origin }),
   });
   return (
     <Form form={form}>

@@ -20,6 +20,7 @@ import { useSend } from '../../queries/useSend.js';
 import ColumnsStep from './ColumnsStep.js';
 import FileZone from './FileZone.js';
 import RowsStep from './RowsStep.js';
+import WaysOn from './WaysOn.js';
 
 /** Lists read while the rows were going in lack some of them. */
 function useRefreshWhenDone({ state }) {
@@ -54,6 +55,7 @@ function ImportPage({ job, refetch, navigation }) {
   const canDiscard = !isCommitted(job) || (job.state === 'failed' && rowsSeen(job) === 0);
   const isBlocked = step === 'commit' && (missingFields(job).length > 0 || job.imported + job.merged === 0);
   const isRead = job.rowCount > 0;
+  const waysOn = job.state === 'done' ? <WaysOn kind={job.kind} /> : null;
 
   return (
     <Screen
@@ -72,7 +74,9 @@ function ImportPage({ job, refetch, navigation }) {
             disabled={isBlocked}
             onPress={advance}
           />
-        ) : null
+        ) : (
+          waysOn
+        )
       }
     >
       <Body onRefresh={refetch}>

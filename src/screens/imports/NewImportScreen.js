@@ -9,11 +9,11 @@ import FileZone from './FileZone.js';
 
 const MAX_BYTES = IMPORT_LIMITS.megabytes * 1024 * 1024;
 
-export default function NewImportScreen({ navigation }) {
+export default function NewImportScreen({ navigation, route }) {
   const { t, field, options, language } = useWords();
   const { documents } = useDevice();
   const send = useSend();
-  const [kind, setKind] = useState(IMPORT_KINDS[0]);
+  const [kind, setKind] = useState(route.params?.kind ?? IMPORT_KINDS[0]);
   const [refusal, setRefusal] = useState(null);
 
   const [pick, sending] = useAction(async () => {

@@ -4,18 +4,21 @@ import { isManager } from '@linteau/core/permissions.js';
 import { Card, Notice, toast, useAction } from '../../components/index.js';
 import { DateField, FieldRow, FormScreen, NumberField, SegmentedField, useAppForm } from '../../forms/index.js';
 import { useWords } from '../../i18n/useWords.js';
+import { useProperty } from '../../queries/properties.js';
 import { useMe, useTodayDate } from '../../queries/session.js';
 import { useSend } from '../../queries/useSend.js';
 import ContactField from '../contacts/ContactField.js';
 import PropertyField from '../properties/PropertyField.js';
 import CoSellerFields from './CoSellerFields.js';
+import { PriceRow, StandingMandate } from './EntryChecks.js';
 
-export default function MandateFormScreen({ route }) {
+/** It leads to the property, where the next step is, unless it `goesBack`. */
+export default function MandateFormScreen({ navigation, route }) {
   const { t, options } = useWords();
   const { member } = useMe();
   const send = useSend();
   const today = useTodayDate();
-  const { defaults, makeAvailable } = route.params ?? {};
+  const { defaults, makeAvailable, goesBack } = route.params ?? {};
   // A failure here is only a toast: the form must not stay open, since a second try would take a second number.
   const [putOnMarket] = useAction(({ propertyId }) =>
     send('PATCH', `/properties/${propertyId}`, { status: 'available' }),
@@ -36,14 +39,29 @@ export default function MandateFormScreen({ route }) {
       const mandate = await send('POST', '/mandates', values);
       toast.done(t('mandates.entered', { number: mandate.number }));
       if (makeAvailable && mandate.status === 'active') await putOnMarket(mandate);
+      return mandate;
     },
   });
+  const { data: property } = useProperty(form.watch('propertyId'));
+  const { transaction = 'sale' } = property ?? {};
+
+  function follow(picked) {
+    if (picked.contactId) form.set('sellerContactId', picked.contactId);
+    // The tenant's fee is in the ad, so a letting mandate's is always the landlord's.
+    if (picked.transaction === 'rent') form.set('feePayer', 'seller');
+  }
 
   return (
-    <FormScreen form={form} title={t('mandates.new')} submitTitle={t('mandates.enter')}>
+    <FormScreen
+      form={form}
+      title={t('mandates.new')}
+      submitTitle={t('mandates.enter')}
+      onDone={goesBack ? undefined : ({ propertyId }) => navigation.popTo('Property', { id: propertyId })}
+    >
       <Card>
-        <PropertyField required filters={{ mine: !isManager(member) || undefined }} />
-        <ContactField name="sellerContactId" kind="seller" required />
+        <PropertyField required filters={{ mine: !isManager(member) || undefined }} onPick={follow} />
+        {property && !form.busy ? <StandingMandate propertyId={property.id} /> : null}
+        <ContactField name="sellerContactId" kind="seller" label={t(`properties.owners.${transaction}`)} required />
         <CoSellerFields form={form} />
       </Card>
       <Card>
@@ -52,9 +70,16 @@ export default function MandateFormScreen({ route }) {
           <DateField name="startDate" required />
           <DateField name="endDate" required />
         </FieldRow>
-        <NumberField name="feePct" required decimals unit="%" />
-        <SegmentedField name="feePayer" options={options('feePayer', FEE_PAYERS)} />
+        <NumberField
+          name="feePct"
+          required
+          decimals
+          unit="%"
+          hint={transaction === 'rent' ? t('mandates.rentFeeHint') : undefined}
+        />
+        {transaction === 'sale' ? <SegmentedField name="feePayer" options={options('feePayer', FEE_PAYERS)} /> : null}
       </Card>
+      {property ? <PriceRow property={property} form={form} /> : null}
       <Notice text={t('mandates.finalHint')} />
     </FormScreen>
   );

@@ -10,7 +10,7 @@ export default function RegisterScreen({ navigation, route }) {
   const { t, options } = useWords();
   const status = route.params?.status;
   const { data: register } = useRegister();
-  const add = () => navigation.navigate('MandateForm');
+  const add = () => navigation.navigate('MandateForm', { goesBack: true });
 
   return (
     <Screen

@@ -11,6 +11,7 @@ export default function SellerMandates({ contact }) {
   const action = { title: t('mandates.add'), onPress: () => navigation.navigate('MandateForm', { defaults: seller }) };
   return (
     <InlineList
+      keepsAction
       query={useMandates(seller)}
       empty={{ icon: 'document-text-outline', tone: 'gold', title: t('mandates.noneOfSeller'), action }}
       renderRow={(mandate) => <MandateCard mandate={mandate} />}

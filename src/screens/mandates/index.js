@@ -1,3 +1,4 @@
+import { mandateFormOf } from './mandateForm.js';
 import MandateFormScreen from './MandateFormScreen.js';
 import MandateScreen from './MandateScreen.js';
 import RegisterScreen from './RegisterScreen.js';
@@ -15,6 +16,15 @@ export default {
       title: 'mandates.title',
       Pane: SellerMandates,
       when: ({ kind }) => kind !== 'buyer',
+    },
+  ],
+  appointmentActions: [
+    {
+      order: 30,
+      title: 'mandates.add',
+      ...LOOK,
+      when: ({ kind, outcome }) => kind === 'valuation' && outcome === 'done',
+      opens: ({ propertyId, contactId }) => mandateFormOf({ id: propertyId, contactId }),
     },
   ],
   moreTiles: [{ order: 10, title: 'mandates.title', hint: 'mandates.hint', ...LOOK, opens: ['Register'] }],

@@ -9,10 +9,15 @@ const SHOWN_TODAY = 3;
 
 export function PropertyMatches({ property }) {
   const { t } = useWords();
+  const navigation = useNavigation();
+  const action = {
+    title: t('matches.addBuyer'),
+    onPress: () => navigation.navigate('ContactForm', { likePropertyId: property.id }),
+  };
   return (
     <InlineList
       query={useMatches({ propertyId: property.id })}
-      empty={{ ...NO_MATCHES, title: t('matches.noBuyers'), hint: t('matches.noBuyersHint') }}
+      empty={{ ...NO_MATCHES, title: t('matches.noBuyers'), hint: t('matches.noBuyersHint'), action }}
       renderRow={(match) => <MatchCard match={match} shows="buyer" />}
     />
   );

@@ -18,6 +18,7 @@ import {
 import { SubmitArea, useAppForm } from '../../forms/index.js';
 import { useWords } from '../../i18n/useWords.js';
 import { useDevice } from '../../lib/device.js';
+import { useOpenRecord } from '../../navigation/offered.js';
 import { useMe, useTodayDate } from '../../queries/session.js';
 import { usePrinting } from '../../queries/usePrinting.js';
 import { useSend } from '../../queries/useSend.js';
@@ -26,9 +27,16 @@ import MessageText from './MessageText.js';
 
 const BLOCKED_AT_FIRST = 3;
 
-function Blocked({ blocked }) {
+function Blocked({ blocked, onClose }) {
   const { t } = useWords();
+  const openRecord = useOpenRecord();
   const [all, setAll] = useState(blocked.length <= BLOCKED_AT_FIRST);
+
+  // The message waits, as it was typed, under the contact's screen.
+  function openContact(id) {
+    onClose();
+    openRecord('contacts', id);
+  }
   return (
     <Section
       title={t('compose.blocked', { count: blocked.length })}
@@ -36,7 +44,13 @@ function Blocked({ blocked }) {
     >
       <RowGroup>
         {(all ? blocked : blocked.slice(0, BLOCKED_AT_FIRST)).map(({ contactId, name, message }) => (
-          <ListRow key={contactId ?? name} icon="ban-outline" tone="red" title={name}>
+          <ListRow
+            key={contactId ?? name}
+            icon="ban-outline"
+            tone="red"
+            title={name}
+            onPress={contactId ? () => openContact(contactId) : undefined}
+          >
             <Text as="detail" ink="red">
               {asSentence(message)}
             </Text>
@@ -139,7 +153,7 @@ export default function PreviewSheet({ values, preview: { ready, blocked, warnin
     >
       {ready.length === 0 ? <Notice tone="red" text={t('compose.allBlocked')} /> : null}
       {warning ? <Notice tone="orange" text={t(`compose.warnings.${warning}`)} /> : null}
-      {blocked.length > 0 ? <Blocked blocked={blocked} /> : null}
+      {blocked.length > 0 ? <Blocked blocked={blocked} onClose={onClose} /> : null}
       {ready.length > 0 ? <Ready ready={ready} channel={values.channel} /> : null}
     </Sheet>
   );

@@ -2,12 +2,14 @@ import { useNavigation } from '@react-navigation/native';
 import { numberOf } from '@linteau/core/mandates.js';
 import { ListRow } from '../../components/index.js';
 import { useWords } from '../../i18n/useWords.js';
+import { mandateFormOf } from '../mandates/mandateForm.js';
 
-export default function MandateRow({ property: { id, mandate }, editable }) {
+export default function MandateRow({ property, editable }) {
+  const { mandate } = property;
   const { t, label, date } = useWords();
   const navigation = useNavigation();
   if (!mandate) {
-    const add = () => navigation.navigate('MandateForm', { defaults: { propertyId: id } });
+    const add = () => navigation.navigate(...mandateFormOf(property));
     return (
       <ListRow
         icon="document-text-outline"

@@ -1,23 +1,17 @@
 import { useState } from 'react';
-import { PROPERTY_TYPES, propertyInput, TRANSACTIONS } from '@linteau/core/properties/schemas.js';
-import { Card, RecordScreen } from '../../components/index.js';
-import {
-  AddressField,
-  ChoiceField,
-  FieldRow,
-  FormScreen,
-  NumberField,
-  SegmentedField,
-  useRecordForm,
-} from '../../forms/index.js';
+import { propertyInput } from '@linteau/core/properties/schemas.js';
+import { Card, Notice, RecordScreen } from '../../components/index.js';
+import { FormScreen, useRecordForm } from '../../forms/index.js';
 import { useWords } from '../../i18n/useWords.js';
 import { PROPERTY, useProperty, useStoredProperty } from '../../queries/properties.js';
+import ContactField from '../contacts/ContactField.js';
 import NewPhotos from '../photos/NewPhotos.js';
 import { useQueuePhoto } from '../photos/usePhotos.js';
+import EssentialFields, { USUAL_PROPERTY } from './EssentialFields.js';
 import { needsPin, usePlacePin } from './usePlacePin.js';
 
-function PropertyForm({ property, navigation }) {
-  const { t, options } = useWords();
+function PropertyForm({ property, defaults, navigation }) {
+  const { t } = useWords();
   const queuePhoto = useQueuePhoto();
   const placePin = usePlacePin();
   const storedProperty = useStoredProperty();
@@ -37,9 +31,11 @@ function PropertyForm({ property, navigation }) {
     kind: PROPERTY,
     record: property,
     schema: propertyInput,
-    defaults: { type: 'flat', transaction: 'sale' },
+    defaults: { ...USUAL_PROPERTY, ...defaults },
     afterSave,
   });
+  const mandate = property?.mandate;
+  const [transaction, price] = form.watch(['transaction', 'price']);
 
   return (
     <FormScreen
@@ -50,14 +46,12 @@ function PropertyForm({ property, navigation }) {
       onDone={({ id }) => (property ? navigation.goBack() : navigation.replace('Property', { id }))}
     >
       <Card>
-        <SegmentedField name="transaction" options={options('transaction', TRANSACTIONS)} />
-        <ChoiceField name="type" required options={options('propertyType', PROPERTY_TYPES)} />
-        <NumberField name="price" required unit="€" hint={t(`properties.priceHints.${form.watch('transaction')}`)} />
-        <FieldRow>
-          <NumberField name="surfaceM2" required decimals unit="m²" />
-          <NumberField name="rooms" required />
-        </FieldRow>
-        <AddressField name="address" required />
+        <EssentialFields form={form}>
+          {mandate && price !== property.price && property.status !== 'sold' ? (
+            <Notice tone="orange" text={t('mandates.priceNeedsAmendment')} />
+          ) : null}
+        </EssentialFields>
+        {mandate ? null : <ContactField kind="seller" label={t(`properties.owners.${transaction}`)} />}
       </Card>
       {property ? null : <NewPhotos uris={uris} onChange={setUris} />}
     </FormScreen>
@@ -68,7 +62,7 @@ export default function PropertyFormScreen({ navigation, route }) {
   const { t } = useWords();
   const id = route.params?.id;
   const query = useProperty(id);
-  if (!id) return <PropertyForm navigation={navigation} />;
+  if (!id) return <PropertyForm defaults={route.params?.defaults} navigation={navigation} />;
   return (
     <RecordScreen query={query} title={t('properties.edit')}>
       {(property) => <PropertyForm property={property} navigation={navigation} />}

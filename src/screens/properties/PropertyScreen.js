@@ -1,6 +1,7 @@
 import { canEdit } from '@linteau/core/permissions.js';
 import {
   Body,
+  Button,
   Card,
   Divider,
   FactChips,
@@ -25,6 +26,7 @@ import MandateRow from './MandateRow.js';
 import StatusButton from './StatusButton.js';
 import StatusPill from './StatusPill.js';
 import { useKeyFacts } from './useKeyFacts.js';
+import { useNextStep } from './useNextStep.js';
 
 function Summary({ property, editable }) {
   const { label, titleOf, priceOf } = useWords();
@@ -61,11 +63,25 @@ function Summary({ property, editable }) {
   );
 }
 
+function NextStep({ hint, ...button }) {
+  return (
+    <>
+      {hint ? (
+        <Text as="caption" align="center" lines={2}>
+          {hint}
+        </Text>
+      ) : null}
+      <Button {...button} />
+    </>
+  );
+}
+
 function PropertyPage({ property, navigation }) {
   const { t, label } = useWords();
   const { refresh } = useWorkspace();
   const editable = canEdit(useMe().member, property);
   const rows = useOffered('propertyRows', property);
+  const nextStep = useNextStep(property);
   const shared = { property, editable };
 
   return (
@@ -81,6 +97,7 @@ function PropertyPage({ property, navigation }) {
           />
         ) : null
       }
+      footer={nextStep ? <NextStep {...nextStep} /> : null}
     >
       <Body onRefresh={refresh}>
         <Stack>

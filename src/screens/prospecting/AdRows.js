@@ -17,7 +17,19 @@ export function InsightRows({ ad }) {
   const open = useOpenRecord();
   const sourceName = useSourceName();
   const [openPage] = useAction(() => links.open(ad.url));
-  const { buyerCount = null, twins = [] } = useAdInsight(ad).data ?? {};
+  const choose = useChoose();
+  const { buyerCount = null, buyers = [], twins = [] } = useAdInsight(ad).data ?? {};
+  const title = t('prospecting.buyers', { count: buyerCount ?? 0 });
+
+  async function showBuyers() {
+    const options = buyers.map(({ id, name, score }) => ({
+      value: id,
+      label: name,
+      detail: t('matches.score', { score }),
+    }));
+    const chosen = await choose({ title, options });
+    if (chosen) open('contacts', chosen.value);
+  }
   if (buyerCount === null && twins.length === 0 && !ad.url) return null;
   return (
     <RowGroup>
@@ -25,7 +37,8 @@ export function InsightRows({ ad }) {
         <ListRow
           icon="people-outline"
           tone={buyerCount > 0 ? 'purple' : 'grey'}
-          title={t('prospecting.buyers', { count: buyerCount })}
+          title={title}
+          onPress={buyerCount > 0 ? showBuyers : undefined}
         />
       )}
       {twins.map((twin) => (

@@ -1,31 +1,35 @@
-import { PROPERTY_TYPES, TRANSACTIONS } from '@linteau/core/properties/schemas.js';
 import { conversionInput } from '@linteau/core/prospecting/ads.js';
 import { Card, RecordScreen, Section } from '../../components/index.js';
-import {
-  AddressField,
-  ChoiceField,
-  FormScreen,
-  NumberField,
-  SegmentedField,
-  TextField,
-  useAppForm,
-} from '../../forms/index.js';
+import { FormScreen, useAppForm } from '../../forms/index.js';
 import { useWords } from '../../i18n/useWords.js';
 import { useAd } from '../../queries/ads.js';
 import { useSend } from '../../queries/useSend.js';
-import DuplicateWarning from '../contacts/DuplicateWarning.js';
-import SizeFields from '../estimate/SizeFields.js';
+import ContactField from '../contacts/ContactField.js';
+import EmailConsentFields from '../contacts/EmailConsentFields.js';
+import IdentityFields from '../contacts/IdentityFields.js';
+import EssentialFields from '../properties/EssentialFields.js';
 
-/** It opens on what the ad says. What the ad does not say stays empty. */
-function ConvertForm({ ad, onDone }) {
-  const { t, field, options } = useWords();
+/** It opens on what the ad says, and on what was `valued` since. The rest stays empty. */
+function ConvertForm({ ad, valued, onDone }) {
+  const { t, field } = useWords();
   const send = useSend();
   const form = useAppForm({
     schema: conversionInput,
-    defaults: { ...ad, name: ad.sellerName, transaction: 'sale' },
+    defaults: {
+      ...ad,
+      name: ad.sellerName,
+      transaction: 'sale',
+      consentSource: 'spoken',
+      ...valued,
+      price: valued?.price ?? ad.price,
+    },
     onSubmit: (values) => send('POST', `/ads/${ad.id}/convert`, values),
   });
-  const [name, phone, email] = form.watch(['name', 'phone', 'email']);
+
+  function takeKnown({ id, name }) {
+    form.set('contactId', id);
+    form.set('name', name);
+  }
 
   return (
     <FormScreen
@@ -37,19 +41,19 @@ function ConvertForm({ ad, onDone }) {
     >
       <Section title={t('prospecting.seller')}>
         <Card>
-          <TextField name="name" kind="name" required />
-          <TextField name="phone" kind="phone" />
-          <TextField name="email" kind="email" />
-          <DuplicateWarning typed={{ name, phone, email }} />
+          {form.watch('contactId') ? (
+            <ContactField kind="seller" />
+          ) : (
+            <>
+              <IdentityFields form={form} onUseExisting={takeKnown} />
+              <EmailConsentFields form={form} />
+            </>
+          )}
         </Card>
       </Section>
       <Section title={field('propertyId')}>
         <Card>
-          <AddressField name="address" required />
-          <SegmentedField name="transaction" options={options('transaction', TRANSACTIONS)} />
-          <ChoiceField name="type" required options={options('propertyType', PROPERTY_TYPES)} />
-          <NumberField name="price" required unit="€" />
-          <SizeFields surfaceRequired roomsRequired />
+          <EssentialFields form={form} />
         </Card>
       </Section>
     </FormScreen>
@@ -58,9 +62,16 @@ function ConvertForm({ ad, onDone }) {
 
 export default function ConvertScreen({ navigation, route }) {
   const { t } = useWords();
+  const { id, defaults } = route.params;
   return (
-    <RecordScreen query={useAd(route.params.id)} title={t('prospecting.convert')}>
-      {(ad) => <ConvertForm ad={ad} onDone={({ propertyId }) => navigation.replace('Property', { id: propertyId })} />}
+    <RecordScreen query={useAd(id)} title={t('prospecting.convert')}>
+      {(ad) => (
+        <ConvertForm
+          ad={ad}
+          valued={defaults}
+          onDone={({ propertyId }) => navigation.replace('Property', { id: propertyId })}
+        />
+      )}
     </RecordScreen>
   );
 }

@@ -15,7 +15,7 @@ function OutcomeSheet({ ad, onClose }) {
   const isDated = (state) => state === 'callback' || (state === ad.state && Boolean(ad.nextFollowUp));
   const form = useAppForm({
     schema: adEdit,
-    defaults: { state: ad.state, nextFollowUp: ad.nextFollowUp },
+    defaults: { state: ad.state === 'new' ? 'contacted' : ad.state, nextFollowUp: ad.nextFollowUp },
     prepare: (values) => ({ ...values, nextFollowUp: isDated(values.state) ? values.nextFollowUp : null }),
     onSubmit: (values) => save.edit(ad, values),
   });

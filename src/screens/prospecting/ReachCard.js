@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
+import { formatPhone } from '@linteau/core/format.js';
 import { ATTEMPT_CHANNELS } from '@linteau/core/prospecting/ads.js';
 import { attemptChanges, barOn } from '@linteau/core/prospecting/canvassing.js';
 import {
@@ -18,6 +19,8 @@ import { useDevice } from '../../lib/device.js';
 import { AD } from '../../queries/ads.js';
 import { useMe } from '../../queries/session.js';
 import { useSend } from '../../queries/useSend.js';
+import { bookingOf } from '../calendar/Booking.js';
+import { CALENDAR_LOOK } from '../calendar/TodaysAppointments.js';
 import { ESTIMATE_LOOK } from '../estimate/Valuation.js';
 import ConsentSheet from './ConsentSheet.js';
 import { CHANNEL_LOOKS } from './looks.js';
@@ -64,6 +67,12 @@ export default function ReachCard({ ad }) {
     send('POST', `/ads/${ad.id}/letter`).then(() => toast.done(t('canvassing.letterReady'))),
   );
   const { address, type, surfaceM2, rooms } = ad;
+  const valuation = {
+    kind: 'valuation',
+    title: ad.title,
+    place: address,
+    note: [ad.sellerName, ad.phone && formatPhone(ad.phone)].filter(Boolean).join(' · '),
+  };
   const reasons = [...new Set(ATTEMPT_CHANNELS.map(barText))].filter(Boolean);
 
   return (
@@ -87,7 +96,14 @@ export default function ReachCard({ ad }) {
         <QuickAction
           {...ESTIMATE_LOOK}
           title={t('estimate.title')}
-          onPress={() => navigation.push('EstimateForm', { defaults: { address, type, surfaceM2, rooms } })}
+          onPress={() =>
+            navigation.push('EstimateForm', { adId: ad.id, defaults: { address, type, surfaceM2, rooms } })
+          }
+        />
+        <QuickAction
+          {...CALENDAR_LOOK}
+          title={t('calendar.book')}
+          onPress={() => navigation.push(...bookingOf(valuation))}
         />
       </QuickActions>
       {reasons.length > 0 ? <Notice tone="grey" icon="lock-closed-outline" text={reasons.join('\n')} /> : null}

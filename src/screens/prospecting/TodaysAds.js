@@ -24,7 +24,13 @@ export default function TodaysAds({ today }) {
           />
         ) : null}
         {ads.length + count === 0 ? (
-          <EmptyState compact {...AD_LOOK} title={t('prospecting.noneDue')} hint={t('prospecting.noneDueHint')} />
+          <EmptyState
+            compact
+            {...AD_LOOK}
+            title={t('prospecting.noneDue')}
+            hint={t('prospecting.noneDueHint')}
+            action={{ title: t('prospecting.newLead'), onPress: () => navigation.navigate('PrivateAdForm') }}
+          />
         ) : null}
       </RowGroup>
     </Section>

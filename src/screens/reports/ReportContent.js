@@ -1,6 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { describeReport } from '@linteau/core/documents/reportMail.js';
-import { Grid, Stack, Text } from '../../components/index.js';
+import { REPORT_FIGURES } from '@linteau/core/sellerReports.js';
+import { Grid, Press, Stack, Text } from '../../components/index.js';
 import { color, radius, type } from '../../constants/theme.js';
 import { useWords } from '../../i18n/useWords.js';
 
@@ -15,20 +16,26 @@ export function usePeriodText() {
     periodStart === periodEnd ? date(periodEnd) : `${date(periodStart, 'short')} – ${date(periodEnd)}`;
 }
 
-export default function ReportContent({ report }) {
+const TABS = { views: 'publishing', enquiries: 'enquiries', viewings: 'appointments', buyersAlerted: 'matches' };
+
+/** With `onOpen`, a figure calls it with the property's tab that lists it. */
+export default function ReportContent({ report, onOpen }) {
+  const Tile = onOpen ? Press : Stack;
   const { figures, sections } = describeReport(report, useWords().language);
   return (
     <>
       <Grid>
-        {figures.map(({ name, value, known }) => (
-          <Stack key={name} gap="none" pad="md" style={styles.tile}>
-            <Text as="label" ink="text">
-              {name}
-            </Text>
-            <Text as={known ? 'figure' : 'detail'} ink={known ? 'brand' : 'muted'} style={styles.figure}>
-              {value}
-            </Text>
-          </Stack>
+        {figures.map(({ name, value, known }, rank) => (
+          <Tile key={name} {...(onOpen && { onPress: () => onOpen(TABS[REPORT_FIGURES[rank]]) })}>
+            <Stack gap="none" pad="md" style={styles.tile}>
+              <Text as="label" ink="text">
+                {name}
+              </Text>
+              <Text as={known ? 'figure' : 'detail'} ink={known ? 'brand' : 'muted'} style={styles.figure}>
+                {value}
+              </Text>
+            </Stack>
+          </Tile>
         ))}
       </Grid>
       {sections.map(({ title, lines }) => (

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import {
   Button,
   Card,
@@ -14,6 +15,7 @@ import {
 import { useWords } from '../../i18n/useWords.js';
 import { useReportPreview, useSellerReports } from '../../queries/messages.js';
 import { useSend } from '../../queries/useSend.js';
+import { mandateFormOf } from '../mandates/mandateForm.js';
 import PastReport, { isUnsent, useReportSheet } from './PastReport.js';
 import ReportContent, { usePeriodText } from './ReportContent.js';
 
@@ -22,6 +24,7 @@ const LOOK = { icon: 'stats-chart-outline', tone: 'gold' };
 function Preview({ propertyId, onUnsent }) {
   const { t, date } = useWords();
   const periodText = usePeriodText();
+  const navigation = useNavigation();
   const send = useSend();
   const [sendNow, sending] = useAction(async () => {
     const report = await send('POST', '/seller-reports', { propertyId });
@@ -37,11 +40,19 @@ function Preview({ propertyId, onUnsent }) {
             <Text as="name">{periodText(report)}</Text>
             <Text as="caption">{t('compose.to', { name: report.recipients.map(({ name }) => name).join(', ') })}</Text>
           </Stack>
-          <ReportContent report={report} />
+          <ReportContent report={report} onOpen={(tab) => navigation.setParams({ tab })} />
           {report.recipients
             .filter(({ problem }) => problem)
             .map((seller) => (
-              <Notice key={seller.contactId} tone="orange" text={t('reports.problem', seller)} />
+              <Notice key={seller.contactId} tone="orange" text={t('reports.problem', seller)}>
+                <Button
+                  small
+                  kind="outline"
+                  tone="orange"
+                  title={t('contacts.openExisting', seller)}
+                  onPress={() => navigation.push('Contact', { id: seller.contactId })}
+                />
+              </Notice>
             ))}
           <Button
             icon="paper-plane-outline"
@@ -60,7 +71,8 @@ function Preview({ propertyId, onUnsent }) {
   );
 }
 
-export default function ReportPane({ property }) {
+export default function ReportPane({ property, editable }) {
+  const navigation = useNavigation();
   const { t } = useWords();
   const openReport = useReportSheet();
   const past = useSellerReports(property.id);
@@ -69,7 +81,19 @@ export default function ReportPane({ property }) {
       {property.mandate ? (
         <Preview propertyId={property.id} onUnsent={openReport} />
       ) : (
-        <EmptyState {...LOOK} title={t('reports.noSeller')} hint={t('reports.noSellerHint')} />
+        <EmptyState
+          {...LOOK}
+          title={t('reports.noSeller')}
+          hint={t('reports.noSellerHint')}
+          action={
+            editable
+              ? {
+                  title: t('mandates.add'),
+                  onPress: () => navigation.navigate(...mandateFormOf(property, { goesBack: true })),
+                }
+              : null
+          }
+        />
       )}
       {property.mandate || past.data?.length > 0 ? (
         <Section title={t('reports.past')}>

@@ -1,8 +1,10 @@
 import { useState } from 'react';
+import { isBuyer } from '@linteau/core/contacts.js';
 import { criteriaInput } from '@linteau/core/criteria.js';
 import { searchLike } from '@linteau/core/enquiries/enquiries.js';
+import { canEdit } from '@linteau/core/permissions.js';
 import { PROPERTY_TYPES, TRANSACTIONS } from '@linteau/core/properties/schemas.js';
-import { Card, IconButton, RecordScreen, Section, useAction, useConfirm } from '../../components/index.js';
+import { Card, IconButton, Notice, RecordScreen, Section, useAction, useConfirm } from '../../components/index.js';
 import {
   ChoiceField,
   FieldRow,
@@ -14,8 +16,9 @@ import {
   useSave,
 } from '../../forms/index.js';
 import { useWords } from '../../i18n/useWords.js';
-import { searchOf, useContact, useSearches } from '../../queries/contacts.js';
+import { CONTACT, searchOf, useContact, useSearches } from '../../queries/contacts.js';
 import { useProperty } from '../../queries/properties.js';
+import { useMe } from '../../queries/session.js';
 import PlaceFields from './PlaceFields.js';
 
 function SearchForm({ contact, searches, id, like, navigation }) {
@@ -23,11 +26,15 @@ function SearchForm({ contact, searches, id, like, navigation }) {
   const confirm = useConfirm();
   const [search] = useState(() => searches.find((candidate) => candidate.id === id));
   const save = useSave(searchOf(contact));
+  const saveContact = useSave(CONTACT);
+  const isOwn = canEdit(useMe().member, contact);
   const form = useRecordForm({
     kind: searchOf(contact),
     record: search,
     schema: criteriaInput,
     defaults: { transaction: 'sale', types: [], areas: [], ...(like && searchLike(like)) },
+    // A seller's searches match nothing.
+    afterSave: () => isBuyer(contact) || saveContact.edit(contact, { kind: 'both' }),
   });
   const [remove] = useAction(async () => {
     if (
@@ -51,6 +58,7 @@ function SearchForm({ contact, searches, id, like, navigation }) {
         search ? <IconButton icon="trash-outline" tone="red" label={t('common.remove')} onPress={remove} /> : null
       }
     >
+      {isOwn ? null : <Notice tone="orange" text={t('searches.ofColleague')} />}
       <Card>
         <SegmentedField name="transaction" options={options('searchTransaction', TRANSACTIONS)} />
         <ChoiceField

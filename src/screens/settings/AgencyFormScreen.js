@@ -7,8 +7,8 @@ import { Card, Section } from '../../components/index.js';
 import { FormScreen, NumberField, SegmentedField, SelectField, TextField, useAppForm } from '../../forms/index.js';
 import { useWords } from '../../i18n/useWords.js';
 import { useSendAboutMe } from '../../queries/account.js';
+import { useRegister } from '../../queries/mandates.js';
 import { useMe } from '../../queries/session.js';
-import { useToday } from '../../queries/today.js';
 import LogoField from './LogoField.js';
 
 const FRENCH_ZONES = Object.keys(WORDS.labels.timeZone);
@@ -17,7 +17,7 @@ export default function AgencyFormScreen({ route }) {
   const { t, options } = useWords();
   const [agency] = useState(useMe().agency);
   const send = useSendAboutMe();
-  const registerIsEmpty = useToday().data?.started.mandate === false;
+  const registerIsEmpty = useRegister().data?.lastNumber < agency.firstMandateNumber;
   const form = useAppForm({
     schema: agencyEdit,
     defaults: agency,

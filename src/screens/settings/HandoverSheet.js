@@ -15,8 +15,10 @@ export default function HandoverSheet({ member, onClose }) {
   const { t } = useWords();
   const send = useSend();
   const { data: members = [] } = useMembers();
+  const options = otherMembers(members, member.id);
   const form = useAppForm({
     schema: handoverInput,
+    defaults: { toMemberId: options.length === 1 ? options[0].value : undefined },
     onSubmit: (values) =>
       send('POST', `/members/${member.id}/handover`, values).then(() => toast.done(t('team.handedOver'))),
   });
@@ -30,7 +32,7 @@ export default function HandoverSheet({ member, onClose }) {
       onClose={onClose}
     >
       <Text ink="muted">{t('team.handoverText')}</Text>
-      <SelectField name="toMemberId" required options={otherMembers(members, member.id)} />
+      <SelectField name="toMemberId" required options={options} />
       {member.active ? <SwitchField name="deactivate" hint={t('team.deactivateText')} /> : null}
     </FormSheet>
   );

@@ -33,13 +33,19 @@ function InviteCard({ invite }) {
   );
 }
 
-export default function InviteList() {
+export default function InviteList({ onInvite }) {
   const { t } = useWords();
   return (
     <Section title={t('team.invites')}>
       <InlineList
         query={useInvites()}
-        empty={{ icon: 'mail-open-outline', tone: 'purple', title: t('team.noInvites'), hint: t('team.noInvitesHint') }}
+        empty={{
+          icon: 'mail-open-outline',
+          tone: 'purple',
+          title: t('team.noInvites'),
+          hint: t('team.noInvitesHint'),
+          action: { title: t('team.inviteTitle'), onPress: onInvite },
+        }}
         renderRow={(invite) => <InviteCard invite={invite} />}
       />
     </Section>

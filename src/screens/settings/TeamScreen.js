@@ -24,12 +24,12 @@ export default function TeamScreen() {
           {(members) => (
             <RowGroup>
               {members.map((member) => (
-                <MemberRow key={member.id} member={member} manages={manages} />
+                <MemberRow key={member.id} member={member} manages={manages ? members.length > 1 : false} />
               ))}
             </RowGroup>
           )}
         </Loaded>
-        {manages ? <InviteList /> : null}
+        {manages ? <InviteList onInvite={invite} /> : null}
       </Body>
     </Screen>
   );

@@ -1,11 +1,13 @@
+import { useNavigation } from '@react-navigation/native';
 import { ADVERTISED_STATUSES } from '@linteau/core/listing/ads.js';
 import { isManager } from '@linteau/core/permissions.js';
 import { SHARED_SCOPES } from '@linteau/core/properties/schemas.js';
-import { ListRow, Text, useAction, useChoose } from '../../components/index.js';
+import { ListRow, Text, useAction, useChoose, useConfirm } from '../../components/index.js';
 import { useSave } from '../../forms/index.js';
 import { useWords } from '../../i18n/useWords.js';
 import { PROPERTY } from '../../queries/properties.js';
 import { useMe } from '../../queries/session.js';
+import { useIsAlone } from '../../queries/sharing.js';
 import { ALLY_LOOKS, SHARING_LOOK } from './looks.js';
 
 const SCOPE_LOOKS = {
@@ -34,7 +36,23 @@ export default function SharingRow({ property }) {
   const save = useSave(PROPERTY);
   const { sharedScope: value, status, mandate } = property;
   const title = field('sharedScope');
-  const change = useChooseScope({ title, value, onChoose: (sharedScope) => save.edit(property, { sharedScope }) });
+  const navigation = useNavigation();
+  const confirm = useConfirm();
+  const isAlone = useIsAlone();
+
+  async function share(sharedScope) {
+    await save.edit(property, { sharedScope });
+    const question = {
+      title: t('sharing.alone'),
+      text: t('partners.none'),
+      confirm: t('sharing.setUp'),
+      dismiss: t('common.later'),
+      tone: 'navy',
+    };
+    if (sharedScope !== 'none' && (await isAlone()) && (await confirm(question))) navigation.navigate('Partners');
+  }
+
+  const change = useChooseScope({ title, value, onChoose: share });
   const isHidden = value !== 'none' && !(mandate && ADVERTISED_STATUSES.includes(status));
   return (
     <ListRow

@@ -1,23 +1,38 @@
 import { useNavigation } from '@react-navigation/native';
+import { isManager } from '@linteau/core/permissions.js';
 import { ListRow, RowGroup, Section } from '../../components/index.js';
 import { useWords } from '../../i18n/useWords.js';
+import { useMe } from '../../queries/session.js';
+import { useMembers } from '../../queries/team.js';
 
-const STEPS = [
-  { name: 'property', icon: 'home-outline', opens: ['PropertyForm'] },
-  { name: 'mandate', icon: 'document-text-outline', opens: ['MandateForm'] },
-  { name: 'search', icon: 'person-add-outline', opens: ['ContactForm', { defaults: { kind: 'buyer' } }] },
-];
+/** An `optional` step does not keep the list on Today. */
+function useSteps(started) {
+  const { member, agency } = useMe();
+  const hasTeam = useMembers().data?.length > 1;
+  const ofManagers = [
+    { name: 'agency', icon: 'business-outline', done: agency.feeScheduleUrl, opens: ['AgencyForm'] },
+    { name: 'team', icon: 'people-outline', done: hasTeam, opens: ['Team'] },
+    { name: 'files', icon: 'cloud-upload-outline', opens: ['NewImport'] },
+  ];
+  return [
+    ...(isManager(member) ? ofManagers.map((step) => ({ ...step, optional: true })) : []),
+    { name: 'property', icon: 'home-outline', done: started.property, opens: ['PropertyForm'] },
+    { name: 'mandate', icon: 'document-text-outline', done: started.mandate, opens: ['MandateForm'] },
+    { name: 'search', icon: 'person-add-outline', done: started.search, opens: ['ContactForm'] },
+  ];
+}
 
 export default function GettingStarted({ today: { started } }) {
   const { t } = useWords();
   const navigation = useNavigation();
-  if (STEPS.every(({ name }) => started[name])) return null;
+  const steps = useSteps(started);
+  if (steps.every(({ done, optional }) => done || optional)) return null;
 
   return (
     <Section title={t('today.start.title')}>
       <RowGroup>
-        {STEPS.map(({ name, icon, opens }) =>
-          started[name] ? (
+        {steps.map(({ name, icon, done, opens }) =>
+          done ? (
             <ListRow
               key={name}
               icon="checkmark"
