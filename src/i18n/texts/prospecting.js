@@ -55,6 +55,7 @@ export default {
       sms: ['Text message', 'SMS'],
     },
     converted: ['Made from a private seller’s ad', 'Fiche issue d’une annonce de particulier'],
+    livesThere: ['Lives at the property', 'Habite le bien'],
   },
   canvassing: {
     channels: { call: ['Call', 'Appeler'], sms: ['Text', 'SMS'] },

@@ -76,6 +76,8 @@ export default {
       banOverridden: ['Letting ban overridden', 'Dérogation à l’interdiction de louer'],
     },
     completeAd: ['Complete the ad', 'Compléter l’annonce'],
+    missingCount_one: ['The ad lacks {{count}} legal mention.', 'Il manque {{count}} mention légale à l’annonce.'],
+    missingCount_other: ['The ad lacks {{count}} legal mentions.', 'Il manque {{count}} mentions légales à l’annonce.'],
   },
   portals: {
     title: ['Portals', 'Portails'],

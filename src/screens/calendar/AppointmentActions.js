@@ -51,6 +51,7 @@ export function OutcomeButtons({ appointment }) {
       )}
       <Button
         grow
+        kind={appointment.outcome ? 'outline' : 'solid'}
         title={t(appointment.outcome ? 'calendar.editOutcome' : 'calendar.outcomeTitle')}
         onPress={() => show((close) => <OutcomeSheet appointment={appointment} onClose={close} />)}
       />

@@ -22,6 +22,13 @@ export default {
       when: ({ kind, outcome, interest }) => kind === 'viewing' && outcome === 'done' && interest !== 'none',
       opens: ({ contactId, propertyId }) => ['OfferForm', { defaults: { contactId, propertyId } }],
     },
+    {
+      order: 10,
+      title: 'offers.openDeal',
+      ...DEAL_LOOK,
+      when: ({ kind, propertyId }) => kind === 'signing' && Boolean(propertyId),
+      opens: ({ propertyId }) => ['Deal', { propertyId }],
+    },
   ],
   contactTabs: [{ order: 46, name: 'offers', title: 'offers.title', Pane: BuyerOffers, when: isBuyer }],
   activitySections: [{ order: 10, Section: SalesSections }],

@@ -8,7 +8,7 @@ export default function EstimateScreen({ navigation, route }) {
   const { t, titleOf } = useWords();
   const { query, adId, contactId } = route.params;
   const { data: answer } = useEstimate(query);
-  const defaults = { ...query, contactId, price: answer?.estimate?.price };
+  const defaults = { ...query, contactId, price: answer?.refined?.price };
 
   function takeOn() {
     // Past the estimate's form, to which nobody comes back.

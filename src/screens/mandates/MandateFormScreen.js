@@ -1,7 +1,7 @@
 import { addDays, addMonths } from '@linteau/core/dates.js';
 import { FEE_PAYERS, MANDATE_KINDS, mandateInput, USUAL_MANDATE_MONTHS } from '@linteau/core/mandates.js';
 import { isManager } from '@linteau/core/permissions.js';
-import { Card, Notice, toast, useAction } from '../../components/index.js';
+import { Card, Notice, RecordScreen, toast, useAction } from '../../components/index.js';
 import { DateField, FieldRow, FormScreen, NumberField, SegmentedField, useAppForm } from '../../forms/index.js';
 import { useWords } from '../../i18n/useWords.js';
 import { useProperty } from '../../queries/properties.js';
@@ -13,12 +13,11 @@ import CoSellerFields from './CoSellerFields.js';
 import { PriceRow, StandingMandate } from './EntryChecks.js';
 
 /** It leads to the property, where the next step is, unless it `goesBack`. */
-export default function MandateFormScreen({ navigation, route }) {
+function MandateForm({ navigation, defaults, makeAvailable, goesBack }) {
   const { t, options } = useWords();
   const { member } = useMe();
   const send = useSend();
   const today = useTodayDate();
-  const { defaults, makeAvailable, goesBack } = route.params ?? {};
   // A failure here is only a toast: the form must not stay open, since a second try would take a second number.
   const [putOnMarket] = useAction(({ propertyId }) =>
     send('PATCH', `/properties/${propertyId}`, { status: 'available' }),
@@ -82,5 +81,25 @@ export default function MandateFormScreen({ navigation, route }) {
       {property ? <PriceRow property={property} form={form} /> : null}
       <Notice text={t('mandates.finalHint')} />
     </FormScreen>
+  );
+}
+
+export default function MandateFormScreen({ navigation, route }) {
+  const { t } = useWords();
+  const { defaults = {}, ...options } = route.params ?? {};
+  const query = useProperty(defaults.propertyId);
+  const formFor = (property) => (
+    <MandateForm
+      {...options}
+      navigation={navigation}
+      defaults={{ ...defaults, sellerContactId: defaults.sellerContactId ?? property?.contactId }}
+    />
+  );
+  return defaults.propertyId ? (
+    <RecordScreen query={query} title={t('mandates.new')}>
+      {formFor}
+    </RecordScreen>
+  ) : (
+    formFor()
   );
 }

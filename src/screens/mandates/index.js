@@ -1,4 +1,3 @@
-import { mandateFormOf } from './mandateForm.js';
 import MandateFormScreen from './MandateFormScreen.js';
 import MandateScreen from './MandateScreen.js';
 import RegisterScreen from './RegisterScreen.js';
@@ -24,7 +23,7 @@ export default {
       title: 'mandates.add',
       ...LOOK,
       when: ({ kind, outcome }) => kind === 'valuation' && outcome === 'done',
-      opens: ({ propertyId, contactId }) => mandateFormOf({ id: propertyId, contactId }),
+      opens: ({ propertyId, contactId }) => ['MandateForm', { defaults: { propertyId, sellerContactId: contactId } }],
     },
   ],
   moreTiles: [{ order: 10, title: 'mandates.title', hint: 'mandates.hint', ...LOOK, opens: ['Register'] }],

@@ -4,10 +4,7 @@ import { useWords } from '../../i18n/useWords.js';
 import { describeFailure } from '../../lib/failures.js';
 
 /** The arguments of `navigate` for a mandate on this property. */
-export const mandateFormOf = ({ id, contactId }, params) => [
-  'MandateForm',
-  { defaults: { propertyId: id, sellerContactId: contactId }, ...params },
-];
+export const mandateFormOf = ({ id }, params) => ['MandateForm', { defaults: { propertyId: id }, ...params }];
 
 /** Gives a handler that offers to enter the mandate that a refusal asks for, and passes on any other error. */
 export function useOfferMandate(property, text, params) {

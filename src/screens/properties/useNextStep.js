@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { describeMissing } from '@linteau/core/listing/delivery.js';
 import { missingMentions } from '@linteau/core/listing/legalMentions.js';
 import { publicListing } from '@linteau/core/listing/publicListing.js';
 import { canEdit } from '@linteau/core/permissions.js';
@@ -13,7 +12,7 @@ import { useFixOf } from '../publishing/Checklist.js';
 
 /** What takes a property towards its sale: a button's props and a `hint`, or null when it only waits for buyers. */
 export function useNextStep(property) {
-  const { t, language } = useWords();
+  const { t } = useWords();
   const navigation = useNavigation();
   const { member, agency } = useMe();
   const save = useSave(PROPERTY);
@@ -31,7 +30,11 @@ export function useNextStep(property) {
 
   const missing = missingMentions(publicListing({ property, mandate, agency })).filter(fixOf);
   if (missing.length > 0 && status !== 'withdrawn')
-    return { title: t('publishing.completeAd'), hint: describeMissing(missing, language), onPress: fixOf(missing[0]) };
+    return {
+      title: t('publishing.completeAd'),
+      hint: t('publishing.missingCount', { count: missing.length }),
+      onPress: fixOf(missing[0]),
+    };
   return status === 'available'
     ? null
     : { title: t('properties.putOnMarket'), hint: t('properties.putOnMarketHint'), busy, onPress: putOnMarket };

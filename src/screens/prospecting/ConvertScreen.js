@@ -1,5 +1,5 @@
 import { conversionInput } from '@linteau/core/prospecting/ads.js';
-import { Card, RecordScreen, Section } from '../../components/index.js';
+import { Card, Chip, RecordScreen, Row, Section } from '../../components/index.js';
 import { FormScreen, useAppForm } from '../../forms/index.js';
 import { useWords } from '../../i18n/useWords.js';
 import { useAd } from '../../queries/ads.js';
@@ -25,6 +25,7 @@ function ConvertForm({ ad, valued, onDone }) {
     },
     onSubmit: (values) => send('POST', `/ads/${ad.id}/convert`, values),
   });
+  const [contactId, address, postalAddress] = form.watch(['contactId', 'address', 'postalAddress']);
 
   function takeKnown({ id, name }) {
     form.set('contactId', id);
@@ -41,11 +42,21 @@ function ConvertForm({ ad, valued, onDone }) {
     >
       <Section title={t('prospecting.seller')}>
         <Card>
-          {form.watch('contactId') ? (
+          {contactId ? (
             <ContactField kind="seller" />
           ) : (
             <>
               <IdentityFields form={form} onUseExisting={takeKnown} />
+              {address && !postalAddress ? (
+                <Row>
+                  <Chip
+                    role="button"
+                    icon="home-outline"
+                    label={t('prospecting.livesThere')}
+                    onPress={() => form.set('postalAddress', address)}
+                  />
+                </Row>
+              ) : null}
               <EmailConsentFields form={form} />
             </>
           )}

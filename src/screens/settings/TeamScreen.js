@@ -12,6 +12,8 @@ export default function TeamScreen() {
   const show = useOverlay();
   const manages = isManager(useMe().member);
   const query = useMembers();
+  // Alone, a manager can neither step down nor hand anything over.
+  const managesOthers = manages && query.data?.length > 1;
   const invite = () => show((close) => <InviteSheet onClose={close} />);
 
   return (
@@ -24,7 +26,7 @@ export default function TeamScreen() {
           {(members) => (
             <RowGroup>
               {members.map((member) => (
-                <MemberRow key={member.id} member={member} manages={manages ? members.length > 1 : false} />
+                <MemberRow key={member.id} member={member} manages={managesOthers} />
               ))}
             </RowGroup>
           )}

@@ -11,11 +11,13 @@ function useSteps(started) {
   const hasTeam = useMembers().data?.length > 1;
   const ofManagers = [
     { name: 'agency', icon: 'business-outline', done: agency.feeScheduleUrl, opens: ['AgencyForm'] },
-    { name: 'team', icon: 'people-outline', done: hasTeam, opens: ['Team'] },
-    { name: 'files', icon: 'cloud-upload-outline', opens: ['NewImport'] },
+    { name: 'team', icon: 'people-outline', done: hasTeam, optional: true, opens: ['Team'] },
+    ...(started.property && started.search
+      ? []
+      : [{ name: 'files', icon: 'cloud-upload-outline', opens: ['NewImport'] }]),
   ];
   return [
-    ...(isManager(member) ? ofManagers.map((step) => ({ ...step, optional: true })) : []),
+    ...(isManager(member) ? ofManagers : []),
     { name: 'property', icon: 'home-outline', done: started.property, opens: ['PropertyForm'] },
     { name: 'mandate', icon: 'document-text-outline', done: started.mandate, opens: ['MandateForm'] },
     { name: 'search', icon: 'person-add-outline', done: started.search, opens: ['ContactForm'] },

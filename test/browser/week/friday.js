@@ -12,7 +12,7 @@ import {
   reopen,
   seesButton,
   tapAll,
-} from './moves.js';
+} from '../support/moves.js';
 
 async function pickNewContact(phone, field, name) {
   await phone.tap(field);

@@ -1,6 +1,6 @@
 import { createAgency, signUp } from '../support/entrance.js';
 import { expect } from '../support/fixtures.js';
-import { dayIn, reopen, seesButton, tapAll } from './moves.js';
+import { dayIn, reopen, seesButton, tapAll } from '../support/moves.js';
 
 async function importFile(phone, name, text) {
   await phone.pickFiles('Choose a file', { name, mimeType: 'text/csv', buffer: Buffer.from(text) });
@@ -60,12 +60,13 @@ Maison;520 000 €;130;6;3 rue du Port;Rezé;Paul Lacave;412;${dayIn(-10)};${day
 
   async 'the register will go on from the former one'({ manager }) {
     await manager.openTab('Today');
-    await tapAll(manager, 'Settings', /^Agency details/);
+    await manager.tap(/^Complete the agency’s details/);
     await manager.fill({
       'Link to the fee schedule': 'https://graslin.example/honoraires',
       'First mandate number': '413',
     });
     await manager.tap('Save');
-    await seesButton(manager, 'Sign out');
+    await manager.sees('Hello, Camille');
+    await expect(manager.text('Getting started')).toHaveCount(0);
   },
 };

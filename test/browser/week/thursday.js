@@ -1,5 +1,5 @@
 import { expect } from '../support/fixtures.js';
-import { dayIn, openFromMore, reopen, seesButton, tapAll } from './moves.js';
+import { dayIn, openFromMore, reopen, seesButton, tapAll } from '../support/moves.js';
 
 export default {
   async 'the viewing brings an offer, and the seller counters'({ agent }) {

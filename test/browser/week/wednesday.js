@@ -1,6 +1,6 @@
 import { expect, nextMail } from '../support/fixtures.js';
 import { phoneOn } from '../support/phone.js';
-import { bookAt, dayIn, pageBehind, recordOutcome, reopen, seesButton, tapAll } from './moves.js';
+import { bookAt, dayIn, pageBehind, recordOutcome, reopen, seesButton, tapAll } from '../support/moves.js';
 
 export default {
   async 'a visitor asks from the public page'({ agent }) {

@@ -1,5 +1,5 @@
 import { addDays, localDate } from '@linteau/core/dates.js';
-import { expect } from '../support/fixtures.js';
+import { expect } from './fixtures.js';
 
 export const dayIn = (days) => addDays(localDate(new Date(), 'Europe/Paris'), days);
 
