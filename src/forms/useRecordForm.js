@@ -8,9 +8,10 @@ const isFixable = ({ action, refusal }) =>
 
 /**
  * The form that creates a record, or edits `record`. If the server refused the record's last save, the form opens on
- * what was typed then, with the reason, and saving corrects that entry. `afterSave(record)` may fail, and be run again.
+ * what was typed then, with the reason, and saving corrects that entry.
+ * `beforeSave()` and `afterSave(record)` may fail, and be run again.
  */
-export function useRecordForm({ kind, record, defaults, afterSave, ...options }) {
+export function useRecordForm({ kind, record, defaults, beforeSave, afterSave, ...options }) {
   const save = useSave(kind);
   const unsent = useUnsent();
   const [refused] = useState(() => unsent.find((entry) => entry.recordId === record?.id && isFixable(entry)));
@@ -22,6 +23,7 @@ export function useRecordForm({ kind, record, defaults, afterSave, ...options })
     defaults: { ...defaults, ...record, ...(refused?.action === 'edit' ? refused.shown : {}) },
     refusal: refused?.refusal,
     async onSubmit(values) {
+      await beforeSave?.();
       const { seen, fixing } = start.current;
       const saved = await (seen ? save.edit(seen, values, { fixing }) : save.create(values, { fixing }));
       start.current = { seen: saved };

@@ -11,11 +11,11 @@ export const useDeals = (filters) => useList('deals', filters);
 
 export const useSales = (period) => useRead('activity/sales', period);
 
-/** The deal of this `id`, or a property's latest, which is null if it has none. */
+/** The deal of this `id`, or a property's latest. */
 export function useDeal({ id, propertyId }) {
   const list = useList('deals', { propertyId }, { enabled: !id, staleTime: 0 });
   const record = useRecord('deals', id);
-  return id ? record : { ...list, data: list.data && (list.data[0] ?? null) };
+  return id ? record : { ...list, data: list.data?.[0], hasNone: list.data?.length === 0 };
 }
 
 /** Gives a function that returns the server's latest copy of an offer, if the phone has one. */

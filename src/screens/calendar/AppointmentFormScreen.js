@@ -49,7 +49,7 @@ function AppointmentForm({ appointment, defaults }) {
         <ClashWarning draft={{ id: form.watch('id'), memberId, start, end }} />
       </Card>
       <Card>
-        <ContactField />
+        <ContactField kind={kind === 'valuation' ? 'seller' : undefined} />
         <PropertyField />
         <TextField name="place" placeholder={propertyId ? t('calendar.atTheProperty') : undefined} />
         <TextField name="note" multiline hint={t('calendar.noteHint')} />

@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import { canSchedule, DEAL_DATES, splitFee } from '@linteau/core/deals/deals.js';
 import { canEdit } from '@linteau/core/permissions.js';
 import {
@@ -23,7 +24,6 @@ import { useTeam } from '../calendar/useTeam.js';
 import LinkRows from '../tasks/LinkRows.js';
 import { CompletionSheet, FailureSheet, MoneySheet, ScheduleSheet } from './DealSheets.js';
 import { DEAL_TONES } from './looks.js';
-import OffersScreen from './OffersScreen.js';
 import SigningButton from './SigningButton.js';
 
 function FeeCard({ deal }) {
@@ -113,11 +113,15 @@ function DealPage({ deal }) {
 }
 
 /** Takes an `id` or a `propertyId`. A property that was put under offer by hand has no deal, and shows its offers. */
-export default function DealScreen({ route }) {
+export default function DealScreen({ navigation, route }) {
   const { t } = useWords();
+  const query = useDeal(route.params);
+  useEffect(() => {
+    if (query.hasNone) navigation.replace('Offers', route.params);
+  }, [query.hasNone, navigation, route.params]);
   return (
-    <RecordScreen query={useDeal(route.params)} title={t('deals.one')}>
-      {(deal) => (deal ? <DealPage deal={deal} /> : <OffersScreen route={route} />)}
+    <RecordScreen query={query} title={t('deals.one')}>
+      {(deal) => <DealPage deal={deal} />}
     </RecordScreen>
   );
 }

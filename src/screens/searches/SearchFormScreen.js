@@ -29,12 +29,12 @@ function SearchForm({ contact, searches, id, like, navigation }) {
   const saveContact = useSave(CONTACT);
   const isOwn = canEdit(useMe().member, contact);
   const form = useRecordForm({
-    kind: searchOf(contact),
+    kind: searchOf({ ...contact, kind: 'both' }),
     record: search,
     schema: criteriaInput,
     defaults: { transaction: 'sale', types: [], areas: [], ...(like && searchLike(like)) },
-    // A seller's searches match nothing.
-    afterSave: () => isBuyer(contact) || saveContact.edit(contact, { kind: 'both' }),
+    // A seller who has a search is a buyer too.
+    beforeSave: () => isBuyer(contact) || saveContact.edit(contact, { kind: 'both' }),
   });
   const [remove] = useAction(async () => {
     if (
