@@ -49,7 +49,8 @@ export async function* everyItem({ db }, list) {
 export async function answerPage(ctx, { select, ...list }) {
   const { items, nextCursor } = await readPage(ctx, {
     ...list,
-    select: sql`(select row_to_json(item)::text from (select ${select}) item) as json`,
+    // `offset 0` makes this look costly, so that the planner writes the page's rows and not all that it sorts.
+    select: sql`(select row_to_json(item)::text from (select ${select} offset 0) item) as json`,
   });
   return jsonAnswer(`{"items":[${items.map(({ json }) => json)}],"nextCursor":${JSON.stringify(nextCursor)}}`);
 }
