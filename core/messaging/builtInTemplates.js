@@ -75,7 +75,7 @@ const BUILT_IN = {
       subject: ['Report on your property: {{ property.title }}', 'Compte rendu pour votre bien : {{ property.title }}'],
       body: paragraphs(HELLO, [
         'Here is what happened {{ report.period }} for your property at {{ property.address }}. I would be glad to go through it with you.',
-        'Voici l’activité {{ report.period }} pour votre bien situé {{ property.address }}. Je reste à votre disposition pour en parler.',
+        'Voici le bilan {{ report.period }} pour votre bien situé {{ property.address }}. Je reste à votre disposition pour en parler.',
       ]),
     },
   },
@@ -85,7 +85,7 @@ const BUILT_IN = {
       ['A property for you: {{ property.title }}', 'Un bien pour vous : {{ property.title }}'],
       [
         'I thought of you for this property: {{ property.title }}, at {{ property.price }} (ref. {{ property.reference }}). When would suit you for a viewing?',
-        'J’ai pensé à vous pour ce bien : {{ property.title }}, à {{ property.price }} (réf. {{ property.reference }}). Quand seriez-vous disponible pour le visiter ?',
+        'J’ai pensé à vous pour ce bien : {{ property.title }}, proposé à {{ property.price }} (réf. {{ property.reference }}). Quand seriez-vous disponible pour le visiter ?',
       ],
       ['{{ property.legalMentions }}', '{{ property.legalMentions }}'],
     ),
@@ -129,7 +129,7 @@ const BUILT_IN = {
       ['The sale of your property', 'La vente de votre bien'],
       [
         'I saw that you are selling your property yourself. {{ agency.name }} works with buyers in your area, and I would gladly give you a valuation, free and with no commitment.',
-        'J’ai vu que vous vendez votre bien par vous-même. {{ agency.name }} accompagne des acquéreurs dans votre secteur, et je vous propose une estimation, gratuite et sans engagement.',
+        'J’ai remarqué que vous vendiez votre bien vous-même. {{ agency.name }} accompagne des acquéreurs dans votre secteur, et je vous propose une estimation gratuite et sans engagement.',
       ],
       [
         'Your details come from your public ad, and serve only for this offer. You may ask us to show, correct or erase them, object to their use, or complain to the CNIL.',

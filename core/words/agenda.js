@@ -26,7 +26,7 @@ export default {
       other: ['Other', 'Autre'],
     },
     appointmentOutcome: {
-      done: ['Done', 'A eu lieu'],
+      done: ['Done', 'Effectué'],
       noShow: ['No-show', 'Client absent'],
       cancelled: ['Cancelled', 'Annulé'],
     },

@@ -1,6 +1,6 @@
 export default {
   refusals: {
-    invalid_input: [400, 'Some values cannot be used.', 'Certaines valeurs sont inutilisables.'],
+    invalid_input: [400, 'Some values cannot be used.', 'Certaines valeurs ne sont pas valides.'],
     unreadable_request: [400, 'The request could not be read.', 'La requête est illisible.'],
     too_deep: [
       400,

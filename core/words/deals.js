@@ -36,7 +36,7 @@ export default {
     ],
     inbox_login_refused: [
       'The server refused this login and password',
-      'Le serveur a refusé cet identifiant et ce mot de passe',
+      'Le serveur a refusé ce nom d’utilisateur ou ce mot de passe',
     ],
     inbox_no_folder: ['The mailbox has no folder of this name', 'La boîte n’a aucun dossier de ce nom'],
   },
@@ -45,7 +45,7 @@ export default {
     source: ['Source', 'Origine'],
     amount: ['Amount', 'Montant'],
     seenAmount: ['Amount seen', 'Montant consulté'],
-    counterAmount: ['Counter-offer', 'Contre-proposition'],
+    counterAmount: ['Counter-offer', 'Contre-offre'],
     financing: ['Financing', 'Financement'],
     expiresOn: ['Valid until', 'Valable jusqu’au'],
     notary: ['Notary', 'Notaire'],
@@ -76,13 +76,13 @@ export default {
     enquiryState: { new: ['To answer', 'À traiter'], answered: ['Answered', 'Traitée'], closed: ['Closed', 'Classée'] },
     financing: {
       cash: ['Cash', 'Comptant'],
-      loan: ['Loan to obtain', 'Prêt à obtenir'],
+      loan: ['Subject to a loan', 'Sous condition de prêt'],
       loanAgreed: ['Loan agreed', 'Prêt accordé'],
       resale: ['After their own sale', 'Après revente'],
     },
     offerState: {
       pending: ['Waiting', 'En attente'],
-      countered: ['Countered', 'Contre-proposée'],
+      countered: ['Countered', 'Contre-offre'],
       accepted: ['Accepted', 'Acceptée'],
       refused: ['Refused', 'Refusée'],
       withdrawn: ['Withdrawn', 'Retirée'],

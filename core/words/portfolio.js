@@ -44,7 +44,7 @@ export default {
       'Cannot be in the past. To end the mandate now, cancel it',
       'Ne peut pas être dans le passé. Pour mettre fin au mandat, annulez-le',
     ],
-    area_too_small: ['An area needs at least three points', 'Un secteur demande au moins trois points'],
+    area_too_small: ['An area needs at least three points', 'Un secteur compte au moins trois points'],
     radius_needs_place: ['Choose a town or draw an area first', 'Choisissez d’abord une ville ou tracez un secteur'],
   },
   fields: {

@@ -5,7 +5,7 @@ export default {
     ad_needs_address: [
       409,
       'A letter needs the number, the street and the town. Add them to the ad first.',
-      'Un courrier demande le numéro, la rue et la ville. Ajoutez-les d’abord à l’annonce.',
+      'Un courrier nécessite le numéro, la rue et la ville. Ajoutez-les d’abord à l’annonce.',
     ],
     ad_has_no_details: [
       409,
@@ -28,7 +28,7 @@ export default {
       'No such place is known. Add the postcode and the town',
       'Lieu introuvable. Ajoutez le code postal et la ville',
     ],
-    callback_needs_date: ['A callback needs a date', 'Un rappel demande une date'],
+    callback_needs_date: ['A callback needs a date', 'Indiquez la date du rappel'],
     needs_street_and_town: ['Give the street and the town', 'Indiquez la rue et la ville'],
     not_a_json_object: ['Enter a JSON object, between braces', 'Saisissez un objet JSON, entre accolades'],
     one_detail_needed: ['Give a number, an e-mail or an address', 'Indiquez un numéro, un e-mail ou une adresse'],
@@ -59,7 +59,7 @@ export default {
     },
     adState: {
       new: ['New', 'Nouvelle'],
-      contacted: ['Contacted', 'Contacté'],
+      contacted: ['Contacted', 'Contactée'],
       callback: ['Callback', 'À rappeler'],
       refused: ['Refused', 'Refus'],
       converted: ['Converted', 'Convertie'],

@@ -92,7 +92,7 @@ export default {
     photoUrls: ['Photo addresses', 'Adresses des photos'],
     mandateDate: ['Mandate date', 'Date du mandat'],
     agentPhone: ['Agent’s phone', 'Téléphone de l’agent'],
-    sellerPhone: ['Seller’s phone', 'Téléphone du mandant'],
+    sellerPhone: ['Seller’s phone', 'Téléphone du vendeur'],
     feeSharePct: ['Share of the fee for the buyer’s agency', 'Part des honoraires pour l’agence de l’acquéreur'],
     defaultScope: ['Share new mandates', 'Partager les nouveaux mandats'],
     exclusiveOnly: ['Exclusive mandates only', 'Mandats exclusifs uniquement'],

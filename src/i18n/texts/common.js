@@ -16,7 +16,7 @@ export default {
     more: ['Show more', 'Afficher la suite'],
     no: ['No', 'Non'],
     noResults: ['No results', 'Aucun résultat'],
-    noResultsHint: ['Try other words, or fewer filters.', 'Essayez d’autres mots, ou moins de filtres.'],
+    noResultsHint: ['Try other words, or fewer filters.', 'Essayez d’autres mots ou retirez des filtres.'],
     openSettings: ['Open the phone’s settings', 'Ouvrir les réglages du téléphone'],
     remove: ['Remove', 'Supprimer'],
     retry: ['Try again', 'Réessayer'],
@@ -31,7 +31,7 @@ export default {
     crashTitle: ['Something went wrong', 'Une erreur est survenue'],
     needsConnection: [
       'This needs a connection. Try again once you have a signal.',
-      'Cette action demande une connexion. Réessayez dès que vous avez du réseau.',
+      'Cette action nécessite une connexion. Réessayez dès que vous avez du réseau.',
     ],
     needsSync: [
       'This uses a record whose last change was refused. Fix it in Sync first.',

@@ -6,7 +6,7 @@ export default {
   },
   enquiries: {
     title: ['Enquiries', 'Demandes'],
-    hint: ['Leads to answer', 'Les contacts entrants'],
+    hint: ['Leads to answer', 'Les prospects à recontacter'],
     one: ['Enquiry', 'Demande'],
     new: ['New enquiry', 'Nouvelle demande'],
     edit: ['Edit enquiry', 'Modifier la demande'],
@@ -20,7 +20,7 @@ export default {
       'Elles arrivent de vos annonces, de votre site et de votre boîte e-mail.',
     ],
     unsorted: ['E-mail to sort', 'E-mail à trier'],
-    sort: ['Sort it', 'Qualifier'],
+    sort: ['Sort it', 'Trier'],
     close: ['Close it', 'Classer'],
     reopen: ['Reopen', 'Rouvrir'],
     markAnswered: ['Mark as answered', 'Marquer traitée'],
@@ -30,8 +30,8 @@ export default {
     search: ['Search', 'Recherche'],
     writeTo: ['Write to {{name}}', 'Écrire à {{name}}'],
     personHint: [
-      'A known phone or e-mail links to its contact. Otherwise one is made.',
-      'Un téléphone ou un e-mail connu relie la demande à son contact. Sinon, il est créé.',
+      'The contact is found by phone or e-mail, or else created.',
+      'Le contact est retrouvé par son téléphone ou son e-mail. À défaut, sa fiche est créée.',
     ],
     assigneeHint: ['If empty, the property’s agent, or you.', 'À défaut, l’agent du bien, ou vous.'],
   },
@@ -53,7 +53,10 @@ export default {
     ],
     passwordKept: ['Leave empty to keep it.', 'Laissez vide pour le conserver.'],
     site: ['Your own site', 'Votre site'],
-    siteAddress: ['Address for its contact form', 'Adresse pour son formulaire'],
-    siteHint: ['Secret: give it only to whoever runs your site.', 'Secrète : ne la donnez qu’à votre webmestre.'],
+    siteAddress: ['Address for its contact form', 'Adresse du formulaire de contact'],
+    siteHint: [
+      'Secret: give it only to whoever runs your site.',
+      'Confidentielle : ne la donnez qu’à votre webmaster.',
+    ],
   },
 };

@@ -29,7 +29,7 @@ export default {
     resetTitle: ['New password', 'Mot de passe'],
     resetHint: [
       'If this address has an account, it will get a code.',
-      'Si cette adresse a un compte, elle recevra un code.',
+      'Si un compte existe à cette adresse, vous y recevrez un code.',
     ],
     newPassword: ['New password', 'Nouveau mot de passe'],
     setPassword: ['Change the password', 'Changer le mot de passe'],

@@ -6,15 +6,15 @@ export default {
     write: ['Write', 'Écrire'],
     writeFirst: ['Write a message', 'Écrire un message'],
     writeToBuyer: ['Write to the buyer', 'Écrire à l’acquéreur'],
-    empty: ['No message yet', 'Aucun message'],
+    empty: ['No messages yet', 'Aucun message pour l’instant'],
     emptyHint: [
       'What you send shows here, with the alerts, follow-ups and reports.',
       'Vos envois s’affichent ici, avec les alertes, les relances et les comptes rendus.',
     ],
     sent: ['Message sent', 'Message envoyé'],
-    openProperty: ['Open the property', 'Voir le bien'],
-    written: ['Written', 'Rédaction'],
-    left: ['Left', 'Envoi'],
+    openProperty: ['Open the property', 'Ouvrir le bien'],
+    written: ['Written on', 'Rédigé le'],
+    left: ['Sent on', 'Envoyé le'],
     attempts: ['Attempts', 'Tentatives'],
     nextTry: ['Next try', 'Prochain essai'],
     cancel: ['Cancel this message', 'Annuler cet envoi'],
@@ -33,8 +33,8 @@ export default {
     templateHint: ['Optional. It replaces the text below.', 'Facultatif. Il remplace le texte ci-dessous.'],
     recipients_one: ['{{count}} recipient', '{{count}} destinataire'],
     recipients_other: ['{{count}} recipients', '{{count}} destinataires'],
-    chosen_one: ['{{count}} chosen, of {{max}} at most', '{{count}} choisi, sur {{max}} au plus'],
-    chosen_other: ['{{count}} chosen, of {{max}} at most', '{{count}} choisis, sur {{max}} au plus'],
+    chosen_one: ['{{count}} chosen, of {{max}} at most', '{{count}} sélectionné ({{max}} au plus)'],
+    chosen_other: ['{{count}} chosen, of {{max}} at most', '{{count}} sélectionnés ({{max}} au plus)'],
     tickListed: ['Tick those listed', 'Cocher la liste'],
     untickListed: ['Untick those listed', 'Décocher la liste'],
     insert: ['Insert a placeholder', 'Insérer un champ'],
@@ -80,7 +80,7 @@ export default {
       ],
       quietHours: [
         'Sales texts are only allowed from 8:00 to 20:00, and not on Sundays or public holidays.',
-        'Les SMS commerciaux ne sont admis que de 8 h à 20 h, hors dimanches et jours fériés.',
+        'Les SMS commerciaux ne sont autorisés que de 8 h à 20 h, hors dimanches et jours fériés.',
       ],
       quota: [
         'This goes past today’s e-mail quota. The rest will wait for tomorrow.',
@@ -131,7 +131,7 @@ export default {
     title: ['Templates', 'Modèles'],
     hint: ['Your messages, alerts and follow-ups', 'Vos messages, alertes et relances'],
     new: ['New template', 'Nouveau modèle'],
-    empty: ['No template yet', 'Aucun modèle'],
+    empty: ['No templates yet', 'Aucun modèle pour l’instant'],
     byHand: ['Sent by agents', 'Envoyés par les agents'],
     automatic: ['Sent automatically', 'Envoyés automatiquement'],
     otherLanguage: [
@@ -146,12 +146,12 @@ export default {
   },
   channels: {
     title: ['E-mail, SMS and fax', 'E-mail, SMS et fax'],
-    hint: ['How your messages leave', 'Par où partent vos messages'],
-    on: ['In service', 'En service'],
+    hint: ['How your messages are sent', 'Vos canaux d’envoi'],
+    on: ['Active', 'Actif'],
     off: ['Not set up', 'Non configuré'],
     through: ['Sent through {{server}}', 'Envoi par {{server}}'],
     email: {
-      title: ['Your mail server', 'Votre serveur d’e-mail'],
+      title: ['Your mail server', 'Serveur de messagerie'],
       without: [
         'Sent through the network’s server. Replies go to the agent.',
         'Envoi par le serveur du réseau. Les réponses vont à l’agent.',
@@ -163,10 +163,10 @@ export default {
       title: ['SMS gateway', 'Passerelle SMS'],
       without: [
         'Texts need an HTTP gateway, such as Kannel or your provider’s.',
-        'Les SMS demandent une passerelle HTTP : Kannel ou celle de votre opérateur.',
+        'Les SMS nécessitent une passerelle HTTP : Kannel ou celle de votre opérateur.',
       ],
       setUp: ['Set up a gateway', 'Configurer une passerelle'],
-      test: ['Test text', 'SMS de test'],
+      test: ['Test SMS', 'SMS de test'],
     },
     fax: {
       title: ['Fax provider', 'Opérateur de fax'],
@@ -176,7 +176,7 @@ export default {
       ],
       setUp: ['Set up a provider', 'Configurer un opérateur'],
     },
-    quota: ['{{used}} of {{limit}} e-mails today', '{{used}} sur {{limit}} e-mails aujourd’hui'],
+    quota: ['{{used}} of {{limit}} e-mails today', 'E-mails du jour : {{used}} sur {{limit}}'],
     unapproved: [
       'Until the network’s operator approves your agency, it shares this quota with other new ones. Your own server has no quota.',
       'Tant que l’exploitant du réseau n’a pas validé votre agence, ce quota est partagé avec les autres nouvelles agences. Votre propre serveur n’en a pas.',
@@ -203,7 +203,7 @@ export default {
     ],
     stopHint: [
       'Ends every text. With a sender’s name, use your provider’s: “STOP au 36…”.',
-      'Termine chaque SMS. Avec un nom d’expéditeur, utilisez celle de votre opérateur : « STOP au 36… ».',
+      'Ajoutée à la fin de chaque SMS. Avec un nom d’expéditeur, utilisez celle de votre opérateur : « STOP au 36… ».',
     ],
     sending: ['Sending', 'Envoi'],
     receiving: ['Receipts and replies', 'Accusés et réponses'],

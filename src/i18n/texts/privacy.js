@@ -1,18 +1,18 @@
 export default {
   privacy: {
     title: ['Personal data', 'Données personnelles'],
-    hint: ['Prospects to review, and past erasures', 'Prospects à revoir et effacements'],
+    hint: ['Prospects to review, and past erasures', 'Fiches à examiner et effacements'],
     rowHint: ['Export or erase', 'Exporter ou effacer'],
     export: ['Export their data', 'Exporter ses données'],
     exportHint: ['One file with all that the agency holds', 'Un fichier avec tout ce que détient l’agence'],
-    toReview: ['To review', 'À revoir'],
+    toReview: ['To review', 'À examiner'],
     erasures: ['Erasures', 'Effacements'],
     reviewHint: [
       'The CNIL advises keeping a prospect for three years after their last contact. Erase these people, or log their reply if they are still in touch.',
-      'La CNIL recommande de garder un prospect trois ans après son dernier contact. Effacez ces personnes, ou notez leur réponse si elles se manifestent.',
+      'La CNIL recommande de ne pas conserver les données d’un prospect plus de trois ans après son dernier contact. Effacez ces personnes, ou notez leur réponse si elles se manifestent.',
     ],
     silentSince: ['Last contact: {{date}}', 'Dernier contact : {{date}}'],
-    noneToReview: ['Nobody to review', 'Personne à revoir'],
+    noneToReview: ['Nobody to review', 'Aucune fiche à examiner'],
     noneToReviewHint: [
       'Contacts appear here after three years of silence.',
       'Les contacts apparaissent ici après trois ans de silence.',
@@ -22,7 +22,7 @@ export default {
       'To erase someone, open their contact, then Personal data.',
       'Pour effacer une personne, ouvrez sa fiche, puis Données personnelles.',
     ],
-    search: ['Whole phone number or e-mail', 'Numéro ou e-mail complet'],
+    search: ['Full phone number or e-mail', 'Numéro ou e-mail complet'],
   },
   merging: {
     title: ['Merge a duplicate', 'Fusionner un doublon'],
@@ -34,7 +34,7 @@ export default {
     result: ['After the merge', 'Après la fusion'],
     lostConsents: [
       'A consent stays only if both contacts gave it. To ask for again: {{consents}}.',
-      'Un consentement ne reste que s’il figure sur les deux fiches. À redemander : {{consents}}.',
+      'Un consentement n’est conservé que s’il figure sur les deux fiches. À redemander : {{consents}}.',
     ],
     confirm: ['Merge', 'Fusionner'],
     done: ['Duplicate merged', 'Doublon fusionné'],
@@ -44,7 +44,7 @@ export default {
     named: ['Erase {{name}}', 'Effacer {{name}}'],
     hint: ['All but what the law keeps', 'Tout, sauf ce que la loi impose de garder'],
     effect: [
-      'Their details, notes, history, searches, tasks and messages are erased, and their coming appointments cancelled.',
+      'Their details, notes, history, searches, tasks and messages are erased, and their upcoming appointments cancelled.',
       'Ses coordonnées, notes, recherches, tâches et messages sont effacés avec son historique, et ses prochains rendez-vous annulés.',
     ],
     sharedWith: [

@@ -12,15 +12,15 @@ export default {
     ],
     byLetter: ['Send it as a letter', 'Envoyer par courrier'],
     past: ['Past reports', 'Comptes rendus précédents'],
-    none: ['No report yet', 'Aucun compte rendu'],
+    none: ['No reports yet', 'Aucun compte rendu pour l’instant'],
     noneHint: [
       'One goes out every 14 days while the property is available.',
-      'Il en part un tous les 14 jours tant que le bien est disponible.',
+      'Le vendeur en reçoit un tous les 14 jours tant que le bien est disponible.',
     ],
     noSeller: ['No seller to report to', 'Aucun vendeur à informer'],
     noSellerHint: [
       'Reports go to the sellers of the active mandate.',
-      'Les comptes rendus sont adressés aux mandants du mandat en cours.',
+      'Les comptes rendus sont adressés aux signataires du mandat en cours.',
     ],
     automatic: ['Automatic', 'Automatique'],
     byHand: ['By hand', 'Manuel'],

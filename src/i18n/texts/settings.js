@@ -28,9 +28,9 @@ export default {
   profile: {
     title: ['Profile', 'Profil'],
     hint: ['Your name and phone', 'Votre nom et votre téléphone'],
-    phoneHint: ['Shown in your messages and ads', 'Affiché dans vos messages et vos annonces'],
+    phoneHint: ['Shown in your messages and ads.', 'Affiché dans vos messages et vos annonces.'],
     selfEmployedHint: [
-      'Only if you are self-employed. Your ads then say so, as the law asks.',
+      'Only if you are self-employed. Your ads then say so, as the law requires.',
       'Uniquement si vous êtes agent commercial. Vos annonces le mentionnent alors, comme la loi l’exige.',
     ],
     password: ['Password', 'Mot de passe'],
@@ -40,8 +40,8 @@ export default {
   },
   health: {
     title: ['Service status', 'État du service'],
-    hint: ['The last success of each automation', 'Le dernier succès de chaque automatisme'],
-    never: ['Never so far', 'Jamais pour l’instant'],
+    hint: ['When each service last worked', 'Dernières opérations réussies'],
+    never: ['Not yet', 'Pas encore'],
     held: [
       'The server was restored from a backup. Messages and ads wait until its operator releases them.',
       'Le serveur a été restauré depuis une sauvegarde. Messages et annonces attendent le feu vert de son exploitant.',
@@ -75,7 +75,7 @@ export default {
     inviteHint: ['They get a code that is valid for {{days}} days.', 'Le code envoyé est valable {{days}} jours.'],
     sendInvite: ['Send the invite', 'Envoyer l’invitation'],
     inviteSent: ['Invite sent', 'Invitation envoyée'],
-    noInvites: ['No invite is waiting', 'Aucune invitation en attente'],
+    noInvites: ['No pending invites', 'Aucune invitation en attente'],
     noInvitesHint: [
       'Invite colleagues to share the stock and the calendar.',
       'Invitez vos collègues pour partager le portefeuille et l’agenda.',
@@ -93,7 +93,7 @@ export default {
       'Their unsold properties, their contacts and all their open work go to one colleague. What they did stays under their name.',
       'Ses biens non vendus, ses contacts et tous ses dossiers en cours passent à un collègue. Son activité passée reste à son nom.',
     ],
-    handedOver: ['Work handed over', 'Dossiers transmis'],
+    handedOver: ['Work handed over', 'Dossiers transférés'],
     transfer: ['Transfer', 'Transférer'],
     transferTo: ['Transfer to a colleague', 'Transférer à un collègue'],
     transferTitle: ['Transfer to {{name}}?', 'Transférer à {{name}} ?'],
@@ -104,7 +104,7 @@ export default {
     actions: {
       promote: ['Make a manager', 'Nommer responsable'],
       demote: ['Make an agent', 'Repasser agent'],
-      handover: ['Hand over their work', 'Transmettre ses dossiers'],
+      handover: ['Hand over their work', 'Transférer ses dossiers'],
       deactivate: ['Deactivate', 'Désactiver'],
     },
     roles: {

@@ -34,13 +34,13 @@ export default {
     },
   },
   conflict: {
-    title: ['Choose what to keep', 'Choisissez quoi garder'],
+    title: ['Choose what to keep', 'Quelle version garder ?'],
     explanation: [
       'Someone else changed this while you did. Your other changes are kept.',
       'Quelqu’un a modifié ce champ en même temps que vous. Vos autres modifications sont conservées.',
     ],
-    mine: ['My value', 'Ma valeur'],
-    theirs: ['Their value', 'L’autre valeur'],
-    keep: ['Keep these values', 'Garder ces valeurs'],
+    mine: ['My value', 'Ma version'],
+    theirs: ['Their value', 'L’autre version'],
+    keep: ['Keep these values', 'Valider mon choix'],
   },
 };

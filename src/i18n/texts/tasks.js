@@ -4,11 +4,11 @@ export default {
     hint: ['Yours and the team’s', 'Les vôtres et celles de l’équipe'],
     one: ['Task', 'Tâche'],
     new: ['New task', 'Nouvelle tâche'],
-    edit: ['Edit the task', 'Modifier la tâche'],
+    edit: ['Edit task', 'Modifier la tâche'],
     titlePlaceholder: ['What needs doing?', 'Que faut-il faire ?'],
     none: ['No tasks due', 'Aucune tâche à faire'],
     noneHint: [
-      'Ending mandates and signings add their own.',
+      'Expiring mandates and signings add tasks by themselves.',
       'Les fins de mandat et les signatures s’ajoutent d’elles-mêmes.',
     ],
     dueCount_one: ['Task due', 'Tâche à faire'],
