@@ -8,7 +8,7 @@ import { ENERGY_CLASSES } from '../properties/schemas.js';
 import { buttonStyle, htmlText } from './emailLayout.js';
 
 const TEXTS = {
-  misses: ['Worth knowing: {{misses}}.', 'À noter : {{misses}}.'],
+  misses: ['Compared with your search: {{misses}}.', 'Par rapport à votre recherche : {{misses}}.'],
   bedroom: ['1 bedroom', '1 chambre'],
   bedrooms: ['{{count}} bedrooms', '{{count}} chambres'],
   reference: ['Ref. {{reference}}', 'Réf. {{reference}}'],

@@ -27,4 +27,4 @@ export const htmlText = (text) =>
 
 /** The inline style of a link or a button. */
 export const buttonStyle = ({ main }) =>
-  `display:inline-block;margin:0 8px 10px 0;padding:12px 20px;border:2px solid ${BRAND.navy};border-radius:12px;background:${main ? BRAND.navy : BRAND.white};color:${main ? BRAND.white : BRAND.navy};font:inherit;font-weight:700;text-decoration:none;cursor:pointer`;
+  `display:block;box-sizing:border-box;width:100%;margin:0 0 10px;padding:12px 20px;text-align:center;border:2px solid ${BRAND.navy};border-radius:12px;background:${main ? BRAND.navy : BRAND.white};color:${main ? BRAND.white : BRAND.navy};font:inherit;font-weight:700;text-decoration:none;cursor:pointer`;

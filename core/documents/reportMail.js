@@ -58,8 +58,8 @@ const tileOf = ({
   value,
   known,
 }) => markup`<td width="50%" valign="top" style="padding:14px 16px;background:${BRAND.recess};border-radius:12px">
-<div style="font-size:13px;font-weight:600">${name}</div>
-<div style="color:${known ? BRAND.navy : BRAND.slate};font-size:${known ? 26 : 13}px;font-weight:${known ? 800 : 400};line-height:34px">${value}</div></td>`;
+<div style="color:${known ? BRAND.navy : BRAND.slate};font-size:${known ? 26 : 13}px;font-weight:${known ? 800 : 400};line-height:34px">${value}</div>
+<div style="font-size:13px;font-weight:600">${name}</div></td>`;
 
 export function reportMarkup(intro, report, language) {
   const { figures, sections } = describeReport(report, language);

@@ -21,13 +21,13 @@ const TEXTS = {
   ],
   refinedMethod: [
     'Near, recent and similar homes count for more. About eight prices in ten fall in this range.',
-    'Les biens proches, récents et semblables comptent davantage. Environ huit prix sur dix tombent dans cette fourchette.',
+    'Les biens proches, récents et semblables comptent davantage. Environ huit prix sur dix se situent dans cette fourchette.',
   ],
   market: [
     '{{count}} comparables within {{radiusKm}} km, over {{months}} months: price per m²',
     '{{count}} références à moins de {{radiusKm}} km, sur {{months}} mois : prix au m²',
   ],
-  closest: ['The closest comparables', 'Les références les plus comparables'],
+  closest: ['The closest comparables', 'Les références les plus proches'],
   month: ['Month', 'Mois'],
   source: ['Source', 'Source'],
   perM2: ['Per m²', 'Au m²'],
@@ -55,6 +55,7 @@ const STYLE = trusted(`
   .spread div { display: flex; flex: 1; flex-direction: column; justify-content: flex-end; text-align: center; white-space: nowrap }
   .spread i { border-bottom: 1px solid ${BRAND.slate}; border-radius: 3px 3px 0 0; background: ${BRAND.gold} }
   .spread span { font-size: 9px; text-align: left }
+  .rows td:first-child::first-letter { text-transform: uppercase }
   .rows th, .rows td { padding: 3px 10px; font-size: 10.5px }`);
 
 // The licence of the public sales forbids making a seller identifiable, and this paper leaves the agency.

@@ -14,7 +14,7 @@ const TEXTS = {
   mandate: ['Mandate no.', 'Mandat n°'],
   date: ['Date', 'Date'],
   moment: ['{{date}} at {{time}}', '{{date}} à {{time}}'],
-  shownBy: ['Shown by', 'Accompagnée par'],
+  shownBy: ['Shown by', 'Assurée par'],
   statement: [
     'The visitor confirms that the agency introduced the property above, and showed it to them on the date stated.',
     'Le visiteur reconnaît que l’agence lui a présenté le bien désigné ci-dessus et le lui a fait visiter à la date indiquée.',

@@ -6,8 +6,8 @@ import { listingPageUrl } from '@linteau/core/listing/ads.js';
 
 const TEXTS = {
   title: ['Ask about this property', 'Se renseigner sur ce bien'],
-  consentEmail: ['Send me similar properties by e-mail', 'Recevoir des biens similaires par e-mail'],
-  consentSms: ['Send me similar properties by text message', 'Recevoir des biens similaires par SMS'],
+  consentEmail: ['Send me similar properties by e-mail', 'Recevoir par e-mail des biens similaires'],
+  consentSms: ['Send me similar properties by text message', 'Recevoir par SMS des biens similaires'],
   consentCalls: [
     '{{agency}} may phone me about other properties, for one year',
     '{{agency}} peut m’appeler pour d’autres biens, pendant un an',
@@ -15,7 +15,7 @@ const TEXTS = {
   send: ['Send', 'Envoyer'],
   notice: [
     '{{agency}} uses your details to answer you, and keeps them three years at most after you last get in touch. Sales calls need your consent. Contact the agency at any time to withdraw a consent, see its proof, or get or erase your data.',
-    '{{agency}} utilise vos coordonnées pour vous répondre et les conserve au plus trois ans après votre dernier contact. Le démarchage téléphonique demande votre accord. Contactez l’agence à tout moment pour retirer un accord, en obtenir la preuve, consulter vos données ou les effacer.',
+    '{{agency}} utilise vos coordonnées pour vous répondre et les conserve au plus trois ans après votre dernier contact. Le démarchage téléphonique nécessite votre accord. Contactez l’agence à tout moment pour retirer un accord, en obtenir la preuve, consulter vos données ou les effacer.',
   ],
   thanks: ['Thank you, your message has been sent', 'Merci, votre message a bien été envoyé'],
   soon: ['{{agency}} will answer you shortly.', '{{agency}} vous répondra très vite.'],

@@ -4,7 +4,7 @@ import { setConsents } from '../contacts/service.js';
 import { signedPage } from './links.js';
 
 const TEXTS = {
-  ask: ['Stop our e-mails?', 'Ne plus recevoir nos e-mails ?'],
+  ask: ['Stop our e-mails?', 'Vous désinscrire ?'],
   effect: [
     'You will get no more alerts, reports or other e-mails from {{name}}.',
     '{{name}} ne vous enverra plus ni alerte, ni compte rendu, ni autre e-mail.',

@@ -29,9 +29,9 @@ section { display: grid; gap: 12px; padding: 22px }
 .tags li { background: #F5ECDD; font-size: 12px; font-weight: 700; letter-spacing: .04em; text-transform: uppercase }
 .tags li:first-child { background: ${BRAND.navy}; color: ${BRAND.white} }
 .filters { display: flex; flex-wrap: wrap; justify-content: space-between; gap: 10px 24px }
-nav { flex-wrap: nowrap; overflow-x: auto }
 nav a, .button { display: flex; flex: none; align-items: center; justify-content: center; min-height: 44px; padding: 0 18px; border: 1.5px solid ${BRAND.divider}; border-radius: 22px; background: ${BRAND.white}; color: ${BRAND.navy}; font: inherit; font-size: 15px; font-weight: 700; text-decoration: none }
-.button { min-height: 48px; border-color: ${BRAND.navy}; border-radius: 12px }
+nav a { padding: 0 12px; font-size: 14px }
+  .button { min-height: 48px; border-color: ${BRAND.navy}; border-radius: 12px }
 nav a[aria-current=true], .button.main { border-color: ${BRAND.navy}; background: ${BRAND.navy}; color: ${BRAND.white} }
 nav a:hover, .button:hover { opacity: .85 }
 .alone { justify-self: center; justify-items: center; text-align: center }

@@ -21,7 +21,7 @@ const TEXTS = {
   energy: ['Energy performance', 'Performance énergétique'],
   legal: ['Price and legal information', 'Prix et informations légales'],
   contact: ['Your contact', 'Votre contact'],
-  write: ['Write to us', 'Nous écrire'],
+  write: ['Send an e-mail', 'Envoyer un e-mail'],
 };
 
 export const textsIn = (language) => (key, params) => say(TEXTS[key], language, params);
