@@ -67,11 +67,7 @@ const tree = (x, y, size, { leaf, roof }) =>
   disc(x + size / 2, y + size / 4, size * 0.65, leaf) +
   disc(x, y - size / 3, size * 0.85, leaf) +
   disc(x - size / 5, y - size / 2, size / 2, WHITE, 0.12);
-const outdoors = (ground) =>
-  box(0, 0, 1200, 800, 'url(#sky)') +
-  disc(1010, 190, 62, WHITE, 0.7) +
-  box(90, 170, 190, 36, '#FFFFFFAA', 18) +
-  box(0, 640, 1200, 160, ground);
+const outdoors = (ground) => box(0, 0, 1200, 800, 'url(#sky)') + box(0, 640, 1200, 160, ground);
 const railing = (x, y, width, fill) =>
   box(x, y, width, 4, fill) +
   box(x, y + 28, width, 6, fill) +

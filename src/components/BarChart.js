@@ -4,9 +4,10 @@ import { color, tone as tones } from '../constants/theme.js';
 import { Row, Stack } from './Layout.js';
 import { Text } from './Text.js';
 
-const BAR = { height: 10, rx: 5 };
+const HEIGHT = 22;
+const BAR = { y: 6, height: 10, rx: 5 };
 const CHARACTER_WIDTH = 8.5;
-const THIN_BAR = { y: 13, height: 3, rx: 1.5 };
+const THIN_BAR = { y: 19, height: 3, rx: 1.5 };
 
 const styles = StyleSheet.create({ label: { width: '34%' }, value: { flexShrink: 0 } });
 
@@ -17,14 +18,14 @@ export function BarChart({ bars, tone, describe, format = String }) {
   const valueWidth = CHARACTER_WIDTH * Math.max(3, ...bars.map(({ value }) => format(value).length));
   const widthOf = (value = 0) => `${(100 * value) / peak}%`;
   return (
-    <Stack gap="sm">
+    <Stack gap="xs">
       {bars.map((bar) => (
         <Row key={bar.key} accessible role="img" aria-label={describe(bar)}>
           <Text as="detail" ink="text" lines={1} style={styles.label}>
             {bar.label}
           </Text>
           <Stack grow>
-            <Svg width="100%" height={THIN_BAR.y + THIN_BAR.height}>
+            <Svg width="100%" height={HEIGHT}>
               <Rect {...BAR} width="100%" fill={tones[tone].tint} />
               <Rect {...BAR} width={widthOf(bar.value)} fill={tones[tone].ink} />
               <Rect {...THIN_BAR} width={widthOf(bar.compared)} fill={color.outline} />

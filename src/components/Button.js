@@ -18,7 +18,7 @@ const styles = StyleSheet.create({
     borderWidth: 1.5,
   },
   smallFace: { gap: space.xs, minHeight: 36, paddingHorizontal: space.md, borderRadius: radius.small },
-  plainFace: { paddingHorizontal: space.xs },
+  plainFace: { paddingHorizontal: space.none, borderWidth: 0 },
   disc: { ...centred, alignSelf: 'center', width: 36, height: 36, borderRadius: radius.round },
 });
 
@@ -38,7 +38,7 @@ export function Button({
   const ink = kind === 'solid' ? 'onDark' : tone;
   const colours = {
     backgroundColor: kind === 'solid' ? tones[tone].ink : color.clear,
-    borderColor: kind === 'plain' ? color.clear : tones[tone].ink,
+    borderColor: tones[tone].ink,
   };
   return (
     <Press

@@ -31,7 +31,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.round,
     backgroundColor: color.divider,
   },
-  head: { paddingLeft: space.lg, paddingRight: space.md, paddingVertical: space.xs },
+  head: { paddingLeft: space.lg, paddingRight: space.md, paddingVertical: space.sm },
   content: { gap: space.lg, padding: space.lg, paddingTop: space.xs },
   footer: { paddingHorizontal: space.lg, paddingVertical: space.md },
 });

@@ -21,7 +21,7 @@ const styles = StyleSheet.create({
     top: 0,
     right: 0,
     bottom: 3,
-    width: size.touch,
+    width: size.control,
     alignItems: 'flex-end',
     justifyContent: 'center',
     pointerEvents: 'none',
@@ -73,8 +73,9 @@ export function Tabs({ options, value, ground = 'card', onChange }) {
       {content - offset - width > space.lg ? (
         <LinearGradient
           colors={[`${color[ground]}00`, color[ground]]}
+          locations={[0, 0.6]}
           start={[0, 0]}
-          end={[0.6, 0]}
+          end={[1, 0]}
           style={styles.more}
         >
           <Icon name="chevron-forward" size={16} ink="muted" />

@@ -52,7 +52,7 @@ export const radius = {
   entrance: 36,
   round: 999,
 };
-export const size = { touch: 44, control: 48, tabBar: 64, cover: 160, hero: 230, map: 210, thumb: 96 };
+export const size = { touch: 44, control: 48, tabBar: 64, hero: 230, map: 210, thumb: 96 };
 export const opacity = { pressed: 0.7, disabled: 0.5 };
 
 export const shadow = {
@@ -73,7 +73,7 @@ export const type = {
   display: style(34, 42, '800ExtraBold', { letterSpacing: -0.5 }),
   headline: style(26, 32, '800ExtraBold', { letterSpacing: -0.4 }),
   figure: style(22, 28, '800ExtraBold', { letterSpacing: -0.3 }),
-  title: style(19, 24, '800ExtraBold', { letterSpacing: -0.2 }),
+  title: style(19, 26, '800ExtraBold', { letterSpacing: -0.2 }),
   section: style(17, 22, '800ExtraBold', { letterSpacing: -0.2 }),
   name: style(15, 20, '700Bold'),
   input: style(15, 20, '500Medium'),

@@ -1,11 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
+import { StyleSheet } from 'react-native';
 import { needsSorting } from '@linteau/core/enquiries/enquiries.js';
-import { Button, IconButton, Row, Stack, useAction } from '../../components/index.js';
+import { Button, IconButton, Row, useAction } from '../../components/index.js';
 import { useSave } from '../../forms/index.js';
 import { useWords } from '../../i18n/useWords.js';
 import { useDevice } from '../../lib/device.js';
 import { ENQUIRY } from '../../queries/enquiries.js';
 import { CallButton } from '../contacts/CallActions.js';
+
+const styles = StyleSheet.create({ reach: { flexGrow: 1 } });
 
 export default function EnquiryActions({ enquiry }) {
   const { t, titleOf } = useWords();
@@ -33,7 +36,7 @@ export default function EnquiryActions({ enquiry }) {
   }
   if (!contact) return null;
   return (
-    <Row wrap gap="xs">
+    <Row wrap>
       <Button
         small
         kind="outline"
@@ -48,11 +51,12 @@ export default function EnquiryActions({ enquiry }) {
         label={t('searches.add')}
         onPress={() => navigation.navigate('SearchForm', { contactId, likePropertyId: propertyId })}
       />
-      <Stack grow />
-      {email ? (
-        <IconButton icon="mail" tone="blue" label={t('enquiries.writeTo', { name: contact.name })} onPress={write} />
-      ) : null}
-      {phone ? <CallButton contact={{ ...contact, phone }} /> : null}
+      <Row gap="none" justify="flex-end" style={styles.reach}>
+        {email ? (
+          <IconButton icon="mail" tone="blue" label={t('enquiries.writeTo', { name: contact.name })} onPress={write} />
+        ) : null}
+        {phone ? <CallButton contact={{ ...contact, phone }} /> : null}
+      </Row>
     </Row>
   );
 }

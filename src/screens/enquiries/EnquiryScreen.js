@@ -3,6 +3,7 @@ import {
   Body,
   Button,
   Card,
+  Divider,
   Facts,
   IconButton,
   RecordScreen,
@@ -57,6 +58,12 @@ function EnquiryPage({ enquiry, navigation }) {
             <Text as="label">{moment(createdAt)}</Text>
             <WaitPill enquiry={enquiry} />
           </Row>
+          {message ? (
+            <>
+              <Text selectable>{message}</Text>
+              <Divider />
+            </>
+          ) : null}
           <Facts
             facts={[
               [field('name'), name],
@@ -70,11 +77,6 @@ function EnquiryPage({ enquiry, navigation }) {
           <EnquiryActions enquiry={enquiry} />
         </Card>
         <LinkRows record={enquiry} />
-        {message ? (
-          <Card>
-            <Text selectable>{message}</Text>
-          </Card>
-        ) : null}
       </Body>
     </Screen>
   );

@@ -8,9 +8,9 @@ export const LIST_ICONS = {
   mandates: 'document-text-outline',
   tasks: 'checkbox-outline',
   appointments: 'calendar-outline',
-  enquiries: 'chatbubbles-outline',
+  enquiries: 'chatbox-ellipses-outline',
   offers: 'pricetag-outline',
-  deals: 'key-outline',
-  ads: 'newspaper-outline',
-  messages: 'mail-outline',
+  deals: 'ribbon-outline',
+  ads: 'telescope-outline',
+  messages: 'chatbubbles-outline',
 };

@@ -7,7 +7,7 @@ import StatusPill from './StatusPill.js';
 import { useKeyFacts } from './useKeyFacts.js';
 
 const styles = StyleSheet.create({
-  cover: { height: size.cover },
+  cover: { aspectRatio: 2 },
   noCover: { height: size.thumb },
   pills: { position: 'absolute', top: 0, left: 0, right: 0 },
 });

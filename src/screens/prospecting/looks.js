@@ -1,3 +1,5 @@
+import { CHANNEL_LOOKS as MESSAGE_LOOKS } from '../messages/looks.js';
+
 export const AD_LOOK = { icon: 'telescope-outline', tone: 'purple' };
 export const FEED_LOOK = { icon: 'cloud-download-outline', tone: 'purple' };
 export const OBJECTION_LOOK = { icon: 'hand-left-outline', tone: 'red' };
@@ -12,6 +14,5 @@ export const STATE_LOOKS = {
 
 export const CHANNEL_LOOKS = {
   call: { icon: 'call-outline', tone: 'green' },
-  sms: { icon: 'chatbubble-outline', tone: 'blue' },
-  letter: { icon: 'mail-outline', tone: 'gold' },
+  ...MESSAGE_LOOKS,
 };
