@@ -67,6 +67,18 @@ test('Fix reopens a refused record on what was typed', async () => {
   expect(await manager.list('/contacts')).toMatchObject([{ name: 'Paul Lacave-Roy' }]);
 });
 
+test('a new password needs a connection, and never enters the queue', async () => {
+  const { device } = await openApp();
+  await tap('Settings');
+  await tap(/^Password/);
+  device.fault = 'offline';
+  await type('Current password', 'the old passphrase');
+  await type(/^New password/, 'the new passphrase');
+  await tap('Change the password');
+  await sees(/This needs a connection/);
+  expect([...device.storage.rows.values()].join()).not.toContain('passphrase');
+});
+
 test('a mandate needs a connection, never fires later, syncs its seller first, and survives a lost answer', async () => {
   const { device, manager } = await openApp({ furnish: addFlat });
   await tap('New mandate');
