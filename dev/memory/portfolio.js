@@ -30,7 +30,7 @@ const mandatesOf = (ctx, { status, ...filters }) =>
     .filter((mandate) => !status || mandate.status === status);
 const theMandate = (ctx) => readMandate(ctx, found(ctx.own('mandates').get(ctx.params.id)));
 
-export function getProperty(ctx, id) {
+function getProperty(ctx, id) {
   const [mandate = null] = mandatesOf(ctx, { propertyId: id, status: 'active' });
   return { ...found(ctx.own('properties').get(id)), mandate: propertyAnswer.shape.mandate.parse(mandate) };
 }

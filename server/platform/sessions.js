@@ -4,7 +4,7 @@ import { Refusal } from '@linteau/core/refusal.js';
 import { randomToken } from './secrets.js';
 import { sql, valuesOf } from './sql.js';
 
-export const SESSION_IDLE_DAYS = 60;
+const SESSION_IDLE_DAYS = 60;
 // Using a token extends it, but at most once a day, so that reads stay reads.
 const EXTEND_UNDER_MS = (SESSION_IDLE_DAYS - 1) * 86_400_000;
 

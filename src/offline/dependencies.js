@@ -1,7 +1,7 @@
 export const mentions = (entry, id) => entry.url.includes(id) || JSON.stringify(entry.body ?? null).includes(id);
 
 /** Whether an entry must wait for an earlier one: it refers to the record being created, or changes the same thing. */
-export function dependsOn(entry, earlier) {
+function dependsOn(entry, earlier) {
   if (earlier.action === 'create') return mentions(entry, earlier.recordId);
   if (entry.recordId !== earlier.recordId || earlier.action === 'photo') return false;
   if (entry.action === 'remove' || earlier.action === 'remove') return true;

@@ -1,5 +1,5 @@
 /** The rows of AsyncStorage under one prefix, as JSON. */
-export function openShelf(storage, prefix) {
+function openShelf(storage, prefix) {
   const ownKeys = async () => (await storage.getAllKeys()).filter((key) => key.startsWith(prefix));
   return {
     get: async (name) => JSON.parse(await storage.getItem(prefix + name)),

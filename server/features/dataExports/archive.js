@@ -1,8 +1,8 @@
-import { Readable } from 'node:stream';
 import { EXPORTED_LISTS } from '@linteau/core/imports.js';
 import { download, inChunks } from '../../platform/downloads.js';
 import { everyItem } from '../../platform/paging.js';
 import { raw, sql } from '../../platform/sql.js';
+import { zipOf } from '../../platform/zip.js';
 import { getAgency } from '../accounts/agencies.js';
 import { readPhoto } from '../portfolio/photos/service.js';
 import { registerCsv } from '../portfolio/register/exports.js';
@@ -39,27 +39,20 @@ async function* contentOf(read) {
   yield await read();
 }
 
-/** The whole agency as a zip that is written as it is read, one member at a time. */
 export async function agencyArchive(ctx) {
-  const { ZipFile } = await import('yazl');
-  const zip = new ZipFile();
   const photos = await ctx.db
     .all(sql`select unnest(photo_keys) as key from properties where agency_id = ${ctx.agency.id}
     union select logo_key from agencies where id = ${ctx.agency.id} and logo_key is not null`);
-
-  // A download that is cut short must fail, and never pass for a whole archive.
-  const fail = (error) => zip.outputStream.destroy(error);
-  zip.on('error', fail);
-  const add = (name, open, options = {}) =>
-    zip.addReadStreamLazy(name, options, (give) => give(null, open().on('error', fail)));
-  const streamOf = (parts) => Readable.from(parts, { objectMode: false });
-
-  for (const list of EXPORTED_LISTS) add(`${list}.csv`, () => listCsv(ctx, list));
-  add('register.csv', () => registerCsv(ctx).body);
-  add('records/agency.json', () => streamOf(contentOf(async () => jsonLinesOf([await getAgency(ctx)]))));
-  for (const table of TABLES) add(`records/${table}.jsonl`, () => streamOf(jsonLines(ctx, table)));
-  for (const { key } of photos)
-    add(photoPathOf(key), () => streamOf(contentOf(() => readPhoto(ctx, key, 'full'))), { compress: false });
-  zip.end();
-  return download(`linteau-${ctx.today}.zip`, 'application/zip', zip.outputStream);
+  const zip = zipOf([
+    ...EXPORTED_LISTS.map((list) => ({ name: `${list}.csv`, open: () => listCsv(ctx, list) })),
+    { name: 'register.csv', open: () => registerCsv(ctx).body },
+    { name: 'records/agency.json', open: () => contentOf(async () => jsonLinesOf([await getAgency(ctx)])) },
+    ...TABLES.map((table) => ({ name: `records/${table}.jsonl`, open: () => jsonLines(ctx, table) })),
+    ...photos.map(({ key }) => ({
+      name: photoPathOf(key),
+      open: () => contentOf(() => readPhoto(ctx, key, 'full')),
+      compress: false,
+    })),
+  ]);
+  return download(`linteau-${ctx.today}.zip`, 'application/zip', zip);
 }

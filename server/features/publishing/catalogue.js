@@ -1,12 +1,13 @@
 import { readFileSync } from 'node:fs';
-import { parse } from 'csv-parse/sync';
+import Papa from 'papaparse';
 import { FORMATS } from './formats/index.js';
 
 /** The portals that a manager can pick, by country, the usual French ones first. docs/feeds.md explains the columns. */
-export const PORTALS = parse(readFileSync(new URL('./catalogue.tsv', import.meta.url)), {
+export const PORTALS = Papa.parse(readFileSync(new URL('./catalogue.tsv', import.meta.url), 'utf8'), {
   delimiter: '\t',
-  columns: true,
-}).map((row) => ({
+  header: true,
+  skipEmptyLines: true,
+}).data.map((row) => ({
   ...row,
   also: row.also || null,
   via: row.via || null,

@@ -12,20 +12,24 @@ async function admit(ctx, access = 'member') {
   const caller = await identify(ctx, ctx.headers.authorization);
   if (access !== 'user' && !caller.member) throw new Refusal('agency_required');
   if (access === 'manager') requireManager(caller.member);
-  return { ...caller, today: caller.agency && localDate(ctx.now, caller.agency.timeZone) };
+  return caller;
 }
 
 /** Turns a row of the route table into a Fastify handler. docs/architecture.md lists a row's keys. */
 export const endpoint = (route, services) => async (request, reply) => {
+  const [now, { headers }] = [services.clock(), request];
+  const caller = await admit({ db: services.db, now, headers }, route.access);
+  // V8 is many times slower at a literal that starts with a spread and then adds fields.
   const ctx = {
-    ...services,
-    now: services.clock(),
+    now,
+    headers,
+    today: caller.agency && localDate(now, caller.agency.timeZone),
     language: languageOf(request),
-    headers: request.headers,
     clientIp: () => request.ip,
+    ...services,
+    ...caller,
+    ...(await readInput(request, route)),
   };
-  Object.assign(ctx, await admit(ctx, route.access));
-  Object.assign(ctx, await readInput(request, route));
   // Counted before the transaction opens, so that a refusal does not roll the count back.
   for (const limit of route.limits ?? []) await countAttempt(ctx, limit);
   const result = await (route.method === 'GET' ? route.handler(ctx) : runWrite(route, ctx));

@@ -54,7 +54,7 @@ export async function runWrite(route, ctx) {
   // Slow work that needs no transaction, such as hashing or resizing, holds no connection.
   const prepared = await route.prepare?.(ctx);
   const result = await ctx.db.transaction((db) => {
-    const inTransaction = { ...ctx, db, prepared };
+    const inTransaction = { prepared, ...ctx, db };
     return key ? answerOnce(route, inTransaction, key) : route.handler(inTransaction);
   });
   if (result instanceof Refusal) throw result;

@@ -21,7 +21,7 @@ const OWN_ANSWER = answerColumnsOf(propertyAnswer, 'p', { except: ['mandate'] })
 const MANDATE = objectOf(propertyAnswer.shape.mandate.unwrap(), 'm');
 
 /** The select list of a whole property, aliased `p`, with its active mandate. */
-export const propertyColumns = ({ today }, own = OWN_COLUMNS) => sql`${own},
+const propertyColumns = ({ today }, own = OWN_COLUMNS) => sql`${own},
   (select ${MANDATE} from mandates m where m.property_id = p.id and ${isActiveOn(today)} order by m.number desc nulls last limit 1) as mandate`;
 
 export async function findProperty(ctx, id, { lock = false } = {}) {

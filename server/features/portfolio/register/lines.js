@@ -16,7 +16,7 @@ const withSortedKeys = (key, value) =>
 export const hashOfLine = (previousHash, { id, number, act, terms, note, authorName, at }) =>
   hash('sha256', JSON.stringify([previousHash, id, number, act, terms, note, authorName, at], withSortedKeys));
 
-export const termsOf = (mandate) =>
+const termsOf = (mandate) =>
   Object.fromEntries(Object.keys(registeredTerms.shape).map((field) => [field, mandate[field]]));
 
 /** Appends a line, chained to the one before it. The first is chained to the agency's id. */

@@ -1,39 +1,14 @@
-import { promisify } from 'node:util';
-import { constants, crc32, deflateRaw } from 'node:zlib';
-import { Zip } from 'fflate';
 import iconv from 'iconv-lite';
+import { zipOf } from '../../../platform/zip.js';
 
 // A fixed date, so that the same ads always make the same bytes.
-const ARCHIVE_DATE = new Date(2027, 0, 1);
-const DEFLATED = 8;
-
-// Node's zlib works off the main thread, which fflate's own deflate does not.
-const deflate = promisify(deflateRaw);
+const DATED = { mtime: new Date(2027, 0, 1), forceDosTimestamp: true };
 
 async function* zipped({ entriesName, others = {} }, content) {
-  const ready = [];
-  const zip = new Zip((error, bytes) => {
-    if (error) throw error;
-    ready.push(bytes);
-  });
-  const members = [
-    [entriesName, content],
-    ...Object.entries(others).map(([name, text]) => [name, [Buffer.from(text)]]),
-  ];
-  for (const [filename, chunks] of members) {
-    const member = { filename, mtime: ARCHIVE_DATE, compression: DEFLATED, size: 0, crc: 0 };
-    zip.add(member);
-    for await (const chunk of chunks) {
-      if (chunk.length === 0) continue;
-      member.size += chunk.length;
-      member.crc = crc32(chunk, member.crc);
-      member.ondata(null, await deflate(chunk, { finishFlush: constants.Z_SYNC_FLUSH }), false);
-      yield* ready.splice(0);
-    }
-    member.ondata(null, await deflate(''), true);
-  }
-  zip.end();
-  yield* ready;
+  yield* zipOf([
+    { name: entriesName, open: () => content, ...DATED },
+    ...Object.entries(others).map(([name, text]) => ({ name, open: () => [text], ...DATED })),
+  ]);
 }
 
 export const mediaTypeOf = ({ archive, mediaType = 'application/xml; charset=utf-8' }) =>
