@@ -50,7 +50,8 @@ export function formatPhone(e164, { national = e164.startsWith('+33') } = {}) {
 export function propertyTitle({ title, type, rooms, surfaceM2 }, language) {
   if (title) return title;
   const kind = label('propertyType', type, language);
-  return `${rooms > 0 ? `${kind} ${formatRooms(rooms, language)}` : kind}, ${formatSurface(surfaceM2, language)}`;
+  const size = rooms > 0 ? `${language === 'fr' ? '' : ','} ${formatRooms(rooms, language)}` : '';
+  return `${kind}${size}, ${formatSurface(surfaceM2, language)}`;
 }
 
 export const statusLabel = ({ status, transaction }, language) =>

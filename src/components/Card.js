@@ -24,7 +24,11 @@ const styles = StyleSheet.create({
   heading: { minHeight: space.section },
   headingAction: { marginVertical: -space.sm },
   factLabel: { maxWidth: '55%', flexShrink: 0 },
+  wideFactLabel: { maxWidth: '70%' },
 });
+
+// A value of this many characters leaves its label more of the line.
+const SHORT_VALUE = 8;
 
 /** `flush` leaves the padding to the content, for a photo, a map or rows. */
 export function Card({ flush, tone, onPress, label, style, children }) {
@@ -82,6 +86,16 @@ export function ListRow({ icon, tone, leading, title, detail, trailing, action, 
   );
 }
 
+/** A row of a list in which several can be ticked. */
+export function TickRow({ on, ...row }) {
+  const tick = <Icon name={on ? 'checkmark-circle' : 'ellipse-outline'} size={26} ink={on ? 'blue' : 'outline'} />;
+  return (
+    <Card flush>
+      <ListRow role="checkbox" aria-checked={on} trailing={tick} {...row} />
+    </Card>
+  );
+}
+
 export function Section({ title, action, children }) {
   return (
     <Stack>
@@ -104,7 +118,7 @@ export function Facts({ facts }) {
         .filter(([, value]) => value)
         .map(([label, value]) => (
           <Row key={label} align="flex-start" gap="lg">
-            <Text ink="muted" style={styles.factLabel}>
+            <Text ink="muted" style={[styles.factLabel, String(value).length <= SHORT_VALUE && styles.wideFactLabel]}>
               {label}
             </Text>
             <Text as="strong" align="right" grow selectable>

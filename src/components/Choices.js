@@ -18,6 +18,7 @@ const styles = StyleSheet.create({
     backgroundColor: color.card,
   },
   chipOn: { borderColor: color.selected, backgroundColor: tone.blue.tint },
+  group: { columnGap: space.sm },
   strip: { flexGrow: 0, flexShrink: 0 },
   chips: { gap: space.sm, paddingHorizontal: space.lg },
   track: { flexDirection: 'row', padding: space.hair, borderRadius: radius.field, backgroundColor: color.divider },
@@ -33,8 +34,8 @@ const styles = StyleSheet.create({
   thumb: { backgroundColor: color.card, boxShadow: shadow.light },
 });
 
-/** `dot` names a tone, for a chip that is also a legend. */
-export function Chip({ label, icon, dot, on = false, role = 'radio', onPress }) {
+/** `dot` names a tone, for a chip that is also a legend. A `menu` chip opens a list of choices. */
+export function Chip({ label, icon, dot, menu, on = false, role = 'radio', onPress }) {
   const ink = on ? 'blue' : 'text';
   return (
     <Press
@@ -50,9 +51,15 @@ export function Chip({ label, icon, dot, on = false, role = 'radio', onPress }) 
         <Text as="control" ink={ink}>
           {label}
         </Text>
+        {menu ? <Icon name="chevron-down" size={15} ink={ink} /> : null}
       </Row>
     </Press>
   );
+}
+
+/** Chips that wrap onto further lines. */
+export function ChipGroup(props) {
+  return <Row wrap gap={null} style={styles.group} {...props} />;
 }
 
 /** A line of chips that scrolls sideways, under a header. */

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { space } from '../constants/theme.js';
 import { useWords } from '../i18n/useWords.js';
 import { Button } from './Button.js';
+import { Card, RowGroup } from './Card.js';
 import { Stack } from './Layout.js';
 import { Screen, usePullToRefresh } from './Screen.js';
 import { EmptyState, Loaded, NoResults } from './States.js';
@@ -52,21 +53,28 @@ export function RecordList({ query, renderRow, empty, filtered, header }) {
   );
 }
 
-/** A list inside a page that already scrolls. With `keepsAction`, the empty state's button stays under its rows. */
-export function InlineList({ query, renderRow, empty, keepsAction }) {
+/**
+ * A list inside a page that already scrolls. With `keepsAction`, the empty state's button stays under its rows.
+ * `inCard` puts all the rows in one card, as a timeline is.
+ */
+export function InlineList({ query, renderRow, empty, keepsAction, inCard }) {
+  const Frame = inCard ? Card : Stack;
+  const EmptyFrame = empty.compact ? RowGroup : Fragment;
   return (
-    <Loaded query={query} rows={2}>
+    <Loaded part query={query} rows={2}>
       {(items) =>
         items.length === 0 ? (
-          <EmptyState {...empty} />
+          <EmptyFrame>
+            <EmptyState {...empty} />
+          </EmptyFrame>
         ) : (
-          <Stack>
+          <Frame>
             {items.map((item) => (
               <Fragment key={item.id}>{renderRow(item)}</Fragment>
             ))}
             <MoreButton query={query} />
             {keepsAction ? <Button small kind="plain" icon="add" {...empty.action} /> : null}
-          </Stack>
+          </Frame>
         )
       }
     </Loaded>

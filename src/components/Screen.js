@@ -8,6 +8,7 @@ import { useWords } from '../i18n/useWords.js';
 import { useKeyboardHeight } from '../lib/useKeyboardHeight.js';
 import { IconButton } from './Button.js';
 import { Row, Stack } from './Layout.js';
+import { Tabs } from './Tabs.js';
 import { Text } from './Text.js';
 
 const styles = StyleSheet.create({
@@ -15,13 +16,17 @@ const styles = StyleSheet.create({
   top: { backgroundColor: color.card, borderBottomWidth: 1, borderColor: color.recess },
   bar: { minHeight: 60, paddingHorizontal: space.lg, paddingVertical: space.sm },
   barWithBack: { paddingLeft: space.md },
+  // The tabs' rule lies on the header's own when nothing comes between them.
+  tabs: { marginBottom: -1 },
   tools: { paddingBottom: space.xs },
+  toolsUnderTabs: { paddingTop: space.sm },
+  content: { flex: 1 },
   footer: { backgroundColor: color.card, boxShadow: shadow.upward, paddingHorizontal: space.lg, paddingTop: space.md },
   body: { gap: space.xl, padding: space.lg, paddingBottom: space.wide },
 });
 
-/** The frame of a screen: the header with its `actions`, `tools` under it, the content, and a fixed `footer`. */
-export function Screen({ title, subtitle, actions, tools, footer, children }) {
+/** The frame of a screen: the header with its `actions`, `tabs` (the props of Tabs) and `tools`, the content, and a fixed `footer`. */
+export function Screen({ title, subtitle, actions, tabs, tools, footer, children }) {
   const { t } = useWords();
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
@@ -48,13 +53,14 @@ export function Screen({ title, subtitle, actions, tools, footer, children }) {
             <Row gap="xs">{actions}</Row>
           </Row>
         ) : null}
-        {tools ? (
-          <Stack gap="xs" style={styles.tools}>
-            {tools}
-          </Stack>
+        {tabs ? (
+          <View style={styles.tabs}>
+            <Tabs {...tabs} />
+          </View>
         ) : null}
+        {tools ? <View style={[styles.tools, tabs ? styles.toolsUnderTabs : null]}>{tools}</View> : null}
       </View>
-      {children}
+      <View style={styles.content}>{children}</View>
       {footer ? (
         <Stack gap="sm" style={[styles.footer, { paddingBottom: foot + space.md }]}>
           {footer}

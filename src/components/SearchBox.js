@@ -8,7 +8,7 @@ import { Icon } from './Icon.js';
 import { Row } from './Layout.js';
 
 const styles = StyleSheet.create({
-  inset: { marginHorizontal: space.lg },
+  inset: { marginHorizontal: space.lg, marginVertical: space.xs },
   box: { paddingLeft: space.md, borderRadius: radius.small, backgroundColor: color.recess },
   input: {
     ...type.input,

@@ -25,7 +25,11 @@ export function EmptyState({ icon, tone = 'blue', title, hint, action, compact }
         tone={tone}
         title={title}
         detail={hint}
-        action={action ? <IconButton icon="add" tone="blue" label={action.title} onPress={action.onPress} /> : null}
+        action={
+          action ? (
+            <IconButton icon={action.icon ?? 'add'} tone="blue" label={action.title} onPress={action.onPress} />
+          ) : null
+        }
       />
     );
   return (
@@ -53,12 +57,13 @@ export function NoResults() {
   );
 }
 
-export function LoadFailure({ query }) {
+export function LoadFailure({ query, compact }) {
   const { t } = useWords();
   const action = { title: t('common.retry'), icon: 'refresh', onPress: query.refetch };
   return (
     <EmptyState
-      icon="cloud-offline-outline"
+      compact={compact}
+      icon={query.error.status === 0 ? 'cloud-offline-outline' : 'alert-circle-outline'}
       tone="orange"
       title={t('common.loadFailed')}
       hint={describeFailure(query.error).message}
@@ -86,8 +91,13 @@ export function Skeleton({ rows = 3, pad }) {
   );
 }
 
-/** Calls `children(data)` once a query has any, and until then shows a skeleton or the failure with its retry. */
-export function Loaded({ query, rows, pad, children }) {
+/**
+ * Calls `children(data)` once a query has any, and until then shows a skeleton or the failure with its retry.
+ * A `part` of a screen fails in one row, since its other parts may fail too.
+ */
+export function Loaded({ query, rows, pad, part, children }) {
   if (query.data !== undefined) return children(query.data);
-  return query.error ? <LoadFailure query={query} /> : <Skeleton rows={rows} pad={pad} />;
+  if (!query.error) return <Skeleton rows={rows} pad={pad} />;
+  const failure = <LoadFailure query={query} compact={part} />;
+  return part ? <Card flush>{failure}</Card> : <Stack pad={pad}>{failure}</Stack>;
 }

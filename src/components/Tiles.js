@@ -72,9 +72,9 @@ export function QuickActions({ children }) {
   );
 }
 
-export function QuickAction({ icon, tone, title, disabled, onPress }) {
+export function QuickAction({ icon, tone, title, label = title, disabled, onPress }) {
   return (
-    <Press label={title} disabled={disabled} onPress={() => onPress()} style={styles.action}>
+    <Press label={label} disabled={disabled} onPress={() => onPress()} style={styles.action}>
       <IconTile icon={icon} tone={tone} size={48} />
       <Text as="tag" align="center" lines={2}>
         {title}

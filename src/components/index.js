@@ -1,10 +1,10 @@
 export { BarChart } from './BarChart.js';
 export { Button, IconButton } from './Button.js';
-export { Card, Facts, ListRow, RowGroup, Section } from './Card.js';
+export { Card, Facts, ListRow, RowGroup, Section, TickRow } from './Card.js';
 export { ChangeList } from './ChangeList.js';
 export { ClusterMap } from './ClusterMap.js';
 export { useHere } from './useHere.js';
-export { Chip, ChipChoices, ChipStrip, Segmented } from './Choices.js';
+export { Chip, ChipChoices, ChipGroup, ChipStrip, Segmented } from './Choices.js';
 export { Tabs } from './Tabs.js';
 export { useConfirm } from './Dialog.js';
 export { Avatar, Icon, IconTile } from './Icon.js';

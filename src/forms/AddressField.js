@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { isApproximate } from '@linteau/core/geo.js';
 import { fold } from '@linteau/core/text.js';
-import { Chip, Row, Stack } from '../components/index.js';
+import { Chip, ChipGroup, Stack } from '../components/index.js';
 import { useWords } from '../i18n/useWords.js';
 import { usePlaces } from '../queries/places.js';
 import { useField } from './Field.js';
@@ -16,7 +16,7 @@ export function PlaceSuggestions({ typed, keepTyped, onPick }) {
   const shown = places.filter(({ label }) => keepTyped || !fold(typed ?? '').includes(fold(label)));
   if (!typed || shown.length === 0) return null;
   return (
-    <Row wrap gap="xs">
+    <ChipGroup>
       {shown.slice(0, SUGGESTIONS_SHOWN).map((place) => (
         <Chip
           key={`${place.label} ${place.cityCode}`}
@@ -26,7 +26,7 @@ export function PlaceSuggestions({ typed, keepTyped, onPick }) {
           onPress={() => onPick(place)}
         />
       ))}
-    </Row>
+    </ChipGroup>
   );
 }
 

@@ -1,10 +1,9 @@
 import { StyleSheet, View } from 'react-native';
-import { Chip, Press, Row, Segmented, Stack, Text } from '../components/index.js';
+import { Chip, ChipGroup, Press, Segmented, Stack, Text } from '../components/index.js';
 import { color, radius, size, space } from '../constants/theme.js';
 import { Field, useField } from './Field.js';
 
 const styles = StyleSheet.create({
-  chips: { columnGap: space.sm },
   switchRow: { flexDirection: 'row', alignItems: 'center', gap: space.md, minHeight: size.touch },
   track: { width: 48, padding: 3, borderRadius: radius.round, backgroundColor: color.outline },
   trackOn: { alignItems: 'flex-end', backgroundColor: color.selected },
@@ -22,7 +21,7 @@ export function ChoiceField({ options, multiple, ...field }) {
   }
   return (
     <Field {...frame}>
-      <Row wrap gap={null} role={multiple ? 'group' : 'radiogroup'} aria-label={frame.label} style={styles.chips}>
+      <ChipGroup role={multiple ? 'group' : 'radiogroup'} aria-label={frame.label}>
         {options.map((option) => (
           <Chip
             key={option.label}
@@ -32,7 +31,7 @@ export function ChoiceField({ options, multiple, ...field }) {
             onPress={() => toggle(option.value)}
           />
         ))}
-      </Row>
+      </ChipGroup>
     </Field>
   );
 }

@@ -11,7 +11,7 @@ test('imports and exports', async ({ phone }) => {
   await phone.picture('import-reminder');
   await phone.tap(t('imports.seeResult'));
   await phone.picture('import-result');
-  await phone.tap(`${t('imports.outcomes.rejected')}, 1`);
+  await phone.tap(`${t('imports.outcomes.rejected', { count: 1 })}, 1`);
   await phone.picture('import-rows');
   await phone.back();
   await phone.back();

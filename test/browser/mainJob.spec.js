@@ -23,7 +23,7 @@ test('2. Blocking a property without a mandate', async ({ phone, people }) => {
   const { id } = await addFlat(manager);
   await phone.signIn(manager);
   await phone.openTab('Properties');
-  await phone.tap(/Flat 3/);
+  await phone.tap(/Flat, 3/);
   await phone.tap('Change status');
   await phone.tap(/^Available/);
   await phone.sees('Active mandate required');
@@ -49,7 +49,7 @@ test('3. Numbering mandates', async ({ phone, people }) => {
 
   await phone.tap('New mandate');
   await phone.tap('Property');
-  await phone.tap(/Flat 3/);
+  await phone.tap(/Flat, 3/);
   await expect(phone.button('Seller, Hélène Marchand')).toBeVisible();
   await phone.fill({ Fee: '5' });
   await phone.tap('Enter in the register');
@@ -90,7 +90,7 @@ test('“available” leads through its mandate, and a drawn area finds the flat
   await addFlat(manager);
   await phone.signIn(manager);
   await phone.openTab('Properties');
-  await phone.tap(/Flat 3/);
+  await phone.tap(/Flat, 3/);
   await phone.tap('Change status');
   await phone.tap(/^Available/);
   await phone.tap('Add a mandate');

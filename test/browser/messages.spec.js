@@ -88,7 +88,7 @@ test('a report that cannot be mailed becomes a letter, which is printed and post
   await addAvailableFlat(manager, {}, { sellerContactId: seller.id });
   await phone.signIn(manager);
   await phone.openTab('Properties');
-  await phone.tap(/Flat 3/);
+  await phone.tap(/Flat, 3/);
   await phone.openTab('Seller report');
   await phone.sees('not reported');
   await phone.tap('Make the report');

@@ -84,7 +84,7 @@ test('photos are reordered and removed, and a file that is no image is refused',
   const keys = async () => (await manager.get(`/properties/${id}`)).photoKeys;
   await phone.signIn(manager);
   await phone.openTab('Properties');
-  await phone.tap(/Flat 3/);
+  await phone.tap(/Flat, 3/);
   await phone.tap('Add photos');
   await phone.pickFiles(
     'Library',

@@ -33,7 +33,7 @@ test('details, an amendment and a transfer all show in History', async ({ phone,
   await addAvailableFlat(manager);
   await phone.signIn(manager);
   await phone.openTab('Properties');
-  await phone.tap(/Flat 3/);
+  await phone.tap(/Flat, 3/);
   await phone.tap(/^Details/);
   await phone.tap('Edit, Energy');
   await page.getByRole('radiogroup', { name: 'Energy class' }).getByRole('radio', { name: 'D' }).click();

@@ -6,7 +6,7 @@ test('properties', async ({ phone }) => {
   const { t } = phone;
   await phone.picture('today');
   await phone.openTab(t('properties.title'));
-  await phone.tap(phone.label('propertyStatus', 'available'), 'radio');
+  await phone.openTab(t('properties.tabs.available'));
   await phone.picture('properties');
   await phone.tap(t('properties.showMap'));
   await phone.picture('properties-map');

@@ -64,7 +64,7 @@ test('from a new feed to a seller and a draft', async ({ phone, people }) => {
   await phone.tap('Edit Pige');
   await phone.tap('Remove');
   await phone.tap('Remove');
-  await phone.sees('No feed yet');
+  await phone.sees('No feeds yet');
   await phone.back();
   await phone.back();
 

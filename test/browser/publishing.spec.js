@@ -115,7 +115,7 @@ test('a manager reaches Leboncoin in real time, adds a site, and sees what each 
   });
   await phone.tap('Save');
   await phone.tap(/^Sites served/);
-  await phone.tap('Bien’ici', 'switch');
+  await phone.tap('Bien’ici', 'checkbox');
   await phone.tap('Save');
   await phone.sees('Leboncoin, Bien’ici');
   await phone.tap('Start publishing');

@@ -16,7 +16,7 @@ test('an offer with no mandate, and a message with no consent, lead to what they
   await tapAll(phone, 'Enter in the register', /^€270,000/, 'Accept', 'Confirm');
   await phone.sees('€13,500');
 
-  await tapAll(phone, /^Flat 3/, 'Hélène Marchand Seller', 'Message');
+  await tapAll(phone, /^Flat, 3/, 'Hélène Marchand Seller', 'Message');
   await phone.fill({ Subject: 'Offre', Text: 'Bonjour' });
   await tapAll(phone, 'Preview', /^Hélène Marchand No e-mail consent/, 'Edit');
   await phone.tap('Agrees to e-mails', 'switch');

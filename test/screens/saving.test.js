@@ -83,7 +83,7 @@ test('a mandate needs a connection, never fires later, syncs its seller first, a
   const { device, manager } = await openApp({ furnish: addFlat });
   await tap('New mandate');
   await tap('Property');
-  await tap(/Flat 3/);
+  await tap(/Flat, 3/);
   device.fault = 'offline';
   await tap('Seller');
   await enterContact('Hélène Marchand');

@@ -11,7 +11,7 @@ export default {
     },
     comparedWith: ['In grey, the period before: {{period}}', 'En gris, la période précédente : {{period}}'],
     before: ['against {{total, number}}', 'contre {{total, number}}'],
-    atThisStage: ['against {{total, number}} by then', 'contre {{total, number}} à ce stade'],
+    atThisStage: ['against {{total, number}} at this stage', 'contre {{total, number}} à ce stade'],
     steady: ['No change', 'Stable'],
     trend: ['{{title}}, running total', '{{title}}, cumul sur la période'],
     bar: [

@@ -61,6 +61,7 @@ export default {
     leave: ['Discard', 'Abandonner'],
     leaveText: ['What you entered has not been saved.', 'Votre saisie n’a pas été enregistrée.'],
     leaveTitle: ['Discard your changes?', 'Abandonner la saisie ?'],
+    passwordKept: ['One is saved. Leave this empty to keep it.', 'Déjà enregistré. Laissez vide pour le conserver.'],
     reveal: ['Show what is typed', 'Afficher la saisie'],
     stay: ['Keep editing', 'Continuer la saisie'],
   },

@@ -51,7 +51,6 @@ export default {
       'Stored encrypted. Some providers need an app password.',
       'Conservé chiffré. Certains fournisseurs exigent un mot de passe d’application.',
     ],
-    passwordKept: ['Leave empty to keep it.', 'Laissez vide pour le conserver.'],
     site: ['Your own site', 'Votre site'],
     siteAddress: ['Address for its contact form', 'Adresse du formulaire de contact'],
     siteHint: [

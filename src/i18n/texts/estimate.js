@@ -4,22 +4,22 @@ export default {
     hint: ['A price from sales nearby', 'Un prix d’après les ventes voisines'],
     submit: ['Get the estimate', 'Estimer'],
     asOfHint: [
-      'For a succession: only earlier sales count.',
+      'For an inheritance: only earlier sales count.',
       'Pour une succession : seules les ventes antérieures comptent.',
     ],
     valuedOn: ['Value on {{date}}', 'Valeur au {{date}}'],
     range: ['From {{low}} to {{high}}', 'De {{low}} à {{high}}'],
     perM2: ['{{price}}/m²', '{{price}}/m²'],
-    basis: ['{{number}} comparables within {{radiusKm}} km', '{{number}} références sur {{radiusKm}} km'],
+    basis: ['{{number}} comparables within {{radiusKm}} km', '{{number}} références à moins de {{radiusKm}} km'],
     refined: ['Refined estimate', 'Estimation affinée'],
     refinedHint: [
       'Near, recent and similar homes count for more. About eight prices in ten fall in this range.',
-      'Les biens proches, récents et semblables comptent davantage. Environ huit prix sur dix tombent dans cette fourchette.',
+      'Les biens proches, récents et semblables comptent davantage. Environ huit prix sur dix se situent dans cette fourchette.',
     ],
     tooFew: ['Not enough data', 'Données insuffisantes'],
     tooFewHint: [
       'It takes {{needed}} comparables of the same type, within {{radiusKm}} km and {{months}} months. Found: {{found}}.',
-      'Il faut {{needed}} références du même type, à moins de {{radiusKm}} km et sur {{months}} mois. Trouvées : {{found}}.',
+      'Il faut {{needed}} références du même type, à moins de {{radiusKm}} km, sur les {{months}} derniers mois. Références trouvées : {{found}}.',
     ],
     approximate: [
       'Approximate: the address is known only by its town, so these comparables are around the centre.',
@@ -31,7 +31,7 @@ export default {
     spread: ['Price per m² nearby', 'Prix au m² aux alentours'],
     spreadHint: [
       'How many comparables there are at each price. The line is the median.',
-      'Nombre de références à chaque prix. Le trait marque la médiane.',
+      'Nombre de références par tranche de prix. Le trait marque la médiane.',
     ],
     comparables: ['Closest comparables', 'Références les plus proches'],
     sameBuilding: ['Same building', 'Même immeuble'],

@@ -8,6 +8,12 @@ export default {
     add: ['Add a mandate', 'Ajouter un mandat'],
     none: ['No active mandate', 'Aucun mandat actif'],
     number: ['No. {{number}}', 'N° {{number}}'],
+    tabs: {
+      active: ['Active', 'Actifs'],
+      upcoming: ['Upcoming', 'À venir'],
+      expired: ['Expired', 'Expirés'],
+      cancelled: ['Cancelled', 'Annulés'],
+    },
     formerRegister: ['Imported · former register', 'Importé · ancien registre'],
     formerRegisterText: [
       'This mandate was imported, and keeps its number in your former register. Enter its amendments or its cancellation there too.',
@@ -31,7 +37,7 @@ export default {
     enteredBy: ['Entered by', 'Inscrit par'],
     finalHint: [
       'An entry is final: it can be amended or cancelled, never deleted.',
-      'Une inscription est définitive : elle peut recevoir un avenant ou être annulée, jamais supprimée.',
+      'Une inscription est définitive : elle peut faire l’objet d’un avenant ou être annulée, jamais supprimée.',
     ],
     noneOfSeller: ['No mandate from this seller', 'Aucun mandat de ce vendeur'],
     addSeller: ['Add another seller', 'Ajouter un mandant'],
@@ -55,13 +61,13 @@ export default {
     lost: ['Numbers lost in a restore: {{numbers}}', 'Numéros perdus lors d’une restauration : {{numbers}}'],
     export: ['Export the register', 'Exporter le registre'],
     formats: {
-      pdf: ['PDF, with numbered pages', 'PDF, aux pages numérotées'],
+      pdf: ['PDF, with numbered pages', 'PDF paginé'],
       csv: ['CSV, for a spreadsheet', 'CSV, pour un tableur'],
     },
     reasons: {
       notSigned: ['Not signed', 'Non signé'],
       byClient: ['Ended by the seller', 'Résilié par le mandant'],
-      soldElsewhere: ['Sold elsewhere', 'Vendu par ailleurs'],
+      soldElsewhere: ['Sold elsewhere', 'Vendu hors agence'],
     },
     cancel: ['Cancel the mandate', 'Annuler le mandat'],
     confirmCancel: ['Confirm the cancellation', 'Confirmer l’annulation'],

@@ -188,7 +188,6 @@ export default {
     shareInbound: ['Copy or share the address', 'Copier ou partager l’adresse'],
     sendTest: ['Send the test', 'Envoyer le test'],
     tested: ['Test sent to {{to}}', 'Test envoyé à {{to}}'],
-    passwordKept: ['One is saved. Leave this empty to keep it.', 'Déjà enregistré. Laissez vide pour le conserver.'],
     removeHint: [
       'These settings and their password will be forgotten.',
       'Ces réglages et leur mot de passe seront effacés.',

@@ -6,6 +6,11 @@ export default {
       'This page was last loaded on {{date}}. Today’s appointments may be in the Calendar.',
       'Cette page date du {{date}}. Les rendez-vous du jour se trouvent peut-être dans l’Agenda.',
     ],
+    add: {
+      property: ['Property', 'Bien'],
+      contact: ['Contact', 'Contact'],
+      appointment: ['Booking', 'RDV'],
+    },
     start: {
       title: ['Getting started', 'Pour bien démarrer'],
       agency: ['Complete the agency’s details', 'Compléter la fiche de l’agence'],

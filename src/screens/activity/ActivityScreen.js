@@ -64,15 +64,17 @@ export default function ActivityScreen() {
           {query.data ? <Comparison period={query.data.previous} unit={unit} /> : null}
         </Stack>
         <Loaded query={query}>
-          {(activity) =>
-            MEASURES.map((measure) => (
-              <MeasureCard key={measure} measure={measure} activity={activity} agents={agents} />
-            ))
-          }
+          {(activity) => (
+            <>
+              {MEASURES.map((measure) => (
+                <MeasureCard key={measure} measure={measure} activity={activity} agents={agents} />
+              ))}
+              {sections.map(({ order, Section }) => (
+                <Section key={order} period={period} agents={agents} />
+              ))}
+            </>
+          )}
         </Loaded>
-        {sections.map(({ order, Section }) => (
-          <Section key={order} period={period} agents={agents} />
-        ))}
       </Body>
     </Screen>
   );

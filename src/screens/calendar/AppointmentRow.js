@@ -32,7 +32,7 @@ export function AppointmentPills({ appointment, agent }) {
 }
 
 /** `date` is the day that the row stands under. A start or an end on another day shows that day instead of its time. */
-export default function AppointmentRow({ appointment, agent, date }) {
+export default function AppointmentRow({ appointment, agent, date, place = placeOf(appointment) }) {
   const words = useWords();
   const navigation = useNavigation();
   const { id, start, end, contact } = appointment;
@@ -52,7 +52,7 @@ export default function AppointmentRow({ appointment, agent, date }) {
         </Row>
       }
       title={appointmentTitle(appointment, words.language)}
-      detail={placeOf(appointment)}
+      detail={place}
       action={contact?.phone ? <CallButton contact={contact} /> : null}
       onPress={() => navigation.push('Appointment', { id })}
     >

@@ -34,7 +34,11 @@ export function AppointmentsPane(subject) {
       empty={{ ...CALENDAR_LOOK, title: t('calendar.none'), action: { title: t('calendar.new'), onPress: book } }}
       renderRow={(appointment) => (
         <Card flush>
-          <AppointmentRow appointment={appointment} agent={memberOf(appointment.memberId)} />
+          <AppointmentRow
+            appointment={appointment}
+            agent={memberOf(appointment.memberId)}
+            place={subject.property ? appointment.place : undefined}
+          />
         </Card>
       )}
     />

@@ -14,7 +14,7 @@ import UnitSwitch from './UnitSwitch.js';
 import { useAgenda } from './useAgenda.js';
 import { usePeriodTitle } from './usePeriodTitle.js';
 
-const VIEWS = ['month', 'week', 'day'];
+const VIEWS = ['day', 'week', 'month'];
 const USUAL_TIME = '10:00';
 
 export default function CalendarScreen({ navigation, route }) {
@@ -69,7 +69,7 @@ export default function CalendarScreen({ navigation, route }) {
             onChoose={view === 'week' ? openDay : (chosen) => navigation.setParams({ date: chosen })}
           />
         </Card>
-        <Loaded query={query} rows={2}>
+        <Loaded part query={query} rows={2}>
           {() =>
             view === 'day' ? (
               <DayTimeline date={date} appointments={keptOn(date)} memberOf={memberOf} onBook={book} />

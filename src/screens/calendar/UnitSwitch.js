@@ -3,7 +3,7 @@ import { Segmented } from '../../components/index.js';
 import { space } from '../../constants/theme.js';
 import { useWords } from '../../i18n/useWords.js';
 
-const styles = StyleSheet.create({ inset: { paddingHorizontal: space.lg } });
+const styles = StyleSheet.create({ inset: { paddingHorizontal: space.lg, paddingVertical: space.xs } });
 
 /** Chooses a screen's kind of period, such as `week` or `month`, under its header. */
 export default function UnitSwitch({ units, value, onChange }) {

@@ -18,7 +18,9 @@ export default {
   tabs: [{ order: 4, name: 'Calendar', title: 'calendar.title', icon: 'calendar', Screen: CalendarScreen }],
   screens: { Agenda: CalendarScreen, Appointment: AppointmentScreen, AppointmentForm: AppointmentFormScreen },
   records: [{ resource: 'appointments', screen: 'Appointment', form: 'AppointmentForm' }],
-  quickActions: [{ order: 4, title: 'calendar.book', icon: 'calendar-outline', tone: 'purple', opens: bookingOf() }],
+  quickActions: [
+    { order: 4, title: 'today.add.appointment', hint: 'calendar.book', ...CALENDAR_LOOK, opens: bookingOf() },
+  ],
   todayFigures: [
     {
       order: 1,

@@ -1,5 +1,5 @@
 import { DEAL_DATES, dealCompletion, dealFailure, dealMoney, dealSchedule } from '@linteau/core/deals/deals.js';
-import { Chip, Row, Text } from '../../components/index.js';
+import { Chip, ChipGroup, Text } from '../../components/index.js';
 import {
   DateField,
   FieldRow,
@@ -60,11 +60,11 @@ export function MoneySheet({ deal, onClose }) {
         <TextField name="partnerName" kind="name" />
         <NumberField name="partnerSharePct" required decimals unit="%" />
       </FieldRow>
-      <Row wrap gap="xs">
+      <ChipGroup>
         {allies.map((ally) => (
           <Chip key={ally.id} role="button" label={ally.name} onPress={() => pick(ally)} />
         ))}
-      </Row>
+      </ChipGroup>
     </FormSheet>
   );
 }
@@ -84,9 +84,14 @@ export function CompletionSheet({ deal, onClose }) {
       tone="green"
       onClose={onClose}
     >
-      <Text ink="muted">{t('deals.completeText')}</Text>
+      <Text as="detail">{t('deals.completeText')}</Text>
       <DateField name="deedDate" required />
-      <NumberField name="price" required unit="€" hint={t(`properties.priceHints.${deal.transaction}`)} />
+      <NumberField
+        name="price"
+        required
+        unit="€"
+        hint={t(deal.transaction === 'sale' ? 'deals.finalPriceHint' : 'properties.priceHints.rent')}
+      />
     </FormSheet>
   );
 }

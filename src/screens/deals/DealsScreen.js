@@ -1,5 +1,5 @@
 import { DEAL_DATES, DEAL_STATES } from '@linteau/core/deals/deals.js';
-import { Button, Card, ListRow, Pill, RecordList, Row, Screen, SyncPill, Tabs, Text } from '../../components/index.js';
+import { Button, Card, ListRow, Pill, RecordList, Row, Screen, SyncPill, Text } from '../../components/index.js';
 import { useWords } from '../../i18n/useWords.js';
 import { useOpenRecord } from '../../navigation/offered.js';
 import { useDeals, useOffers } from '../../queries/deals.js';
@@ -58,16 +58,14 @@ export default function DealsScreen({ navigation, route }) {
     <Screen
       title={t('deals.title')}
       actions={<Button small icon="add" title={t('offers.one')} label={action.title} onPress={action.onPress} />}
-      tools={
-        <Tabs
-          options={[
-            { value: 'offers', label: t('offers.title') },
-            ...DEAL_STATES.map((value) => ({ value, label: t(`deals.states.${value}`) })),
-          ]}
-          value={tab}
-          onChange={(chosen) => navigation.setParams({ tab: chosen })}
-        />
-      }
+      tabs={{
+        options: [
+          { value: 'offers', label: t('offers.title') },
+          ...DEAL_STATES.map((value) => ({ value, label: t(`deals.states.${value}`) })),
+        ],
+        value: tab,
+        onChange: (chosen) => navigation.setParams({ tab: chosen }),
+      }}
     >
       {tab === 'offers' ? <OpenOffers action={action} /> : <DealList state={tab} action={action} />}
     </Screen>

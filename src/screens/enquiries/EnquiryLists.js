@@ -1,16 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { ENQUIRY_STATES } from '@linteau/core/enquiries/enquiries.js';
-import {
-  Button,
-  Chip,
-  ChipChoices,
-  ChipStrip,
-  InlineList,
-  RecordList,
-  Screen,
-  Section,
-} from '../../components/index.js';
+import { Button, Chip, ChipStrip, InlineList, RecordList, Screen, Section } from '../../components/index.js';
 import { useWords } from '../../i18n/useWords.js';
 import { useEnquiries, useTodaysEnquiries } from '../../queries/enquiries.js';
 import EnquiryCard from './EnquiryCard.js';
@@ -64,13 +55,13 @@ export function EnquiriesScreen({ route }) {
       actions={
         <Button small icon="add" title={t('common.add')} label={empty.action.title} onPress={empty.action.onPress} />
       }
+      tabs={{
+        options: ENQUIRY_STATES.map((value) => ({ value, label: t(`enquiries.states.${value}`) })),
+        value: state,
+        onChange: setState,
+      }}
       tools={
         <ChipStrip>
-          <ChipChoices
-            options={ENQUIRY_STATES.map((value) => ({ value, label: t(`enquiries.states.${value}`) }))}
-            value={state}
-            onChange={setState}
-          />
           <Chip
             role="checkbox"
             icon="person-outline"

@@ -42,7 +42,7 @@ function MailboxSheet({ settings, onClose }) {
         name="password"
         kind="password"
         required={!settings}
-        hint={t(settings ? 'inbox.passwordKept' : 'inbox.passwordHint')}
+        hint={t(settings ? 'form.passwordKept' : 'inbox.passwordHint')}
       />
     </FormSheet>
   );

@@ -9,7 +9,7 @@ export default {
   screens: { Enquiries: EnquiriesScreen, Enquiry: EnquiryScreen, EnquiryForm: EnquiryFormScreen, Inbox: InboxScreen },
   records: [{ resource: 'enquiries', screen: 'Enquiry', form: 'EnquiryForm' }],
   moreTiles: [{ order: 5, title: 'enquiries.title', hint: 'enquiries.hint', ...ENQUIRY_LOOK, opens: ['Enquiries'] }],
-  quickActions: [{ order: 0, title: 'enquiries.new', ...ENQUIRY_LOOK, opens: ['EnquiryForm'] }],
+  quickActions: [{ order: 0, title: 'enquiries.one', hint: 'enquiries.new', ...ENQUIRY_LOOK, opens: ['EnquiryForm'] }],
   todaySections: [{ order: -1, Section: TodaysEnquiries }],
   propertyTabs: [TAB],
   contactTabs: [TAB],

@@ -46,6 +46,7 @@ export default function HistoryPane({ property, contact }) {
 
   return (
     <InlineList
+      inCard
       query={{ ...query, data: events }}
       empty={{ icon: 'time-outline', title: t('history.empty') }}
       renderRow={(event) => (

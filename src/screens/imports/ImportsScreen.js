@@ -40,7 +40,7 @@ export default function ImportsScreen({ navigation }) {
   return (
     <Screen
       title={t('imports.title')}
-      actions={<Button small icon="add" title={t('imports.newShort')} label={t('imports.new')} onPress={start} />}
+      actions={<Button small icon="add" title={t('common.add')} label={t('imports.new')} onPress={start} />}
     >
       <RecordList
         query={useImports()}

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { IMPORT_LIMITS } from '@linteau/core/imports.js';
-import { Card, ChipChoices, ChipStrip, Pill, RecordList, Row, Screen, Stack, Text } from '../../components/index.js';
+import { Card, Pill, RecordList, Row, Screen, Stack, Text } from '../../components/index.js';
 import { useWords } from '../../i18n/useWords.js';
 import { useImportRows } from '../../queries/imports.js';
 import { OUTCOME_TONES } from './looks.js';
@@ -29,17 +29,10 @@ export default function RowsScreen({ route: { params } }) {
   const [outcome, setOutcome] = useState(params.outcome);
   const options = WORST_FIRST.map((value) => ({
     value,
-    label: t(value === 'imported' ? 'imports.remarks' : `imports.outcomes.${value}`),
+    label: t(`imports.tabs.${value}`),
   }));
   return (
-    <Screen
-      title={t('imports.rows')}
-      tools={
-        <ChipStrip>
-          <ChipChoices options={options} value={outcome} onChange={setOutcome} />
-        </ChipStrip>
-      }
-    >
+    <Screen title={t('imports.rows')} tabs={{ options, value: outcome, onChange: setOutcome }}>
       <RecordList
         query={useImportRows(params.id, outcome)}
         empty={{

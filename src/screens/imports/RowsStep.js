@@ -24,7 +24,7 @@ function OutcomeTile({ job, outcome }) {
   const { t, number } = useWords();
   const navigation = useNavigation();
   const tone = job[outcome] > 0 ? OUTCOME_TONES[outcome] : 'grey';
-  const title = t(`imports.outcomes.${outcome}`);
+  const title = t(`imports.outcomes.${outcome}`, { count: job[outcome] });
   return (
     <Press
       label={`${title}, ${number(job[outcome])}`}

@@ -1,5 +1,5 @@
 import { mandateCancellation, numberOf } from '@linteau/core/mandates.js';
-import { Chip, Notice, Row } from '../../components/index.js';
+import { Chip, ChipGroup, Notice } from '../../components/index.js';
 import { FormSheet, TextField, useAppForm } from '../../forms/index.js';
 import { useWords } from '../../i18n/useWords.js';
 import { useSend } from '../../queries/useSend.js';
@@ -25,11 +25,11 @@ export default function CancelSheet({ mandate, onClose }) {
     >
       <Notice tone="orange" text={t('mandates.cancelWarning')} />
       <TextField name="cancelReason" required />
-      <Row wrap gap="xs">
+      <ChipGroup>
         {USUAL_REASONS.map((name) => t(`mandates.reasons.${name}`)).map((reason) => (
           <Chip key={reason} role="button" label={reason} onPress={() => form.set('cancelReason', reason)} />
         ))}
-      </Row>
+      </ChipGroup>
     </FormSheet>
   );
 }

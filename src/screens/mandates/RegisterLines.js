@@ -40,7 +40,7 @@ export default function RegisterLines({ mandateId }) {
   }
   return (
     <Section title={t('mandates.lines')}>
-      <InlineList query={query} empty={{ ...LOOKS.entry, title: t('mandates.empty') }} renderRow={renderLine} />
+      <InlineList inCard query={query} empty={{ ...LOOKS.entry, title: t('mandates.empty') }} renderRow={renderLine} />
     </Section>
   );
 }

@@ -1,5 +1,5 @@
 import { MANDATE_STATUSES } from '@linteau/core/mandates.js';
-import { Button, ChipChoices, ChipStrip, RecordList, Screen } from '../../components/index.js';
+import { Button, RecordList, Screen } from '../../components/index.js';
 import { useWords } from '../../i18n/useWords.js';
 import { useMandates, useRegister } from '../../queries/mandates.js';
 import ExportButton from './ExportButton.js';
@@ -7,7 +7,7 @@ import MandateCard from './MandateCard.js';
 import RestoreNotice from './RestoreNotice.js';
 
 export default function RegisterScreen({ navigation, route }) {
-  const { t, options } = useWords();
+  const { t } = useWords();
   const status = route.params?.status;
   const { data: register } = useRegister();
   const add = () => navigation.navigate('MandateForm', { goesBack: true });
@@ -21,15 +21,14 @@ export default function RegisterScreen({ navigation, route }) {
           <Button small icon="add" title={t('common.add')} label={t('mandates.new')} onPress={add} />
         </>
       }
-      tools={
-        <ChipStrip>
-          <ChipChoices
-            options={[{ label: t('common.all') }, ...options('mandateStatus', MANDATE_STATUSES)]}
-            value={status}
-            onChange={(chosen) => navigation.setParams({ status: chosen })}
-          />
-        </ChipStrip>
-      }
+      tabs={{
+        options: [
+          { label: t('common.all') },
+          ...MANDATE_STATUSES.map((value) => ({ value, label: t(`mandates.tabs.${value}`) })),
+        ],
+        value: status,
+        onChange: (chosen) => navigation.setParams({ status: chosen }),
+      }}
     >
       <RecordList
         query={useMandates({ status })}

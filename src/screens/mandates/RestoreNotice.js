@@ -12,7 +12,7 @@ function LastNumberSheet({ register, onClose }) {
   const form = useAppForm({ schema: lastNumberInput, onSubmit: (values) => send('POST', '/register/confirm', values) });
   return (
     <FormSheet form={form} title={t('mandates.confirmLast')} onClose={onClose}>
-      <Text ink="muted">{t('mandates.confirmLastText', { number: register.lastNumber })}</Text>
+      <Text as="detail">{t('mandates.confirmLastText', { number: register.lastNumber })}</Text>
       <NumberField name="lastNumber" required />
     </FormSheet>
   );

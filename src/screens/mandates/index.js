@@ -27,5 +27,5 @@ export default {
     },
   ],
   moreTiles: [{ order: 10, title: 'mandates.title', hint: 'mandates.hint', ...LOOK, opens: ['Register'] }],
-  quickActions: [{ order: 3, title: 'mandates.new', ...LOOK, opens: ['MandateForm'] }],
+  quickActions: [{ order: 3, title: 'mandates.one', hint: 'mandates.new', ...LOOK, opens: ['MandateForm'] }],
 };

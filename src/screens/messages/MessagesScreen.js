@@ -1,5 +1,5 @@
 import { CHANNELS } from '@linteau/core/messages.js';
-import { Button, Chip, ChipStrip, RecordList, Screen, Tabs } from '../../components/index.js';
+import { Button, Chip, ChipStrip, RecordList, Screen } from '../../components/index.js';
 import { useWords } from '../../i18n/useWords.js';
 import { useMessages } from '../../queries/messages.js';
 import { useToday } from '../../queries/today.js';
@@ -18,25 +18,23 @@ export default function MessagesScreen({ navigation, route }) {
       actions={
         <Button small icon="create-outline" title={t('messages.write')} label={t('compose.title')} onPress={write} />
       }
+      tabs={{
+        options: [{ label: t('common.all') }, ...options('messageStatus', ['queued', 'failed'])],
+        value: status,
+        onChange: (chosen) => navigation.setParams({ status: chosen }),
+      }}
       tools={
-        <>
-          <Tabs
-            options={[{ label: t('common.all') }, ...options('messageStatus', ['queued', 'failed'])]}
-            value={status}
-            onChange={(chosen) => navigation.setParams({ status: chosen })}
-          />
-          <ChipStrip>
-            {CHANNELS.map((one) => (
-              <Chip
-                key={one}
-                role="checkbox"
-                label={label('channel', one)}
-                on={one === channel}
-                onPress={() => navigation.setParams({ channel: one === channel ? undefined : one })}
-              />
-            ))}
-          </ChipStrip>
-        </>
+        <ChipStrip>
+          {CHANNELS.map((one) => (
+            <Chip
+              key={one}
+              role="checkbox"
+              label={label('channel', one)}
+              on={one === channel}
+              onPress={() => navigation.setParams({ channel: one === channel ? undefined : one })}
+            />
+          ))}
+        </ChipStrip>
       }
     >
       <RecordList

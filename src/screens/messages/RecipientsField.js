@@ -2,16 +2,14 @@ import { useState } from 'react';
 import { MESSAGE_LIMITS } from '@linteau/core/messages.js';
 import {
   Button,
-  Card,
   ChipChoices,
   ChipStrip,
-  Icon,
-  ListRow,
   Press,
   RecordList,
   Row,
   SearchBox,
   Sheet,
+  TickRow,
   useOverlay,
 } from '../../components/index.js';
 import { Field, PickerBox, useField } from '../../forms/index.js';
@@ -76,19 +74,7 @@ function RecipientsSheet({ initial, onClose }) {
         empty={{ icon: 'people-outline', tone: 'teal', title: t('contacts.empty') }}
         renderRow={(contact) => {
           const on = ids.includes(contact.id);
-          return (
-            <Card flush>
-              <ListRow
-                {...contactRow(contact)}
-                role="checkbox"
-                aria-checked={on}
-                trailing={
-                  <Icon name={on ? 'checkmark-circle' : 'ellipse-outline'} size={24} ink={on ? 'blue' : 'muted'} />
-                }
-                onPress={() => set([contact.id], !on)}
-              />
-            </Card>
-          );
+          return <TickRow {...contactRow(contact)} on={on} onPress={() => set([contact.id], !on)} />;
         }}
       />
     </Sheet>

@@ -1,19 +1,7 @@
 import { useState } from 'react';
 import { ADVERTISED_STATUSES } from '@linteau/core/listing/ads.js';
 import { PUBLISHING_LIMITS } from '@linteau/core/listing/schemas.js';
-import {
-  Button,
-  Card,
-  ChipChoices,
-  ChipStrip,
-  Icon,
-  ListRow,
-  RecordList,
-  Screen,
-  SearchBox,
-  Thumbnail,
-  toast,
-} from '../../components/index.js';
+import { Button, RecordList, Screen, SearchBox, Thumbnail, TickRow, toast } from '../../components/index.js';
 import { useWords } from '../../i18n/useWords.js';
 import { useProperties } from '../../queries/properties.js';
 import { PRINT_LOOK } from '../publishing/looks.js';
@@ -22,7 +10,7 @@ import { usePrintSheet } from './PrintSheet.js';
 const MAX = PUBLISHING_LIMITS.printBatch;
 
 export default function PrintBatchScreen() {
-  const { t, options, titleOf, priceOf } = useWords();
+  const { t, titleOf, priceOf } = useWords();
   const openSheet = usePrintSheet();
   const [q, setQ] = useState();
   const [status, setStatus] = useState(ADVERTISED_STATUSES[0]);
@@ -40,17 +28,14 @@ export default function PrintBatchScreen() {
   function renderRow(property) {
     const on = chosen.includes(property.id);
     return (
-      <Card flush>
-        <ListRow
-          role="checkbox"
-          aria-checked={on}
-          leading={<Thumbnail property={property} />}
-          title={titleOf(property)}
-          detail={[priceOf(property), property.city].filter(Boolean).join(' · ')}
-          trailing={<Icon name={on ? 'checkmark-circle' : 'ellipse-outline'} size={26} ink={on ? 'blue' : 'outline'} />}
-          onPress={() => (on ? setChosen(chosen.filter((id) => id !== property.id)) : add([property.id]))}
-        />
-      </Card>
+      <TickRow
+        on={on}
+        leading={<Thumbnail property={property} />}
+        title={titleOf(property)}
+        detail={[priceOf(property), property.city].filter(Boolean).join(' · ')}
+
+        onPress={() => (on ? setChosen(chosen.filter((id) => id !== property.id)) : add([property.id]))}
+      />
     );
   }
 
@@ -66,14 +51,12 @@ export default function PrintBatchScreen() {
           onPress={() => (isFull ? setChosen([]) : add(listed))}
         />
       }
-      tools={
-        <>
-          <SearchBox placeholder={t('properties.search')} onSearch={setQ} />
-          <ChipStrip>
-            <ChipChoices options={options('propertyStatus', ADVERTISED_STATUSES)} value={status} onChange={setStatus} />
-          </ChipStrip>
-        </>
-      }
+      tabs={{
+        options: ADVERTISED_STATUSES.map((value) => ({ value, label: t(`properties.tabs.${value}`) })),
+        value: status,
+        onChange: setStatus,
+      }}
+      tools={<SearchBox placeholder={t('properties.search')} onSearch={setQ} />}
       footer={<Button title={t('printing.next')} disabled={chosen.length === 0} onPress={() => openSheet(chosen)} />}
     >
       <RecordList

@@ -9,7 +9,6 @@ import {
   Screen,
   SearchBox,
   Sheet,
-  Tabs,
   useOverlay,
 } from '../../components/index.js';
 import { useWords } from '../../i18n/useWords.js';
@@ -83,12 +82,8 @@ export default function PrivacyScreen({ navigation }) {
   return (
     <Screen
       title={t('privacy.title')}
-      tools={
-        <>
-          <Tabs options={options} value={part} onChange={setPart} />
-          {part === 'erasures' ? <SearchBox placeholder={t('privacy.search')} onSearch={setQ} /> : null}
-        </>
-      }
+      tabs={{ options, value: part, onChange: setPart }}
+      tools={part === 'erasures' ? <SearchBox placeholder={t('privacy.search')} onSearch={setQ} /> : null}
     >
       {part === 'erasures' ? <Erasures q={q} /> : <SilentProspects navigation={navigation} />}
     </Screen>

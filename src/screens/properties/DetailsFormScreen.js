@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { propertyInput } from '@linteau/core/properties/schemas.js';
-import { Card, RecordScreen, Tabs } from '../../components/index.js';
+import { Card, RecordScreen } from '../../components/index.js';
 import { FormScreen, useRecordForm } from '../../forms/index.js';
 import { useWords } from '../../i18n/useWords.js';
 import { PROPERTY, useProperty } from '../../queries/properties.js';
@@ -23,13 +23,11 @@ function DetailsForm({ property, first }) {
       form={form}
       title={t('details.title')}
       subtitle={titleOf(property)}
-      tools={
-        <Tabs
-          options={sectionsOf(property).map(({ name }) => ({ value: name, label: t(`details.sections.${name}`) }))}
-          value={section}
-          onChange={setSection}
-        />
-      }
+      tabs={{
+        options: sectionsOf(property).map(({ name }) => ({ value: name, label: t(`details.sections.${name}`) })),
+        value: section,
+        onChange: setSection,
+      }}
     >
       <Card>
         <Fields form={form} />

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { PROPERTY_STATUSES } from '@linteau/core/properties/schemas.js';
 import { distanceKm } from '@linteau/core/geo.js';
 import {
   Button,
@@ -50,6 +51,14 @@ export default function PropertiesScreen({ navigation, route }) {
           <Button small icon="add" title={t('common.add')} label={t('properties.new')} onPress={add} />
         </>
       }
+      tabs={{
+        options: [
+          { label: t('common.all') },
+          ...PROPERTY_STATUSES.map((value) => ({ value, label: t(`properties.tabs.${value}`) })),
+        ],
+        value: status,
+        onChange: (chosen) => navigation.setParams({ status: chosen }),
+      }}
       tools={
         <>
           <SearchBox placeholder={t('properties.search')} onSearch={setQ} />

@@ -4,8 +4,8 @@ import {
   Button,
   Card,
   Divider,
-  FactChips,
   IconButton,
+  Pill,
   QuickActions,
   RecordScreen,
   Row,
@@ -23,27 +23,20 @@ import { useMe, useWorkspace } from '../../queries/session.js';
 import PhotoStrip from '../photos/PhotoStrip.js';
 import LocationRow from './LocationRow.js';
 import MandateRow from './MandateRow.js';
+import PropertyHeadline from './PropertyHeadline.js';
 import StatusButton from './StatusButton.js';
 import StatusPill from './StatusPill.js';
-import { useKeyFacts } from './useKeyFacts.js';
 import { useNextStep } from './useNextStep.js';
 
 function Summary({ property, editable }) {
-  const { label, titleOf, priceOf } = useWords();
+  const { label } = useWords();
   const actions = useOffered('propertyActions', property);
   return (
     <Card>
-      <Stack gap="hair">
-        <Text as="name" role="heading" aria-level={2}>
-          {titleOf(property)}
-        </Text>
-        <Text as="headline" ink="brand">
-          {priceOf(property)}
-        </Text>
-      </Stack>
-      <FactChips facts={[label('transaction', property.transaction), ...useKeyFacts(property)]} />
+      <PropertyHeadline property={property} />
       <Row wrap justify="space-between">
-        <Row>
+        <Row wrap gap="xs">
+          <Pill tone="navy" text={label('transaction', property.transaction)} />
           <StatusPill property={property} />
           <SyncPill record={property} />
         </Row>

@@ -28,7 +28,16 @@ export default {
     },
   ],
   records: [{ resource: 'properties', screen: 'Property', form: 'PropertyForm' }],
-  quickActions: [{ order: 1, title: 'properties.new', icon: 'home-outline', tone: 'blue', opens: ['PropertyForm'] }],
+  quickActions: [
+    {
+      order: 1,
+      title: 'today.add.property',
+      hint: 'properties.new',
+      icon: 'home-outline',
+      tone: 'green',
+      opens: ['PropertyForm'],
+    },
+  ],
   todayFigures: [
     {
       order: 9,

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { ListRow, RowGroup, useAction, useChoose, useConfirm } from '../../components/index.js';
+import { Avatar, ListRow, RowGroup, useAction, useChoose, useConfirm } from '../../components/index.js';
 import { useSave } from '../../forms/index.js';
 import { useWords } from '../../i18n/useWords.js';
 import { useDevice } from '../../lib/device.js';
@@ -62,6 +62,7 @@ export function ManageRows({ ad }) {
   const team = useTeam();
   const [open, choose, confirm, save, send] = [useOpenRecord(), useChoose(), useConfirm(), useSave(AD), useSend()];
 
+  const agentName = ad.assigneeId && team.memberOf(ad.assigneeId).displayName;
   const [assign] = useAction(async () => {
     const chosen = await choose({ title: field('assigneeId'), options: team.options, value: ad.assigneeId });
     if (chosen) await save.edit(ad, { assigneeId: chosen.value });
@@ -102,9 +103,9 @@ export function ManageRows({ ad }) {
         onPress={() => navigation.navigate('ConvertAd', { id: ad.id })}
       />
       <ListRow
-        icon="person-outline"
-        title={field('assigneeId')}
-        detail={ad.assigneeId ? team.memberOf(ad.assigneeId).displayName : t('prospecting.unassigned')}
+        {...(agentName ? { leading: <Avatar name={agentName} /> } : { icon: 'person-outline' })}
+        title={agentName ?? t('prospecting.unassigned')}
+        detail={field('ownerMemberId')}
         onPress={assign}
       />
       {ad.objection === (ad.phone ? 'phone' : 'postalAddress') ? null : (

@@ -11,7 +11,6 @@ import {
   RecordList,
   Screen,
   SearchBox,
-  Tabs,
   useChoose,
 } from '../../components/index.js';
 import { useWords } from '../../i18n/useWords.js';
@@ -33,7 +32,7 @@ function Filters({ filters, onChange }) {
       if (chosen) onChange({ [name]: chosen.value });
     }
     const label = choices.find((choice) => choice.value === value)?.label ?? title;
-    return <Chip role="button" icon="chevron-down" label={label} on={Boolean(value)} onPress={pick} />;
+    return <Chip role="button" menu label={label} on={Boolean(value)} onPress={pick} />;
   }
   const toggle = (name, icon, label) => (
     <Chip
@@ -78,10 +77,10 @@ export default function AdsScreen({ navigation, route }) {
           <Button small icon="add" title={t('common.add')} label={t('prospecting.newLead')} onPress={add} />
         </>
       }
+      tabs={{ options: tabs, value: filters.state, onChange: (state) => navigation.setParams({ state }) }}
       tools={
         <>
           <SearchBox placeholder={t('prospecting.search')} onSearch={setQ} />
-          <Tabs options={tabs} value={filters.state} onChange={(state) => navigation.setParams({ state })} />
           <Filters filters={filters} onChange={navigation.setParams} />
         </>
       }

@@ -12,7 +12,7 @@ function LoginFields({ account, required, labels = {} }) {
         autoComplete="off"
         label={labels.password}
         required={account ? false : required}
-        hint={account?.hasPassword ? t('portals.passwordKept') : undefined}
+        hint={account?.hasPassword ? t('form.passwordKept') : undefined}
       />
     </>
   );

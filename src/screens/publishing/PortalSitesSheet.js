@@ -1,8 +1,7 @@
 import { useState } from 'react';
 import { hasWords } from '@linteau/core/search.js';
 import { fold } from '@linteau/core/text.js';
-import { Button, Card, RecordList, SearchBox, Sheet, useAction } from '../../components/index.js';
-import { SwitchRow } from '../../forms/index.js';
+import { Button, RecordList, SearchBox, Sheet, TickRow, useAction } from '../../components/index.js';
 import { useWords } from '../../i18n/useWords.js';
 import { usePortalSites } from '../../queries/publishing.js';
 import { useSend } from '../../queries/useSend.js';
@@ -40,15 +39,13 @@ export default function PortalSitesSheet({ account, onClose }) {
         query={{ ...query, data: rows, filters: q }}
         filtered
         renderRow={({ site, chosen }) => (
-          <Card>
-            <SwitchRow
-              label={site.name}
-              value={chosen}
-              onChange={(on) =>
-                setSites((before) => (on ? [...before, site] : before.filter(({ code }) => code !== site.code)))
-              }
-            />
-          </Card>
+          <TickRow
+            title={site.name}
+            on={chosen}
+            onPress={() =>
+              setSites((before) => (chosen ? before.filter(({ code }) => code !== site.code) : [...before, site]))
+            }
+          />
         )}
       />
     </Sheet>

@@ -81,7 +81,7 @@ export default function PublishingPane({ property }) {
       {state.data?.unreleased ? <Notice tone="orange" text={t('imports.adHeld')} /> : null}
       {isOver ? null : <Checklist property={property} listing={listing} waivedClass={state.data?.waivedClass} />}
       {property.reference ? (
-        <Loaded query={state}>
+        <Loaded part query={state}>
           {({ publications, accounts, ...links }) => (
             <>
               <Targets property={property} publications={publications} accounts={accounts} />

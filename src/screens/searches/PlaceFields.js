@@ -4,6 +4,7 @@ import {
   Button,
   Card,
   Chip,
+  ChipGroup,
   Divider,
   frameAround,
   MapView,
@@ -50,7 +51,7 @@ export default function PlaceFields({ form }) {
       {points.length > 0 ? <MapView still frame={frameAround(points)} {...shapes} /> : null}
       <Stack pad="lg">
         <Field {...frame}>
-          <Row wrap gap="xs">
+          <ChipGroup>
             {areas.map((area, index) => (
               <Chip
                 key={index}
@@ -59,8 +60,8 @@ export default function PlaceFields({ form }) {
                 label={t('searches.area', { number: index + 1 })}
                 onPress={() => setAreas(areas.filter((other) => other !== area))}
               />
-            ))}
-          </Row>
+            ))}{' '}
+          </ChipGroup>
           <Button small kind="outline" icon="shapes-outline" title={t('searches.draw')} onPress={draw} />
         </Field>
         <Divider />

@@ -69,6 +69,7 @@ export default function SearchList({ contact, editable }) {
       <InlineList
         query={query}
         empty={{
+          compact: true,
           icon: 'search-outline',
           title: t('searches.empty'),
           hint: t('searches.emptyHint'),

@@ -31,7 +31,7 @@ export default function HandoverSheet({ member, onClose }) {
       submitTitle={t('team.transfer')}
       onClose={onClose}
     >
-      <Text ink="muted">{t('team.handoverText')}</Text>
+      <Text as="detail">{t('team.handoverText')}</Text>
       <SelectField name="toMemberId" required options={options} />
       {member.active ? <SwitchField name="deactivate" hint={t('team.deactivateText')} /> : null}
     </FormSheet>

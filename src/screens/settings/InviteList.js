@@ -24,7 +24,7 @@ function InviteCard({ invite }) {
         title={invite.email ?? formatPhone(invite.phone)}
         detail={`${label('role', invite.role)} · ${validity}`}
       >
-        <Row gap="lg">
+        <Row gap="xxl">
           <Button small kind="plain" title={t('team.resend')} busy={resending} onPress={resend} />
           <Button small kind="plain" tone="red" title={t('team.revoke')} busy={revoking} onPress={revoke} />
         </Row>
@@ -40,6 +40,7 @@ export default function InviteList({ onInvite }) {
       <InlineList
         query={useInvites()}
         empty={{
+          compact: true,
           icon: 'mail-open-outline',
           tone: 'purple',
           title: t('team.noInvites'),

@@ -22,7 +22,7 @@ export default function TeamScreen() {
       actions={manages ? <Button small icon="add" title={t('team.invite')} onPress={invite} /> : null}
     >
       <Body onRefresh={query.refetch}>
-        <Loaded query={query}>
+        <Loaded part query={query}>
           {(members) => (
             <RowGroup>
               {members.map((member) => (

@@ -2,24 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 import { placeLine } from '@linteau/core/listing/ads.js';
 import { legalMentions } from '@linteau/core/listing/legalMentions.js';
-import {
-  Card,
-  FactChips,
-  Facts,
-  frameAround,
-  ListRow,
-  MapView,
-  Photo,
-  Pill,
-  Row,
-  Section,
-  Text,
-} from '../../components/index.js';
+import { Card, Facts, frameAround, ListRow, MapView, Photo, Pill, Row, Section, Text } from '../../components/index.js';
 import { size } from '../../constants/theme.js';
 import { useValueText } from '../../i18n/useValueText.js';
 import { useWords } from '../../i18n/useWords.js';
 import StatusPill from '../properties/StatusPill.js';
-import { useKeyFacts } from '../properties/useKeyFacts.js';
+import PropertyHeadline from '../properties/PropertyHeadline.js';
 
 const DETAILS = ['bathrooms', 'floor', 'lift', 'plotM2', 'yearBuilt', 'features', 'energyClass', 'climateClass'];
 // From a blurred position to the far corner of its cell.
@@ -47,21 +35,15 @@ export function Cover({ listing: { photoKeys, photoUrls } }) {
 }
 
 export function Headline({ listing }) {
-  const { label, titleOf, priceOf } = useWords();
+  const { label } = useWords();
   return (
     <Card>
+      <PropertyHeadline property={listing} />
       <Row wrap gap="xs">
         <Pill tone="navy" text={label('transaction', listing.transaction)} />
         <StatusPill property={listing} />
         {listing.exclusive ? <Pill tone="gold" text={label('adKind', 'exclusive')} /> : null}
       </Row>
-      <Text as="name" role="heading" aria-level={2}>
-        {titleOf(listing)}
-      </Text>
-      <Text as="headline" ink="brand">
-        {priceOf(listing)}
-      </Text>
-      <FactChips facts={useKeyFacts(listing)} />
     </Card>
   );
 }

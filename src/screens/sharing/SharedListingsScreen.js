@@ -9,8 +9,6 @@ import {
   Screen,
   SearchBox,
   Sheet,
-  Stack,
-  Tabs,
   useOverlay,
 } from '../../components/index.js';
 import { useWords } from '../../i18n/useWords.js';
@@ -92,20 +90,18 @@ export default function SharedListingsScreen({ navigation, route }) {
           ) : null}
         </>
       }
+      tabs={{
+        options: TABS.map((value) => ({ value, label: t(`sharing.tabs.${value}`) })),
+        value: tab,
+        onChange: (chosen) => navigation.setParams({ tab: chosen }),
+      }}
       tools={
-        <Stack>
-          <Tabs
-            options={TABS.map((value) => ({ value, label: t(`sharing.tabs.${value}`) }))}
-            value={tab}
-            onChange={(chosen) => navigation.setParams({ tab: chosen })}
-          />
-          {hasListings ? (
-            <Stack gap="xs">
-              <SearchBox placeholder={t('sharing.search')} onSearch={setQ} />
-              <SharedFilters direction={tab} filters={filters} sort={sort} onChange={navigation.setParams} />
-            </Stack>
-          ) : null}
-        </Stack>
+        hasListings ? (
+          <>
+            <SearchBox placeholder={t('sharing.search')} onSearch={setQ} />
+            <SharedFilters direction={tab} filters={filters} sort={sort} onChange={navigation.setParams} />
+          </>
+        ) : null
       }
     >
       {hasListings ? (

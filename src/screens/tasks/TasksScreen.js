@@ -1,5 +1,5 @@
 import { DUE_FILTERS, TASK_STATES } from '@linteau/core/agenda/tasks.js';
-import { Button, Card, Chip, ChipStrip, RecordList, Screen, Tabs, useChoose } from '../../components/index.js';
+import { Button, Card, Chip, ChipStrip, RecordList, Screen, useChoose } from '../../components/index.js';
 import { useWords } from '../../i18n/useWords.js';
 import { useTasks } from '../../queries/tasks.js';
 import { useTeam } from '../calendar/useTeam.js';
@@ -22,32 +22,24 @@ export default function TasksScreen({ navigation, route }) {
     <Screen
       title={t('tasks.title')}
       actions={<Button small icon="add" title={t('common.add')} label={t('tasks.new')} onPress={add} />}
+      tabs={{
+        options: TASK_STATES.map((value) => ({ value, label: t(`tasks.states.${value}`) })),
+        value: state,
+        onChange: (chosen) => navigation.setParams({ state: chosen, due: undefined }),
+      }}
       tools={
-        <>
-          <Tabs
-            options={TASK_STATES.map((value) => ({ value, label: t(`tasks.states.${value}`) }))}
-            value={state}
-            onChange={(chosen) => navigation.setParams({ state: chosen, due: undefined })}
+        <ChipStrip>
+          <Chip
+            role="checkbox"
+            icon="people-outline"
+            label={t('calendar.wholeTeam')}
+            on={ofTeam}
+            onPress={() => navigation.setParams({ ofTeam: !ofTeam })}
           />
-          <ChipStrip>
-            <Chip
-              role="checkbox"
-              icon="people-outline"
-              label={t('calendar.wholeTeam')}
-              on={ofTeam}
-              onPress={() => navigation.setParams({ ofTeam: !ofTeam })}
-            />
-            {state === 'open' ? (
-              <Chip
-                role="button"
-                icon="chevron-down"
-                label={t(`tasks.due.${due ?? 'any'}`)}
-                on={Boolean(due)}
-                onPress={chooseDue}
-              />
-            ) : null}
-          </ChipStrip>
-        </>
+          {state === 'open' ? (
+            <Chip role="button" menu label={t(`tasks.due.${due ?? 'any'}`)} on={Boolean(due)} onPress={chooseDue} />
+          ) : null}
+        </ChipStrip>
       }
     >
       <RecordList

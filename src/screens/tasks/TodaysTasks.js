@@ -19,7 +19,14 @@ export function TodaysTasks({ today }) {
     <Section
       title={t('tasks.title')}
       action={
-        <Button small kind="plain" icon="add" title={t('tasks.new')} onPress={() => navigation.navigate('TaskForm')} />
+        <Button
+          small
+          kind="plain"
+          icon="add"
+          title={t('common.add')}
+          label={t('tasks.new')}
+          onPress={() => navigation.navigate('TaskForm')}
+        />
       }
     >
       {groups.length === 0 ? (

@@ -60,13 +60,15 @@ export default function TodayScreen({ navigation }) {
                 ))}
               </Grid>
               <Card>
+                <Text as="eyebrow">{t('common.add')}</Text>
                 <QuickActions>
-                  {actions.map(({ title, icon, tone, opens }) => (
+                  {actions.map(({ title, hint, icon, tone, opens }) => (
                     <QuickAction
                       key={title}
                       icon={icon}
                       tone={tone}
                       title={t(title)}
+                      label={t(hint)}
                       onPress={() => navigation.navigate(...opens)}
                     />
                   ))}

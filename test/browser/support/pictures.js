@@ -8,7 +8,7 @@ const RAW_CODE = /\b(undefined|NaN|null)\b|\[object|\d{4}-\d\d-\d\dT\d/;
 /** Saves a picture under .cache/screens, and checks what a picture cannot show. */
 export async function takePicture(page, name, { fullPage } = {}) {
   await page.waitForTimeout(SETTLE_MS);
-  await page.screenshot({ path: `.cache/screens/${name}.png`, fullPage });
+  const picture = await page.screenshot({ path: `.cache/screens/${name}.png`, fullPage });
   expect.soft(await page.locator('body').innerText(), name).not.toMatch(RAW_CODE);
 
   const { violations } = await new AxeBuilder({ page })
@@ -23,4 +23,5 @@ export async function takePicture(page, name, { fullPage } = {}) {
       name,
     )
     .toEqual([]);
+  return picture;
 }

@@ -36,7 +36,7 @@ export default {
     await tapAll(agent, 'New mandate', 'Property', 'New property');
     await agent.tap('Rent', 'radio');
     await agent.fill({ Price: '690', Surface: '28', Rooms: '1', Address: '11 Rue Voltaire, 44000 Nantes' });
-    await agent.sees('Monthly rent, charges included');
+    await agent.sees('Monthly rent, charges included.');
     await agent.tap('Save');
     await pickNewContact(agent, 'Landlord', 'Yann Thébaud');
     await agent.fill({ Fee: '50' });
@@ -97,7 +97,7 @@ export default {
     await manager.tap('They are leaving the agency', 'switch');
     await manager.tap('Transfer');
     await manager.sees('Has left');
-    await openProperty(manager, /House 6/);
+    await openProperty(manager, /House, 6/);
     await seesButton(manager, 'Change status');
     await manager.sees('Camille Martin');
     await reopen(agent);

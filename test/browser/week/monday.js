@@ -49,11 +49,11 @@ Faure;Juliette;639980001;${emails.buyer};oui;Appartement;450 000 €;Nantes;Alex
 Maison;520 000 €;130;6;3 rue du Port;Rezé;Paul Lacave;412;${dayIn(-10)};${dayIn(80)};4;Alex Bernard`,
     );
     await manager.tap('See the properties');
-    await seesButton(manager, /House 6.*Mandate no\.\s412.*Available/);
+    await seesButton(manager, /House, 6.*Mandate no\.\s412.*Available/);
 
     await reopen(agent);
     await agent.tap(/^1 ad to complete/);
-    await agent.tap(/^House 6/);
+    await agent.tap(/^House, 6/);
     await expect(agent.text('What the ad still lacks')).toBeInViewport();
     await seesButton(agent, 'Paul Lacave Seller');
   },

@@ -25,7 +25,7 @@ export default {
     await manager.tap('Book the signing');
     await expect(manager.input('Place')).toHaveValue('Maître Roux');
     await expect(manager.input('Start, date')).toHaveValue(dayIn(1));
-    await tapAll(manager, 'Save', /^Flat 3/);
+    await tapAll(manager, 'Save', /^Flat, 3/);
     await manager.sees('Under offer');
   },
 

@@ -35,7 +35,7 @@ export default {
 
     await agent.tap(/Viewing · Clara Joubert/);
     await recordOutcome(agent, 'Very interested', 'Très lumineux');
-    await agent.tap(/^Flat 3/);
+    await agent.tap(/^Flat, 3/);
     await seesButton(agent, /^Juliette Faure.*Rejected/);
   },
 

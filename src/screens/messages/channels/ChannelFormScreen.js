@@ -7,7 +7,7 @@ import {
   SMTP_SECURITIES,
 } from '@linteau/core/messaging/channelSettings.js';
 import { Card, IconButton, RecordScreen, useAction, useConfirm } from '../../../components/index.js';
-import { FormScreen, SegmentedField, TextField, useAppForm } from '../../../forms/index.js';
+import { ChoiceField, FormScreen, SegmentedField, TextField, useAppForm } from '../../../forms/index.js';
 import { useWords } from '../../../i18n/useWords.js';
 import { useChannels } from '../../../queries/messages.js';
 import { useSend } from '../../../queries/useSend.js';
@@ -32,10 +32,10 @@ function FaxFields({ passwordProps }) {
   return (
     <Card>
       <TextField name="faxDomain" kind="url" required hint={t('channels.faxDomainHint')} />
-      <SegmentedField
+      <ChoiceField
         name="faxNumberStyle"
         required
-        options={FAX_NUMBER_STYLES.map((value) => ({ value, label: faxNumber('+332…', value) }))}
+        options={FAX_NUMBER_STYLES.map((value) => ({ value, label: faxNumber('+33261914409', value) }))}
       />
       <TextField name="subject" kind="verbatim" hint={t('channels.faxSubjectHint')} />
       <TextField
@@ -85,7 +85,7 @@ function ChannelForm({ channel, stored }) {
         passwordProps={{
           name: 'password',
           kind: 'password',
-          hint: stored?.hasPassword ? t('channels.passwordKept') : undefined,
+          hint: stored?.hasPassword ? t('form.passwordKept') : undefined,
         }}
       />
     </FormScreen>

@@ -92,7 +92,6 @@ function ChannelCard({ channel, server, test, testing, onEdit, children }) {
           <Button
             small
             kind="outline"
-            tone="blue"
             icon="paper-plane-outline"
             title={t(`channels.${channel}.test`)}
             busy={testing}

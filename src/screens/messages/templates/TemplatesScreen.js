@@ -12,7 +12,6 @@ import {
   Screen,
   Section,
   SyncPill,
-  Tabs,
 } from '../../../components/index.js';
 import { useWords } from '../../../i18n/useWords.js';
 import { useTemplates } from '../../../queries/messages.js';
@@ -56,13 +55,11 @@ export default function TemplatesScreen({ navigation }) {
     <Screen
       title={t('templates.title')}
       actions={<Button small icon="add" title={t('common.add')} label={t('templates.new')} onPress={add} />}
-      tools={
-        <Tabs
-          options={options('language', [...new Set([agency.language, ...LANGUAGES])])}
-          value={language}
-          onChange={setLanguage}
-        />
-      }
+      tabs={{
+        options: options('language', [...new Set([agency.language, ...LANGUAGES])]),
+        value: language,
+        onChange: setLanguage,
+      }}
     >
       <Body onRefresh={query.refetch}>
         {language === agency.language ? null : <Notice text={t('templates.otherLanguage')} />}
