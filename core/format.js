@@ -46,6 +46,11 @@ export function formatPhone(e164, { national = e164.startsWith('+33') } = {}) {
   return national ? number.formatNational() : number.formatInternational();
 }
 
+const UNBREAKABLE = /\b0\d( \d\d){4}\b|\b\d{5} |\bn° |« | [?!:;»]/g;
+
+/** Any text for a screen, where no line ends inside a phone number, after a postcode or before French punctuation. */
+export const keepTogether = (text) => text.replace(UNBREAKABLE, (part) => part.replaceAll(' ', '\u00a0'));
+
 /** What a property is called: its own title, or one made from its facts. */
 export function propertyTitle({ title, type, rooms, surfaceM2 }, language) {
   if (title) return title;

@@ -41,7 +41,7 @@ export default {
   problems: {
     required: ['Required', 'Obligatoire'],
     malformed: ['Not in the expected form', 'Format inattendu'],
-    not_a_filter: ['This list cannot be filtered by it', 'Cette liste ne se filtre pas sur ce champ'],
+    not_a_filter: ['This list cannot be filtered by it', 'Ce champ ne permet pas de filtrer cette liste'],
     not_a_choice: ['Must be one of {{choices}}', 'Valeurs possibles : {{choices}}'],
     too_short: ['At least {{min}} characters', '{{min}} caractères minimum'],
     too_long: ['At most {{max}} characters', '{{max}} caractères maximum'],

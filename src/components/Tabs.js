@@ -6,6 +6,8 @@ import { Icon } from './Icon.js';
 import { Press } from './Press.js';
 import { Text } from './Text.js';
 
+const SIDEWAYS = { start: [0, 0], end: [1, 0] };
+
 const styles = StyleSheet.create({
   tabs: { flexGrow: 1, paddingHorizontal: space.xs, borderBottomWidth: 1, borderColor: color.divider },
   tab: {
@@ -16,16 +18,9 @@ const styles = StyleSheet.create({
     borderColor: color.clear,
   },
   tabOn: { borderColor: color.selected },
-  more: {
-    position: 'absolute',
-    top: 0,
-    right: 0,
-    bottom: 3,
-    width: size.control,
-    alignItems: 'flex-end',
-    justifyContent: 'center',
-    pointerEvents: 'none',
-  },
+  fade: { position: 'absolute', top: 0, bottom: 3, pointerEvents: 'none' },
+  before: { left: 0, width: space.wide },
+  after: { right: 0, width: size.control, alignItems: 'flex-end', justifyContent: 'center' },
 });
 
 /** Underlined tabs that scroll, and fade out where there are more. `ground` names the colour behind them. */
@@ -35,6 +30,7 @@ export function Tabs({ options, value, ground = 'card', onChange }) {
   const [middles, setMiddles] = useState({});
   const measure = (sizes) => setView((view) => ({ ...view, ...sizes }));
 
+  const [clear, solid] = [`${color[ground]}00`, color[ground]];
   const middle = middles[value];
   useEffect(() => {
     if (middle && width) strip.current.scrollTo({ x: Math.max(0, middle - width / 2) });
@@ -70,14 +66,16 @@ export function Tabs({ options, value, ground = 'card', onChange }) {
           </Press>
         ))}
       </ScrollView>
-      {content - offset - width > space.lg ? (
+      {offset > space.lg ? (
         <LinearGradient
-          colors={[`${color[ground]}00`, color[ground]]}
-          locations={[0, 0.6]}
-          start={[0, 0]}
-          end={[1, 0]}
-          style={styles.more}
-        >
+          {...SIDEWAYS}
+          colors={[solid, clear]}
+          locations={[0.25, 1]}
+          style={[styles.fade, styles.before]}
+        />
+      ) : null}
+      {content - offset - width > space.lg ? (
+        <LinearGradient {...SIDEWAYS} colors={[clear, solid]} locations={[0, 0.6]} style={[styles.fade, styles.after]}>
           <Icon name="chevron-forward" size={16} ink="muted" />
         </LinearGradient>
       ) : null}

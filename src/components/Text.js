@@ -1,11 +1,8 @@
 import { Text as NativeText } from 'react-native';
+import { keepTogether } from '@linteau/core/format.js';
 import { color, tone, type } from '../constants/theme.js';
 
 const MUTED_BY_DEFAULT = ['detail', 'label', 'caption', 'eyebrow'];
-
-// A line must not end inside a phone number, after a postcode or after "n°".
-const UNBROKEN = /\b0\d( \d\d){4}\b|\b\d{5} |\bn° /g;
-const unbroken = (text) => text.replace(UNBROKEN, (part) => part.replaceAll(' ', '\u00a0'));
 
 /** A theme colour, by the name of a role or of a tone. */
 export const inkOf = (name) => color[name] ?? tone[name].ink;
@@ -24,7 +21,7 @@ export function Text({
   const own = { color: inkOf(ink), textAlign: align, flexShrink: 1, ...(grow && { flex: 1 }) };
   return (
     <NativeText numberOfLines={lines} maxFontSizeMultiplier={1.6} style={[type[as], own, style]} {...rest}>
-      {typeof children === 'string' && !rest.selectable ? unbroken(children) : children}
+      {typeof children === 'string' && !rest.selectable ? keepTogether(children) : children}
     </NativeText>
   );
 }

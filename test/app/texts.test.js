@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { readdirSync, readFileSync } from 'node:fs';
 import { test } from 'node:test';
+import { keepTogether } from '@linteau/core/format.js';
 import { WORD_LISTS, WORDS } from '@linteau/core/words/index.js';
 import { TEXT_FILES, TEXTS } from '../../src/i18n/texts/index.js';
 
@@ -24,6 +25,13 @@ test('every text is there in English and in French, with the same placeholders',
     assert.deepEqual(placeholdersOf(fr), placeholdersOf(en), key);
     assert.doesNotMatch(fr, /\w'\w/, `${key} needs a curly apostrophe`);
   }
+});
+
+test('a line does not break where a reader would stumble', () => {
+  assert.equal(
+    keepTogether('Mandat n° 4, 44000 Nantes : « appelez le 06 39 98 00 01 » ?').replaceAll('\u00a0', '_'),
+    'Mandat n°_4, 44000_Nantes_: «_appelez le 06_39_98_00_01_»_?',
+  );
 });
 
 test('no two files define the same text', () => {

@@ -83,8 +83,11 @@ export default {
     changePrice: ['Change the price first if it differs', 'Corrigez d’abord le prix s’il diffère'],
     priceNeedsAmendment: [
       'The register keeps the former price. Amending the mandate changes both.',
-      'Le registre garde l’ancien prix. Un avenant au mandat change les deux.',
+      'Le registre garde l’ancien prix. Un avenant modifie à la fois le mandat et le bien.',
     ],
-    rentFeeHint: ['Of one month’s rent, paid by the landlord', 'D’un mois de loyer, à la charge du bailleur'],
+    rentFeeHint: [
+      'Of one month’s rent, paid by the landlord',
+      'En pourcentage d’un mois de loyer, à la charge du bailleur.',
+    ],
   },
 };

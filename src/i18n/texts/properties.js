@@ -53,7 +53,7 @@ export default {
     putOnMarket: ['Put it on the market', 'Lancer la commercialisation'],
     putOnMarketHint: [
       'Its ad goes out, and matching buyers are alerted.',
-      'L’annonce part, et les acquéreurs rapprochés sont alertés.',
+      'L’annonce est diffusée et les acquéreurs sont alertés.',
     ],
   },
   details: {

@@ -10,7 +10,8 @@ export default function TaskAction({ property }) {
     <QuickAction
       {...TASK_LOOK}
       tone="teal"
-      title={t('tasks.new')}
+      title={t('tasks.one')}
+      label={t('tasks.new')}
       onPress={() => navigation.push('TaskForm', { defaults: { propertyId: property.id } })}
     />
   );
