@@ -101,7 +101,7 @@ export default {
     await seesButton(manager, 'Change status');
     await manager.sees('Camille Martin');
     await reopen(agent);
-    await agent.sees(/^Please sign in again/);
+    await seesButton(agent, 'Sign in');
   },
 
   async 'the week is counted, and the register printed'({ manager }) {
