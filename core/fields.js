@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { normalized } from './text.js';
 import { AMBIGUOUS, readNumber, readPhone } from './typed.js';
 
 // PostgreSQL stores neither NUL nor half a surrogate pair, and XML takes no control character.
@@ -12,13 +13,16 @@ function report(context, input, code) {
   return z.NEVER;
 }
 
-export const cleanText = (value) => value.replace(/\r\n?/g, '\n').replace(UNPRINTABLE, '').normalize('NFC').trim();
+export const cleanText = (value) => normalized(value.replace(/\r\n?/g, '\n').replace(UNPRINTABLE, ''), 'NFC').trim();
+
+// No later check sees a text that is too long: some, such as reading a host's name, take quadratic time.
+const textUpTo = (max) => z.string().min(1).max(max, { abort: true });
 
 /** Text that may run over several lines. */
-export const paragraph = (max) => whenText(cleanText, z.string().min(1).max(max));
+export const paragraph = (max) => whenText(cleanText, textUpTo(max));
 
 /** One line of text. */
-export const line = (max) => whenText((value) => cleanText(value).replace(/\s+/g, ' '), z.string().min(1).max(max));
+export const line = (max) => whenText((value) => cleanText(value).replace(/\s+/g, ' '), textUpTo(max));
 
 const typedNumber = (whole, schema) =>
   whenText((value, context) => {
@@ -39,9 +43,10 @@ export const phone = whenText(
   z.string(),
 );
 
+export const httpUrl = (max) => textUpTo(max).pipe(z.url({ protocol: /^https?$/, error: 'not_a_web_address' }));
 export const webAddress = whenText(
   (value) => cleanText(value).replace(/^(?![a-z][a-z\d+.-]*:)(?=.)/i, 'https://'),
-  z.url({ protocol: /^https?$/, error: 'not_a_web_address' }).max(500),
+  httpUrl(500),
 );
 
 const inLivingMemory = (value) => value >= '1900' && value < '2200';

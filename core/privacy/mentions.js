@@ -30,7 +30,7 @@ export function mentionsOf({ names = [], emails, phones }) {
   if (patterns.size === 0) return null;
   const roughly = [...patterns].join('|');
   const exactly = new RegExp(
-    `(?<![\\p{L}\\p{N}][_-]?)(?!(?<=\\w[.+])[\\w.+-]+@)(?:${roughly})(?![@-]?[\\p{L}\\p{N}])`,
+    `(?<![\\p{L}\\p{N}][_-]?)(?!(?<=\\w[.+])[\\w.+-]{1,64}@)(?:${roughly})(?![@-]?[\\p{L}\\p{N}])`,
     'giu',
   );
 

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { id, instant, line, optional, paragraph, wholeNumber } from '../fields.js';
+import { httpUrl, id, instant, line, optional, paragraph, wholeNumber } from '../fields.js';
 import { say } from '../language.js';
 import { adDetails } from './ads.js';
 
@@ -30,7 +30,7 @@ const path = optional(line(200));
 
 /** How to ask. It is stored sealed. */
 export const connectionFields = {
-  url: z.url({ protocol: /^https?$/, error: 'not_a_web_address' }).max(2000),
+  url: httpUrl(2000),
   requestBody: optional(paragraph(5000).refine(isJsonObject, 'not_a_json_object')),
   keyPlace: z.enum(KEY_PLACES),
   keyName: optional(line(100).refine((text) => /^[\w.-]+$/.test(text), 'malformed')),

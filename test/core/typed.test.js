@@ -2,7 +2,9 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
 import { parsePhoneNumberFromString } from 'libphonenumber-js/max';
+import { line } from '@linteau/core/fields.js';
 import { formatPhone } from '@linteau/core/format.js';
+import { fold } from '@linteau/core/text.js';
 import { AMBIGUOUS, readNumber, readPhone } from '@linteau/core/typed.js';
 import { seeded } from '../support/assertions.js';
 
@@ -15,6 +17,14 @@ test('a price reads the same however its thousands are set apart', () => {
       assert.equal(readNumber(String(price).replace(/\B(?=(\d{3})+$)/g, separator) + unit, { whole: true }), price),
   );
   fc.assert(typed, seeded());
+});
+
+test('a letter keeps thirty accents, and no rule is asked about a text that is too long', () => {
+  const piled = `q${'\u0301'.repeat(200_000)}${'\u0316'.repeat(200_000)}`;
+  assert.equal(line(120).parse(piled), `q${'\u0301'.repeat(30)}`);
+  assert.equal(fold(piled), 'q');
+  const checked = line(5).refine(() => assert.fail('The rule was asked'));
+  assert.equal(checked.safeParse('too long').error.issues[0].code, 'too_big');
 });
 
 test('a surface takes a comma or a point, and "1.200" is never guessed', () => {

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { httpUrl } from '@linteau/core/fields.js';
 import { allPages, asDetail, bodyIn } from './session.js';
 
 // Ubiflow does not say how long a token lasts. A 401 renews it sooner.
@@ -15,8 +16,9 @@ const adPublication = z.object({
   lastPublishedAt: z.string().nullish(),
   // The app opens this address, so it can only be a web one.
   urlOnPortal: z
-    .url({ protocol: /^https?$/ })
-    .regex(/^[!-~]{1,1000}$/)
+    .string()
+    .regex(/^[!-~]+$/)
+    .pipe(httpUrl(1000))
     .nullable()
     .catch(null),
 });

@@ -32,7 +32,7 @@ export const prose = (text) => text && plainText(text.replace(/<br ?\/?>|<\/p>|\
 
 export const photoUrlsOf = (addresses) =>
   [...new Set(addresses)]
-    .filter((address) => /^https?:\/\//i.test(address) && URL.canParse(address))
+    .filter((address) => /^https?:\/\/.{1,1000}$/is.test(address) && URL.canParse(address))
     .slice(0, PHOTO_LIMITS.perProperty)
     .map((address) => new URL(address).href);
 
