@@ -87,6 +87,8 @@ export function newMandate({ coSellerContactIds, ...input }, { property, sellers
   return {
     ...input,
     agencyId: member.agencyId,
+    // The input may name a contact that has since been merged into this one.
+    sellerContactId: sellers[0].id,
     sellers: [...named.values()],
     propertyReference: property.reference,
     propertyType: property.type,

@@ -58,13 +58,14 @@ const runNextReaction = (services, agencyId) =>
       select r.id as pending_id, r.reaction, r.attempts,
         e.id, e.agency_id, e.kind, e.subject_id, e.property_id, e.contact_id, e.member_id, e.data, e.at
       from (select * from pending_reactions where agency_id = ${agencyId} and due_at <= ${now} order by due_at, id limit 1 for update skip locked) r
-      join events e on e.id = r.event_id`);
+      left join events e on e.id = r.event_id`);
     if (!pending) return false;
 
     const { pendingId, reaction, attempts, ...event } = pending;
     await db.run(sql`savepoint reaction`);
     try {
-      await services.reactions.named(reaction).run(await agencyContext(services, db, event.agencyId), event);
+      // An erasure may have taken the event away.
+      if (event.id) await services.reactions.named(reaction).run(await agencyContext(services, db, agencyId), event);
       await db.run(sql`delete from pending_reactions where id = ${pendingId}`);
     } catch (err) {
       services.log.error({ err, reaction, eventId: event.id }, 'reaction failed');

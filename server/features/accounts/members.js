@@ -14,13 +14,14 @@ export async function requireActiveMember(ctx, field, id) {
   if (!(await getMember(ctx, id))?.active) throw invalid({ [field]: 'unknown_record' });
 }
 
-/** That member's id while they are active, or else a manager's. */
-export async function memberOrManager({ db, agency }, memberId) {
-  const { id } = await db.one(sql`
-    select id from members where agency_id = ${agency.id} and active and (id = ${memberId} or role = 'manager')
-    order by id is distinct from ${memberId}, created_at limit 1`);
-  return id;
-}
+/** What follows `from` to read that member, aliased `m`, while they are active, or else a manager. */
+export const memberOrManagerRow = ({ agency }, memberId) => sql`members m
+  where m.agency_id = ${agency.id} and m.active and (m.id = ${memberId} or m.role = 'manager')
+  order by m.id is distinct from ${memberId}, m.created_at limit 1`;
+
+/** The id of that row. */
+export const memberOrManager = async (ctx, memberId) =>
+  (await ctx.db.one(sql`select m.id from ${memberOrManagerRow(ctx, memberId)}`)).id;
 
 /** A handover step for a table whose rows have an owner. Each record's history gets the change, as a `<kind>.changed` event. */
 export const reassignRecords =

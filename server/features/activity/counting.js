@@ -43,15 +43,22 @@ export const countViewing = (ctx, { subjectId }) =>
     return appointment.kind === 'viewing' && takesPlace(appointment) ? { ...appointment, at: appointment.start } : null;
   });
 
-export const countSale = (ctx, { propertyId }) =>
+/** A deal counts under its own id, so that a flat which is let again keeps its former lettings. */
+export const countDeal = (ctx, { subjectId }) =>
+  recount(ctx, 'sale', subjectId, () =>
+    ctx.db
+      .one(sql`select (deed_date + time '12:00') at time zone ${ctx.agency.timeZone} as at, selling_member_id as member_id
+      from deals where agency_id = ${ctx.agency.id} and id = ${subjectId} and state = 'completed'`),
+  );
+
+export const countSaleWithoutDeal = (ctx, { propertyId }) =>
   recount(ctx, 'sale', propertyId, () =>
     ctx.db.one(sql`
-      select coalesce(p.sold_at, e.at) as at, coalesce(
-        (select selling_member_id from deals where property_id = p.id and state = 'completed'
-          and deed_date = (p.sold_at at time zone ${ctx.agency.timeZone})::date limit 1),
-        e.member_id, p.owner_member_id) as member_id
+      select coalesce(p.sold_at, e.at) as at, coalesce(e.member_id, p.owner_member_id) as member_id
       from properties p join events e on e.property_id = p.id
       where p.agency_id = ${ctx.agency.id} and p.id = ${propertyId} and p.status = 'sold'
         and e.kind = 'property.changed' and e.data #>> '{changes,status,to}' = 'sold'
+        and not exists (select from deals where property_id = p.id and state = 'completed'
+          and deed_date = (p.sold_at at time zone ${ctx.agency.timeZone})::date)
       order by e.id desc limit 1`),
   );

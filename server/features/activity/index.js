@@ -1,6 +1,6 @@
 import { activityAnswer, activityQuery } from '@linteau/core/agenda/activity.js';
 import { touches } from '../../platform/events.js';
-import { countCall, countMandate, countMessage, countSale, countViewing } from './counting.js';
+import { countCall, countDeal, countMandate, countMessage, countSaleWithoutDeal, countViewing } from './counting.js';
 import { readActivity } from './report.js';
 
 export default {
@@ -24,11 +24,12 @@ export default {
       on: ['appointment.booked', 'appointment.moved', 'appointment.changed', 'appointment.closed'],
       run: countViewing,
     },
+    { name: 'countDeal', on: ['deal.changed', 'deal.ended'], run: countDeal },
     {
-      name: 'countSale',
+      name: 'countSaleWithoutDeal',
       on: ['property.changed', 'deal.changed', 'deal.ended'],
       when: touches('status', 'soldAt'),
-      run: countSale,
+      run: countSaleWithoutDeal,
     },
   ],
 };

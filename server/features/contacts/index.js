@@ -9,6 +9,7 @@ import {
 } from '@linteau/core/contacts.js';
 import { criteriaAnswer, criteriaEdit, criteriaInput, criteriaQuery } from '@linteau/core/criteria.js';
 import { id, pageOf } from '@linteau/core/fields.js';
+import { sql } from '../../platform/sql.js';
 import { reassignRecords } from '../accounts/members.js';
 import { addCriteria, listCriteria, removeCriteria, updateCriteria } from './criteria.js';
 import { findLookalikes, getContact, listContacts } from './queries.js';
@@ -16,7 +17,7 @@ import { createContact, endLapsedCallConsents, logCall, updateContact } from './
 
 export default {
   daily: [endLapsedCallConsents],
-  handover: [reassignRecords('contacts', 'contact')],
+  handover: [reassignRecords('contacts', 'contact', sql`retired_at is null`)],
   routes: [
     {
       method: 'GET',

@@ -3,6 +3,7 @@ import { BREATHING_DAYS, followUpRoute, silenceCutoffs } from '@linteau/core/fol
 import { say } from '@linteau/core/language.js';
 import { recordEvents } from '../../platform/events.js';
 import { sql } from '../../platform/sql.js';
+import { isUnreleased } from '../contacts/importHold.js';
 import { RECIPIENT_COLUMNS } from '../messages/byHand.js';
 import { findChannel } from '../messages/channels/store.js';
 import { draftMessages, isBlocked, storeDrafts } from '../messages/drafting.js';
@@ -41,7 +42,7 @@ const takeDueBuyers = (ctx, cutoffs) =>
     sql`insert into silences (contact_id, agency_id, since, step, followed_up_on)
     select c.id, c.agency_id, c.last_activity_at, case when c.last_activity_at < ${cutoffs.last} then 'last' else 'first' end, ${ctx.today}
     from contacts c left join silences s on s.contact_id = c.id and s.agency_id = ${ctx.agency.id}
-    where ${isSilent(ctx, cutoffs)} and (s.contact_id is null or (s.followed_up_on <= ${addDays(ctx.today, -BREATHING_DAYS)}
+    where ${isSilent(ctx, cutoffs)} and not ${isUnreleased('c')} and (s.contact_id is null or (s.followed_up_on <= ${addDays(ctx.today, -BREATHING_DAYS)}
       and (s.since <> c.last_activity_at or (s.step = 'first' and c.last_activity_at < ${cutoffs.last}))))
     on conflict (contact_id) do update set since = excluded.since, step = excluded.step, followed_up_on = excluded.followed_up_on
     returning contact_id`,

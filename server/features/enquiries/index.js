@@ -12,7 +12,7 @@ import { inboxQueue, readInbox, removeInbox, saveInbox, tryInbox } from './inbox
 import { enquiryForm } from './publicForm.js';
 import { countEnquiries, enquiriesToday, getEnquiry, listEnquiries } from './queries.js';
 import { createEnquiry, handOverEnquiries, markAnswered, updateEnquiry } from './service.js';
-import { readForm, SITE_LIMIT, takeForm, takeFromSite } from './visitors.js';
+import { readForm, SITE_LIMITS, takeForm, takeFromSite } from './visitors.js';
 
 // The answer holds the website's token.
 const ofInbox = { url: '/inbox', access: 'manager', answer: inboxAnswer, secret: true };
@@ -68,7 +68,7 @@ export default {
       summary: 'An enquiry from the agency’s own site',
       access: 'public',
       params: { token: z.base64url().max(100) },
-      limits: [SITE_LIMIT],
+      limits: SITE_LIMITS,
       status: 201,
       body: visitorInput,
       answer: z.object({}),

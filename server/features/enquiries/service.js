@@ -52,8 +52,9 @@ export async function receiveEnquiry(ctx, draft, consents) {
   const { id } = await ctx.db.one(
     sql`insert into enquiries ${valuesOf({ ...draft, assigneeId, contactId, agencyId: ctx.agency.id })} returning id`,
   );
-  await announce(ctx, { ...draft, id, contactId });
-  return getEnquiry(ctx, id);
+  const enquiry = await getEnquiry(ctx, id);
+  await announce(ctx, enquiry);
+  return enquiry;
 }
 
 export const createEnquiry = (ctx) => receiveEnquiry(ctx, newEnquiry(ctx.body, ctx));
@@ -70,8 +71,9 @@ export async function updateEnquiry(ctx, id, edit) {
   await ctx.db.run(
     sql`update enquiries set ${assignmentsOf({ ...changes, assigneeId, contactId })} where agency_id = ${ctx.agency.id} and id = ${id}`,
   );
-  if (contactId !== before.contactId) await announce(ctx, { ...after, contactId });
-  return getEnquiry(ctx, id);
+  const enquiry = await getEnquiry(ctx, id);
+  if (enquiry.contactId !== before.contactId) await announce(ctx, enquiry);
+  return enquiry;
 }
 
 /** A call, a message by hand or an appointment answers what the contact had asked before it. */

@@ -15,7 +15,11 @@ const FORM_LIMITS = [
   { name: 'enquiry from address', by: ({ clientIp }) => clientIp(), max: 10, minutes: 10 },
   { name: 'enquiry on listing', by: ({ params }) => params.id, max: 60, minutes: 60 },
 ];
-export const SITE_LIMIT = { name: 'enquiry from site', by: ({ params }) => params.token, max: 120, minutes: 60 };
+export const SITE_LIMITS = [
+  // First, or each made-up token would get a count of its own. One host may serve many agencies' sites.
+  { name: 'enquiry from host', by: ({ clientIp }) => clientIp(), max: 1000, minutes: 10 },
+  { name: 'enquiry from site', by: ({ params }) => params.token, max: 120, minutes: 60 },
+];
 
 async function receiveFromVisitor(
   ctx,

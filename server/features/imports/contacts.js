@@ -6,6 +6,7 @@ import { criteriaInput, SEARCH_LIMITS } from '@linteau/core/criteria.js';
 import { silenceCutoffs } from '@linteau/core/followUps.js';
 import { contactSearchText } from '@linteau/core/search.js';
 import { fold } from '@linteau/core/text.js';
+import { insertAll } from '../../platform/bulk.js';
 import { recordEvents } from '../../platform/events.js';
 import { columnsOf, raw, sql } from '../../platform/sql.js';
 import { placeColumns } from '../contacts/criteria.js';
@@ -15,7 +16,6 @@ import { changeContact } from '../contacts/service.js';
 import { addObjections, areListed } from '../prospecting/objections.js';
 import { absorb, MOST_COMPARED } from './directory.js';
 import { matchQuietly } from './holds.js';
-import { insertAll } from './queries.js';
 
 const COLUMNS = columnsOf(contactAnswer, 'c');
 const STORED_FIELDS = [...Object.keys(contactAnswer.shape), 'sortName', 'searchText', 'importId'];
@@ -82,6 +82,21 @@ function draftOf(person, { member, now, job, cutoffs }) {
   });
 }
 
+/** Counts these buyers' present silences as followed up. */
+const settleSilences = (ctx, buyers) =>
+  insertAll(
+    ctx,
+    'silences',
+    buyers.map(({ id, lastActivityAt }) => ({
+      contactId: id,
+      agencyId: ctx.agency.id,
+      since: lastActivityAt,
+      step: 'last',
+      followedUpOn: ctx.today,
+    })),
+    { skipRepeats: true },
+  );
+
 async function insertPeople(ctx, job, people) {
   const { db, agency, member, now, today } = ctx;
   const cutoffs = { ...silenceCutoffs(today, agency.timeZone), calls: callConsentCutoff(now) };
@@ -95,7 +110,7 @@ async function insertPeople(ctx, job, people) {
     );
     contacts.forEach((contact, index) => (contact.doNotContact = listed[index]));
   }
-  await insertAll(ctx, 'contacts', contacts, STORED_FIELDS);
+  await insertAll(ctx, 'contacts', contacts, { fields: STORED_FIELDS });
 
   const proofs = contacts.flatMap((contact) =>
     Object.entries(contact.consentProofs).map(([consent, proof]) => ({
@@ -109,16 +124,10 @@ async function insertPeople(ctx, job, people) {
   );
   await insertAll(ctx, 'consent_log', proofs);
   // With no date of last contact, a silence may be of any age: following all of them up in 30 days would be a mass mailing.
-  const silences = contacts
-    .filter((contact, index) => contact.inactive || (isBuyer(contact) && !people[index].lastActivityAt))
-    .map(({ id, lastActivityAt }) => ({
-      contactId: id,
-      agencyId: agency.id,
-      since: lastActivityAt,
-      step: 'last',
-      followedUpOn: today,
-    }));
-  await insertAll(ctx, 'silences', silences);
+  await settleSilences(
+    ctx,
+    contacts.filter((contact, index) => contact.inactive || (isBuyer(contact) && !people[index].lastActivityAt)),
+  );
   await recordEvents(
     ctx,
     'contact.imported',
@@ -134,11 +143,12 @@ async function completeContact(ctx, person) {
   const changes = fields
     .filter((field) => before[field] === person.stored[field])
     .map((field) => [field, person[field]]);
-  await changeContact(
+  const after = await changeContact(
     ctx,
     before,
     withConsentProofs(before, Object.fromEntries(changes), { source: 'import', now: ctx.now }),
   );
+  if (isBuyer(after) && !isBuyer(before)) await settleSilences(ctx, [after]);
   person.isChanged = true;
 }
 

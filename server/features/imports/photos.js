@@ -15,7 +15,7 @@ const RETRY_MINUTES = 5;
 const LASTING_ERRORS = ['private_host', 'too_large', 'too_many_redirects', 'bad_protocol', 'ERR_INVALID_URL'];
 
 /** `{photo}`, or `{mayPass}` for a failure. `url` may also be a path in the imported zip. */
-async function fetchPhoto({ db, gateways }, { agencyId, importId }, url) {
+async function fetchPhoto({ db, gateways, log }, { agencyId, importId }, url) {
   const { status, body, code } =
     (await db.one(
       sql`select 200 as status, bytes as body from import_pictures where import_id = ${importId} and name = ${url}`,
@@ -23,9 +23,10 @@ async function fetchPhoto({ db, gateways }, { agencyId, importId }, url) {
   if (status !== 200) return { mayPass: status ? status === 429 || status >= 500 : !LASTING_ERRORS.includes(code) };
   try {
     return { photo: await storePhoto({ gateways, agency: { id: agencyId } }, body) };
-  } catch (error) {
-    if (error instanceof Refusal) return { mayPass: false };
-    throw error;
+  } catch (err) {
+    if (err instanceof Refusal) return { mayPass: false };
+    log.warn({ err, importId }, 'imported photo not stored');
+    return { mayPass: true };
   }
 }
 

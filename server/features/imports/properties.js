@@ -3,6 +3,7 @@ import { mandateStatus, newMandate } from '@linteau/core/mandates.js';
 import { pinOf, positionOf, referenceOf } from '@linteau/core/properties/rules.js';
 import { propertySearchText } from '@linteau/core/search.js';
 import { fold } from '@linteau/core/text.js';
+import { insertAll } from '../../platform/bulk.js';
 import { nextNumber } from '../../platform/counters.js';
 import { nudge } from '../../platform/queues.js';
 import { sql } from '../../platform/sql.js';
@@ -10,7 +11,6 @@ import { locate } from '../places/geocoder.js';
 import { identifyPeople, writePeople } from './contacts.js';
 import { matchQuietly } from './holds.js';
 import { photoQueue } from './photos.js';
-import { insertAll } from './queries.js';
 
 const placeKey = ({ address, type, transaction }) => [fold(address), type, transaction].join();
 const referenceKey = (property, reference) => `${placeKey(property)} #${reference}`;

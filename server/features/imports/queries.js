@@ -1,7 +1,7 @@
 import { importSummary, isCommitted } from '@linteau/core/imports.js';
 import { found, Refusal } from '@linteau/core/refusal.js';
 import { readPage } from '../../platform/paging.js';
-import { assignmentsOf, columnOf, columnsOf, raw, sql, when } from '../../platform/sql.js';
+import { assignmentsOf, columnsOf, sql, when } from '../../platform/sql.js';
 
 const EXAMPLE = { rows: 20, characters: 80 };
 
@@ -35,19 +35,4 @@ export async function describeImport(ctx, id) {
     photos: { waiting, fetched: job.photosFetched, failed: job.photosFailed },
     error: job.failure && new Refusal(job.failure.code, job.failure).describe(ctx.language).message,
   };
-}
-
-/** Inserts these fields of many records in one statement. */
-export async function insertAll({ db }, table, records, fields = Object.keys(records[0] ?? {})) {
-  if (records.length === 0) return;
-  const columns = fields.map(columnOf);
-  const rows = records.map((record) => {
-    const row = {};
-    fields.forEach((field, index) => (row[columns[index]] = record[field]));
-    return row;
-  });
-  const list = raw(columns.map((column) => `"${column}"`).join());
-  await db.run(
-    sql`insert into ${raw(table)} (${list}) select ${list} from json_populate_recordset(null::${raw(table)}, ${JSON.stringify(rows)})`,
-  );
 }

@@ -25,7 +25,8 @@ export async function scrubRows(ctx, { name, email, phone }) {
     const reaches = (cell) =>
       (email && cell.toLowerCase().includes(email)) ||
       (phone && cell.replace(/\D/g, '').endsWith(phone.slice(-SUBSCRIBER_DIGITS)));
-    return nameWords.every((word) => words.includes(word)) || cells.some(reaches);
+    // One word, such as "Martin", could be anybody.
+    return (nameWords.length > 1 && nameWords.every((word) => words.includes(word))) || cells.some(reaches);
   }
   const rows = everyItem(ctx, {
     select: sql`import_id, rank, cells`,

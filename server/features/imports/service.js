@@ -5,6 +5,7 @@ import { nudge } from '../../platform/queues.js';
 import { sql, valuesOf } from '../../platform/sql.js';
 import { releaseHeld } from '../messages/stops.js';
 import { reviewStock } from '../publishing/engine.js';
+import { refreshShare } from '../sharing/shares.js';
 import { releaseCheck } from './holds.js';
 import { describeImport, findImport, writeImport } from './queries.js';
 import { importQueue, requireFields } from './runner.js';
@@ -62,13 +63,22 @@ export async function commitImport(ctx) {
   return startOver(ctx, job, { state: 'importing', memberId: ctx.member.id });
 }
 
+async function releaseStock(ctx, job) {
+  const imported = sql`agency_id = ${ctx.agency.id} and import_id = ${job.id}`;
+  // Sellers' reports count from this day, and would have nothing to say of the days before it.
+  await ctx.db.run(sql`update properties set listed_at = ${ctx.now} where ${imported} and status = 'available'`);
+  const shared = await ctx.db.all(sql`select id from properties where ${imported} and shared_scope <> 'none'`);
+  for (const { id } of shared) await refreshShare(ctx, { propertyId: id, data: {} });
+  await reviewStock(ctx);
+}
+
 export async function releaseImport(ctx) {
   const job = await lockImport(ctx);
   if (!['done', 'failed'].includes(job.state)) throw new Refusal('import_unfinished');
   if (!job.releasedAt) {
     await writeImport(ctx, job.id, { releasedAt: ctx.now });
     await releaseHeld(ctx, releaseCheck.reason);
-    if (job.kind === 'properties') await reviewStock(ctx);
+    if (job.kind === 'properties') await releaseStock(ctx, job);
   }
   return describeImport(ctx, job.id);
 }

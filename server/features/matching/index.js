@@ -39,7 +39,7 @@ export default {
     },
     {
       name: 'matchBuyer',
-      on: ['criteria.added', 'criteria.changed', 'criteria.removed', 'contact.changed'],
+      on: ['criteria.added', 'criteria.changed', 'criteria.removed', 'contact.changed', 'contact.merged'],
       when: touches('kind'),
       async run(ctx, { contactId }) {
         await recomputeMatches(ctx, { contactId });

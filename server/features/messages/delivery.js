@@ -1,6 +1,7 @@
 import { later } from '@linteau/core/dates.js';
 import { MAX_ATTEMPTS, retryDelay } from '@linteau/core/messages.js';
 import { inAgency } from '../../platform/context.js';
+import { retryingDeadlocks } from '../../platform/deadlocks.js';
 import { leaseInTurns } from '../../platform/turns.js';
 import { CARRIERS, stopOfFailure } from './carriers.js';
 import { makeLastChecks, markSent, stopMessage } from './lastChecks.js';
@@ -37,10 +38,12 @@ async function recordFailure(ctx, message, { stop, permanent }) {
 async function deliver(services, { id, agencyId }) {
   // A cancellation or an early receipt may have settled the message meanwhile.
   const step = (work, outcome) =>
-    inAgency(services, agencyId, async (ctx) => {
-      const message = await lockMessage(ctx, id);
-      return message?.status === 'queued' ? work(ctx, message, outcome) : null;
-    });
+    retryingDeadlocks(() =>
+      inAgency(services, agencyId, async (ctx) => {
+        const message = await lockMessage(ctx, id);
+        return message?.status === 'queued' ? work(ctx, message, outcome) : null;
+      }),
+    );
 
   const send = await step(prepare).catch(async (err) => {
     services.log.error({ err, messageId: id }, 'message not prepared');

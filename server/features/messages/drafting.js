@@ -4,16 +4,16 @@ import { purposeOf } from '@linteau/core/messaging/builtInTemplates.js';
 import { writeText } from '@linteau/core/messaging/drafts.js';
 import { sql } from '../../platform/sql.js';
 import { getAgency } from '../accounts/agencies.js';
+import { memberOrManagerRow } from '../accounts/members.js';
 import { findChannel } from './channels/store.js';
 import { insertMessages, wordReason } from './queries.js';
 import { askSendChecks, stoppedBy, TO_POST, wakeDelivery } from './stops.js';
 import { builtInPicker } from './templates.js';
 
 /** Who signs a message and gets its replies: that member or, once they have left, a manager. */
-export const signerOf = ({ db, agency }, memberId) =>
-  db.one(sql`select m.id, m.display_name, m.phone, u.email from members m join users u on u.id = m.user_id
-    where m.agency_id = ${agency.id} and m.active and (m.id = ${memberId} or m.role = 'manager')
-    order by m.id is distinct from ${memberId}, m.created_at limit 1`);
+export const signerOf = (ctx, memberId) =>
+  ctx.db.one(sql`select m.id, m.display_name, m.phone, (select email from users where id = m.user_id)
+    from ${memberOrManagerRow(ctx, memberId)}`);
 
 export const isBlocked = ({ stop }) => Boolean(stop) && !stop.holds;
 

@@ -1,4 +1,5 @@
 import { say } from '@linteau/core/language.js';
+import { sql } from '../../platform/sql.js';
 import { findContact } from '../contacts/queries.js';
 import { setConsents } from '../contacts/service.js';
 import { signedPage } from './links.js';
@@ -23,6 +24,15 @@ function pageOf({ agency, language }, { consentEmail } = {}) {
   return { title: text(consentEmail ? 'ask' : 'done'), text: text('effect'), buttons };
 }
 
+// A couple or a duplicate may share the address, and the page promises that nothing more goes to it.
+async function unsubscribe(ctx, id) {
+  const contact = await findContact(ctx, id);
+  const subscribed = await ctx.db.all(sql`select id from contacts
+    where agency_id = ${ctx.agency.id} and consent_email and (id = ${contact?.id} or email = ${contact?.email}) order by id`);
+  for (const one of subscribed) await setConsents(ctx, one.id, { consentEmail: false }, 'link');
+  return pageOf(ctx);
+}
+
 export const unsubscribeRoutes = [
   route({
     method: 'GET',
@@ -32,7 +42,6 @@ export const unsubscribeRoutes = [
   route({
     method: 'POST',
     summary: 'Withdraws e-mail consent, from the page or in one click (RFC 8058)',
-    page: async (ctx, id) =>
-      pageOf(ctx, (await findContact(ctx, id)) && (await setConsents(ctx, id, { consentEmail: false }, 'link'))),
+    page: unsubscribe,
   }),
 ];

@@ -8,6 +8,7 @@ import {
 import { mandateAnswer } from '@linteau/core/mandates.js';
 import { propertyAnswer } from '@linteau/core/properties/schemas.js';
 import { columnsOf, objectOf, sql } from '../../platform/sql.js';
+import { memberOrManagerRow } from '../accounts/members.js';
 import { isActiveOn } from './mandates/queries.js';
 
 /** The events after which a property's public view may differ. */
@@ -27,7 +28,7 @@ const PROPERTY = columnsOf(
   'p',
 );
 const MANDATE = objectOf(fieldsOf(mandateAnswer, ['number', 'formerNumber', 'kind', 'feePct', 'feePayer']), 'm');
-const AGENT = objectOf(fieldsOf(memberAnswer, PUBLIC_AGENT_FACTS), 'o');
+const AGENT = objectOf(fieldsOf(memberAnswer, PUBLIC_AGENT_FACTS), 'm');
 export const PUBLIC_AGENCY_COLUMNS = columnsOf(fieldsOf(agencyAnswer, PUBLIC_AGENCY_FACTS), 'a');
 
 const readPublicAgency = ({ db, agency }) =>
@@ -37,12 +38,11 @@ const readPublicAgency = ({ db, agency }) =>
 export async function readListings(ctx, ids) {
   const agency = await readPublicAgency(ctx);
   const rows = await ctx.db.all(sql`
-    select ${PROPERTY}, ${AGENT} as agent,
+    select ${PROPERTY}, (select ${AGENT} from ${memberOrManagerRow(ctx, sql`p.owner_member_id`)}) as agent,
       (select ${MANDATE} from mandates m where m.property_id = p.id and ${isActiveOn(ctx.today)}
         order by m.number desc nulls last limit 1) as mandate
     from unnest(${ids}::uuid[]) with ordinality wanted (id, rank)
     join properties p on p.agency_id = ${ctx.agency.id} and p.id = wanted.id
-    join members o on o.id = p.owner_member_id
     order by wanted.rank`);
   return rows.map((property) => publicListing({ property, mandate: property.mandate, agency, agent: property.agent }));
 }

@@ -37,8 +37,6 @@ async function eraseHoldings(ctx, person) {
       touched.push(
         await ctx.db.all(sql`${statement} returning to_jsonb(${raw(table)}) ->> 'id' as id`, { replan: true }),
       );
-    if (table === 'events')
-      await ctx.db.run(sql`delete from pending_reactions where event_id in (select id from events where ${theirs})`);
     await run(sql`delete from ${raw(table)} where ${theirs} and not (${raw(stay)})`);
     if (blanked)
       await run(

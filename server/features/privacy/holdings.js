@@ -16,7 +16,13 @@ export const HOLDINGS = [
     shown:
       'transaction, types, min_price, max_price, min_surface, min_rooms, areas, center, center_label, radius_km, created_at',
   },
-  { table: 'properties', shown: 'reference, address, created_at', stay: 'true', blanked: ['contact_id'] },
+  {
+    table: 'properties',
+    as: 'ownProperties',
+    shown: 'reference, address, created_at',
+    stay: 'true',
+    blanked: ['contact_id'],
+  },
   { table: 'matches', shown: 'property_id, score, state, created_at' },
   { table: 'shared_matches', as: 'sharedMatches', shown: 'property_id, score, state, created_at' },
   { table: 'silences', shown: 'since, step, followed_up_on' },

@@ -5,6 +5,7 @@ import { fold } from '@linteau/core/text.js';
 import { sql } from '../../platform/sql.js';
 
 const distinct = (values) => [...new Set(values.filter(Boolean))];
+const wordsOf = (name) => fold(name).split(' ');
 
 /** Each name, number and e-mail that the contact has, had, or gave in an enquiry. */
 async function everyDetailOf({ db }, contact) {
@@ -17,7 +18,10 @@ async function everyDetailOf({ db }, contact) {
   const given = await db.all(sql`select name, email, phone from enquiries where contact_id = ${contact.id}`);
   const valuesOf = (...fields) =>
     distinct([contact, ...former, ...given].flatMap((record) => fields.map((field) => record[field])));
-  return { names: valuesOf('name'), emails: valuesOf('email'), phones: valuesOf('phone', 'fax') };
+  // Anyone can type any words as a name beside this person's e-mail, and an erasure would blank them in every note.
+  const ownWords = new Set([contact, ...former].flatMap(({ name }) => wordsOf(name ?? '')));
+  const names = valuesOf('name').filter((name) => wordsOf(name).some((word) => ownWords.has(word)));
+  return { names, emails: valuesOf('email'), phones: valuesOf('phone', 'fax') };
 }
 
 /** Those that nobody else in the agency has, and so can only mean this person. */

@@ -33,7 +33,6 @@ export async function purgeStaleLeads({ db, agency, now }) {
   if (ids.length === 0) return;
   await db.run(sql`delete from tasks where agency_id = ${agency.id} and source_ref = any (${ads.map(taskRefOf)})`);
   await db.run(sql`delete from messages where agency_id = ${agency.id} and id = any (${lettersOfAds(ids)})`);
-  await db.run(sql`with gone as (delete from events where agency_id = ${agency.id} and subject_id = any (${ids}) returning id)
-    delete from pending_reactions where event_id in (select id from gone)`);
+  await db.run(sql`delete from events where agency_id = ${agency.id} and subject_id = any (${ids})`);
   await db.run(sql`delete from ads where agency_id = ${agency.id} and id = any (${ids})`);
 }

@@ -19,7 +19,7 @@ export default {
     {
       name: 'reviewAds',
       on: ['agency.changed', 'member.changed'],
-      when: touches(...PUBLIC_AGENCY_FACTS, ...PUBLIC_AGENT_FACTS, 'timeZone'),
+      when: touches(...PUBLIC_AGENCY_FACTS, ...PUBLIC_AGENT_FACTS, 'timeZone', 'active'),
       run: reviewStock,
     },
   ],

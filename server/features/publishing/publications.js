@@ -7,6 +7,7 @@ import { found, Refusal } from '@linteau/core/refusal.js';
 import { recordEvent } from '../../platform/events.js';
 import { readPage } from '../../platform/paging.js';
 import { filtersOf, sql, valuesOf } from '../../platform/sql.js';
+import { isUnreleased } from '../contacts/importHold.js';
 import { readListings } from '../portfolio/listings.js';
 import { getProperty } from '../portfolio/properties/queries.js';
 import { getAccount, retryAccount } from './accounts.js';
@@ -95,7 +96,7 @@ export async function readListingState(ctx, propertyId) {
         (select waived_class from listings where property_id = own.id),
         (select coalesce(json_agg(json_build_object('id', a.id, 'name', name, 'paused', paused, 'confirmed', confirmed) order by a.created_at), '[]')
           from portal_accounts a where a.agency_id = own.agency_id) as accounts,
-        exists (select from imports where id = own.import_id and released_at is null) as unreleased
+        ${isUnreleased('own')} as unreleased
       from properties own where own.agency_id = ${agency.id} and own.id = ${propertyId}`),
   );
   const rows = await db.all(sql`select ${COLUMNS} from ${publicationsOf(ctx)} and p.property_id = ${propertyId}`);

@@ -3,13 +3,14 @@ import { addDays, later, startOfDay } from '@linteau/core/dates.js';
 import { adOf, blockersOf, headlineOf, isAdvertised, lettingBanDate } from '@linteau/core/listing/ads.js';
 import { readPage } from '../../platform/paging.js';
 import { sql } from '../../platform/sql.js';
+import { isUnreleased } from '../contacts/importHold.js';
 import { readListings } from '../portfolio/listings.js';
 import { isActiveOn } from '../portfolio/mandates/queries.js';
 
 async function readStored({ db, agency, today }, ids) {
   const rows = await db.all(sql`
     select wanted.id, l.version_id, l.digest, l.dated_at, l.waived_class,
-      (select released_at is null from imports where id = (select import_id from properties where id = wanted.id)) as unreleased,
+      (select ${isUnreleased('p')} from properties p where p.id = wanted.id) as unreleased,
       (select end_date from mandates m where m.property_id = wanted.id and ${isActiveOn(today)} order by number desc nulls last limit 1)
     from unnest(${ids}::uuid[]) wanted (id) left join listings l on l.property_id = wanted.id and l.agency_id = ${agency.id}`);
   return new Map(rows.map((row) => [row.id, row]));

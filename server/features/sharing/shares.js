@@ -5,6 +5,7 @@ import { propertySearchText } from '@linteau/core/search.js';
 import { sharedFacts } from '@linteau/core/sharing/listings.js';
 import { recordEvent } from '../../platform/events.js';
 import { assignmentsOf, sql, valuesOf } from '../../platform/sql.js';
+import { isUnreleased } from '../contacts/importHold.js';
 import { readListings } from '../portfolio/listings.js';
 
 /** A public listing as a row of `shared_listings`. Of its precision, others learn only that it is a town's centre. */
@@ -42,9 +43,11 @@ const unshare = ({ db, now }, { id }) =>
 /** Brings what other agencies see of a property in line with it. Its writers hold the lock that this takes. */
 export async function refreshShare(ctx, { propertyId, data: { changes } }) {
   const property = await ctx.db.one(sql`
-    select id, shared_scope, status, precision from properties where agency_id = ${ctx.agency.id} and id = ${propertyId} for no key update`);
+    select id, shared_scope, status, precision, ${isUnreleased('p')} as unreleased
+    from properties p where agency_id = ${ctx.agency.id} and id = ${propertyId} for no key update`);
   if (property.sharedScope === 'none' && !changes?.sharedScope) return;
-  const isOffered = property.sharedScope !== 'none' && ADVERTISED_STATUSES.includes(property.status);
+  const isOffered =
+    property.sharedScope !== 'none' && !property.unreleased && ADVERTISED_STATUSES.includes(property.status);
   if (await (isOffered ? share : unshare)(ctx, property))
     await recordEvent(ctx, 'share.changed', { data: { propertyId, fields: changes && Object.keys(changes) } });
 }

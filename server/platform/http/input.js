@@ -44,6 +44,8 @@ async function readUpload(request, { megabytes, onDisk }) {
       limits: { fileSize: megabytes * MEGABYTE, files: 1, fields: 10, fieldSize: 1000 },
     });
   } catch (error) {
+    // A full disk is not the caller's fault.
+    if (['open', 'write'].includes(error.syscall)) throw error;
     throw error.code === 'FST_REQ_FILE_TOO_LARGE'
       ? new Refusal('too_large', { params: { megabytes } })
       : new Refusal('unreadable_request');

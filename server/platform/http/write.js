@@ -1,6 +1,7 @@
 import { hash } from 'node:crypto';
 import { id } from '@linteau/core/fields.js';
 import { invalid, Refusal } from '@linteau/core/refusal.js';
+import { retryingDeadlocks } from '../deadlocks.js';
 import { sql } from '../sql.js';
 import { jsonAnswer, toAnswer } from './answers.js';
 
@@ -53,10 +54,11 @@ export async function runWrite(route, ctx) {
   const key = replayKey(route, ctx);
   // Slow work that needs no transaction, such as hashing or resizing, holds no connection.
   const prepared = await route.prepare?.(ctx);
-  const result = await ctx.db.transaction((db) => {
+  function work(db) {
     const inTransaction = { prepared, ...ctx, db };
     return key ? answerOnce(route, inTransaction, key) : route.handler(inTransaction);
-  });
+  }
+  const result = await retryingDeadlocks(() => ctx.db.transaction(work));
   if (result instanceof Refusal) throw result;
   return result;
 }

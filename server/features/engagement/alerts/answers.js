@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { listingMarkup } from '@linteau/core/documents/alertMail.js';
 import { propertyTitle } from '@linteau/core/format.js';
 import { label, say } from '@linteau/core/language.js';
+import { countAttempt } from '../../../platform/attempts.js';
 import { takeTurn } from '../../../platform/context.js';
 import { sql } from '../../../platform/sql.js';
 import { setMatchState } from '../../matching/answers.js';
@@ -12,6 +13,7 @@ import { readListings } from '../../portfolio/listings.js';
 import { ensureTask } from '../../tasks/automatic.js';
 
 const ANSWERS = ['interested', 'rejected'];
+const CHANGES_OF_MIND = { name: 'alert answered', max: 10, minutes: 24 * 60 };
 
 /** A title and a text for each state of the page. */
 const PAGES = {
@@ -89,6 +91,7 @@ async function recordAnswer(ctx, messageId) {
   await takeTurn(ctx, 'matches');
   const { match, listing } = await readAlert(ctx, messageId);
   if (match.state !== answer) {
+    await countAttempt(ctx, { ...CHANGES_OF_MIND, by: () => messageId });
     const { contactId, propertyId } = match;
     const title = propertyTitle(listing, ctx.language);
     await setMatchState(ctx, match, answer);

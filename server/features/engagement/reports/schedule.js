@@ -2,6 +2,7 @@ import { addDays } from '@linteau/core/dates.js';
 import { BREATHING_DAYS } from '@linteau/core/followUps.js';
 import { REPORT_DAYS } from '@linteau/core/sellerReports.js';
 import { sql } from '../../../platform/sql.js';
+import { isUnreleased } from '../../contacts/importHold.js';
 import { reportedColumns } from './queries.js';
 import { issueReports } from './sending.js';
 
@@ -18,7 +19,7 @@ export async function sendDueReports(ctx) {
     from properties p
     cross join lateral (select day, (${today}::date - day) / ${REPORT_DAYS} as cycle from (select (p.listed_at at time zone ${agency.timeZone})::date as day) first) listed
     left join lateral (${lastAutomatic(sql`p.id`)}) last on true
-    where p.agency_id = ${agency.id} and p.status = 'available' and listed.cycle > coalesce(last.cycle, 0)
+    where p.agency_id = ${agency.id} and p.status = 'available' and not ${isUnreleased('p')} and listed.cycle > coalesce(last.cycle, 0)
       and (last.period_end is null or last.period_end < ${addDays(today, -BREATHING_DAYS)})`,
     { replan: true },
   );

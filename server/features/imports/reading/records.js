@@ -163,7 +163,8 @@ export function readProperty(values, setting) {
   const property = {
     ...newProperty({ ...input, status: isOffered ? 'draft' : wanted }, setting),
     ...(isOffered && isMandated && { status: 'available', listedAt: now, availableSince: now }),
-    ...(wanted === 'sold' && values.soldAt && { soldAt: values.soldAt }),
+    // With no date it may be years old, and must not pass for a recent sale in estimates.
+    ...(wanted === 'sold' && { soldAt: values.soldAt ?? null }),
     formerReference: reference,
   };
   const person =

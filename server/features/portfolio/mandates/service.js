@@ -46,7 +46,7 @@ export async function enterMandate(ctx, input) {
   const entry = newMandate(input, { ...ctx, property, sellers });
 
   await requireOpenRegister(ctx);
-  await followSeller(ctx, property, input.sellerContactId);
+  await followSeller(ctx, property, entry.sellerContactId);
   const rank = await nextNumber(ctx, MANDATE_COUNTER);
   const { firstMandateNumber } = await getAgency(ctx);
   // The time is read under the counter's lock, so that entries are in date order as well as in number order.

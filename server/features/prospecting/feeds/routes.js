@@ -2,9 +2,13 @@ import { z } from 'zod';
 import { id, listQuery, pageOf } from '@linteau/core/fields.js';
 import { feedAnswer, feedEdit, feedInput, feedTestAnswer } from '@linteau/core/prospecting/feeds.js';
 import { pullFeed, testFeed } from './pulling.js';
-import { createFeed, describeFeed, getFeed, listFeeds, removeFeed, updateFeed } from './store.js';
+import { createFeed, describeFeed, getFeed, listFeeds, readAddedFeed, removeFeed, updateFeed } from './store.js';
 
 const READS_ON_DEMAND = { name: 'ad feed read', by: ({ agency }) => agency.id, max: 300, minutes: 60 };
+
+const readFeed = async (ctx) => describeFeed(ctx, await getFeed(ctx));
+// The address or the request may hold a key.
+const answersFeed = { answer: feedAnswer, secret: true, replay: readFeed };
 
 export const feedRoutes = [
   {
@@ -21,7 +25,8 @@ export const feedRoutes = [
     summary: 'Adds an ad feed',
     status: 201,
     body: feedInput,
-    answer: feedAnswer,
+    ...answersFeed,
+    replay: readAddedFeed,
     handler: createFeed,
   },
   {
@@ -29,14 +34,14 @@ export const feedRoutes = [
     url: '/ad-feeds/:id',
     summary: 'One ad feed',
     answer: feedAnswer,
-    handler: async (ctx) => describeFeed(ctx, await getFeed(ctx)),
+    handler: readFeed,
   },
   {
     method: 'PATCH',
     url: '/ad-feeds/:id',
     summary: 'Changes or pauses an ad feed',
     body: feedEdit,
-    answer: feedAnswer,
+    ...answersFeed,
     handler: updateFeed,
   },
   {
@@ -60,9 +65,9 @@ export const feedRoutes = [
     method: 'POST',
     url: '/ad-feeds/:id/pull',
     summary: 'Pulls a feed now, and answers it with its report',
-    answer: feedAnswer,
+    ...answersFeed,
     limits: [READS_ON_DEMAND],
     prepare: async (ctx) => pullFeed(ctx, await getFeed(ctx)),
-    handler: async (ctx) => describeFeed(ctx, await getFeed(ctx)),
+    handler: readFeed,
   },
 ].map((route) => ({ ...route, access: 'manager' }));

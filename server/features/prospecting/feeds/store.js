@@ -67,6 +67,14 @@ export async function createFeed(ctx) {
   return answerOf(ctx, await db.one(sql`insert into ad_feeds ${valuesOf(row)} returning *`));
 }
 
+/** The feed that a repeated request had added. */
+export async function readAddedFeed(ctx) {
+  const { db, agency, body } = ctx;
+  const row = await db.one(sql`select * from ad_feeds
+    where agency_id = ${agency.id} and coalesce(id = ${body.id}, name = ${body.name}) order by created_at desc limit 1`);
+  return answerOf(ctx, found(row));
+}
+
 // The name is the source of the feed's ads, which would all come in again under a new one.
 async function renameSource(ctx, { id, name }, newName) {
   const { db, agency } = ctx;
