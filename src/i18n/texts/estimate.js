@@ -40,5 +40,6 @@ export default {
       'Ventes enregistrées : DGFiP et Etalab, Licence Ouverte. Elles ne doivent servir à identifier personne.',
     ],
     takeOn: ['Make it a property', 'Créer la fiche du bien'],
+    short: ['Estimate', 'Estimer'],
   },
 };

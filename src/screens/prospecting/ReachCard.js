@@ -95,7 +95,7 @@ export default function ReachCard({ ad }) {
         />
         <QuickAction
           {...ESTIMATE_LOOK}
-          title={t('estimate.title')}
+          title={t('estimate.short')}
           onPress={() =>
             navigation.push('EstimateForm', { adId: ad.id, defaults: { address, type, surfaceM2, rooms } })
           }

@@ -60,7 +60,7 @@ export default function PlaceFields({ form }) {
                 label={t('searches.area', { number: index + 1 })}
                 onPress={() => setAreas(areas.filter((other) => other !== area))}
               />
-            ))}{' '}
+            ))}
           </ChipGroup>
           <Button small kind="outline" icon="shapes-outline" title={t('searches.draw')} onPress={draw} />
         </Field>
