@@ -35,6 +35,7 @@ test('calendar', async ({ phone }) => {
   }
   await phone.tap(t('calendar.bookAt', { time: '08:00' }));
   await phone.fill({ [t('moment.time', { field: phone.fieldName('start') })]: '11:30' });
+  await phone.tap(phone.label('appointmentKind', 'valuation'), 'radio');
   await phone.picture('appointment-form');
   await phone.back();
   await phone.tap(t('form.leave'));

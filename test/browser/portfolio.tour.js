@@ -5,6 +5,9 @@ test.beforeEach(({ phone }) => phone.signIn({ email: 'claire@erdre.example' }));
 test('properties', async ({ phone }) => {
   const { t } = phone;
   await phone.picture('today');
+  await phone.tap(new RegExp(`^\\d+ ${t('matches.newCount', { count: 1 })}`));
+  await phone.picture('matches');
+  await phone.back();
   await phone.openTab(t('properties.title'));
   await phone.openTab(t('properties.tabs.available'));
   await phone.picture('properties');
@@ -54,6 +57,9 @@ test('contacts', async ({ phone }) => {
   await phone.picture('contact-form');
   await phone.tap(t('contacts.openExisting', { name: 'Juliette Faure' }));
   await phone.picture('contact');
+  await phone.tap(new RegExp(`^${t('consent.title')}`));
+  await phone.picture('contact-consent');
+  await phone.tap(t('common.close'));
   await phone.tap(t('calls.call'));
   await phone.picture('contact-call');
   await phone.tap(t('common.close'));
@@ -105,6 +111,9 @@ test('register and settings', async ({ phone }) => {
   }
   await phone.tap(new RegExp(`^${t('team.title')}`));
   await phone.picture('settings-team');
+  await phone.tap(t('team.invite'));
+  await phone.picture('settings-invite');
+  await phone.tap(t('common.close'));
   await phone.tap(/^Karim/);
   await phone.tap(t('team.actions.handover'));
   await phone.picture('settings-handover');

@@ -101,6 +101,9 @@ test('publishing that needs a hand', async ({ phone, people }) => {
   await phone.tap(/Sous les toits/);
   await openPublishingTab(phone);
   await phone.picture('publishing-checklist');
+  await phone.tap(startingWith(phone.fieldName('deposit')));
+  await phone.picture('property-details-rental');
+  await phone.back();
   await phone.tap(startingWith(phone.label('adBlock', 'lettingBan')));
   await phone.picture('publishing-override');
   await phone.tap(t('common.close'));

@@ -71,3 +71,33 @@ for (const [state, enter] of Object.entries(STATES)) {
     }
   });
 }
+
+test('a change that waits, then conflicts', async ({ phone, people }) => {
+  const { t } = phone;
+  const manager = await people.newManager();
+  const { id } = await addSeller(manager);
+  await phone.signIn(manager);
+  await phone.openTab(t('contacts.title'));
+  await phone.fill({ [t('contacts.search')]: 'zzz' });
+  await phone.sees(t('common.noResults'));
+  await phone.picture('empty/search');
+  await phone.tap(t('common.clear'));
+  await phone.tap(/^Hélène Marchand/);
+  await phone.flip('airplane', 'on');
+  await phone.tap(t('common.edit'));
+  await phone.fill({ [phone.fieldName('phone')]: '06 39 98 00 02' });
+  await phone.tap(t('common.save'));
+  await phone.sees(t('sync.pending'));
+  await phone.picture('offline/edited');
+  await phone.back();
+  await phone.tap(t('sync.count', { count: 1 }));
+  await phone.picture('offline/waiting');
+
+  await manager.patch(`/contacts/${id}`, { phone: '06 39 98 00 03' });
+  await phone.flip('airplane', '');
+  await phone.tap(t('sync.now'));
+  await phone.sees(t('sync.refused'));
+  await phone.picture('offline/refused');
+  await phone.tap(t('sync.fix'));
+  await phone.picture('offline/conflict');
+});
