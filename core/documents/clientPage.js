@@ -13,7 +13,7 @@ export function clientPage({ agency, title, text, buttons = [], below }) {
     language: agency.language,
     sender: agency.name,
     title,
-    content: markup`<h1 style="margin:0 0 8px;color:${BRAND.navy};font-size:22px;line-height:1.25">${title}</h1>${htmlText(text)}${choices.length > 0 && markup`<form method="post" style="margin:0 0 8px">${choices}</form>`}${below}`,
+    content: markup`<h1 style="margin:0 0 8px;color:${BRAND.navy};font-size:22px;line-height:1.25">${title}</h1>${htmlText(text)}${choices.length > 0 && markup`<form method="post" style="margin:0 0 18px">${choices}</form>`}${below}`,
     footer: htmlLines(agencyFooterLines(agency)),
   });
 }

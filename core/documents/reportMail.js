@@ -57,9 +57,9 @@ const tileOf = ({
   name,
   value,
   known,
-}) => markup`<td width="50%" valign="top" style="padding:14px 16px;background:${BRAND.recess};border-radius:12px">
-<div style="color:${known ? BRAND.navy : BRAND.slate};font-size:${known ? 26 : 13}px;font-weight:${known ? 800 : 400};line-height:34px">${value}</div>
-<div style="font-size:13px;font-weight:600">${name}</div></td>`;
+}) => markup`<td width="50%" valign="bottom" style="padding:14px 12px;background:${BRAND.recess};border-radius:12px">
+<div style="font-size:13px;font-weight:600">${name}</div>
+<div style="color:${known ? BRAND.navy : BRAND.slate};font-size:${known ? 26 : 13}px;font-weight:${known ? 800 : 400};line-height:34px">${value}</div></td>`;
 
 export function reportMarkup(intro, report, language) {
   const { figures, sections } = describeReport(report, language);

@@ -26,11 +26,14 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     flexShrink: 1,
     flexBasis: 0,
+    minWidth: size.touch,
     minHeight: size.touch,
     justifyContent: 'center',
     paddingHorizontal: space.xs,
     borderRadius: radius.small,
   },
+  // In equal quarters, a long French word would not fit.
+  crowded: { flexBasis: 'auto' },
   thumb: { backgroundColor: color.card, boxShadow: shadow.light },
 });
 
@@ -94,7 +97,7 @@ export function Segmented({ options, value, label, onChange }) {
           role="radio"
           aria-checked={option.value === value}
           onPress={() => onChange(option.value)}
-          style={[styles.segment, option.value === value && styles.thumb]}
+          style={[styles.segment, options.length > 3 && styles.crowded, option.value === value && styles.thumb]}
         >
           <Text as={option.value === value ? 'control' : 'detail'} ink="brand" align="center">
             {option.label}

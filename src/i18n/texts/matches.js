@@ -4,11 +4,8 @@ export default {
     new: ['New search', 'Nouvelle recherche'],
     edit: ['Edit search', 'Modifier la recherche'],
     add: ['Add a search', 'Ajouter une recherche'],
-    empty: ['No searches yet', 'Aucune recherche pour l’instant'],
-    emptyHint: [
-      'Say what this buyer wants, and matches follow.',
-      'Décrivez ce que cherche cet acquéreur : les rapprochements suivront.',
-    ],
+    empty: ['No searches yet', 'Aucune recherche'],
+    emptyHint: ['Say what this buyer wants, and matches follow.', 'Décrivez son projet : les rapprochements suivront.'],
     removeTitle: ['Remove this search?', 'Supprimer cette recherche ?'],
     removeText: [
       'Its matches go too, except those already sent or answered.',

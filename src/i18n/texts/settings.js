@@ -75,7 +75,7 @@ export default {
     inviteHint: ['They get a code that is valid for {{days}} days.', 'Le code envoyé est valable {{days}} jours.'],
     sendInvite: ['Send the invite', 'Envoyer l’invitation'],
     inviteSent: ['Invite sent', 'Invitation envoyée'],
-    noInvites: ['No pending invites', 'Aucune invitation en attente'],
+    noInvites: ['No pending invites', 'Aucune invitation'],
     noInvitesHint: [
       'Invite colleagues to share the stock and the calendar.',
       'Invitez vos collègues pour partager le portefeuille et l’agenda.',

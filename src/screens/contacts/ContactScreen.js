@@ -35,6 +35,7 @@ function ContactPage({ contact, navigation }) {
   return (
     <Screen
       title={field('contactId')}
+      subtitle={contact.name}
       actions={
         editable ? (
           <IconButton

@@ -2,7 +2,7 @@ import { addDays, addMonths } from '@linteau/core/dates.js';
 import { FEE_PAYERS, MANDATE_KINDS, mandateInput, USUAL_MANDATE_MONTHS } from '@linteau/core/mandates.js';
 import { isManager } from '@linteau/core/permissions.js';
 import { Card, Notice, RecordScreen, toast, useAction } from '../../components/index.js';
-import { DateField, FieldRow, FormScreen, NumberField, SegmentedField, useAppForm } from '../../forms/index.js';
+import { DateField, FormScreen, NumberField, SegmentedField, useAppForm } from '../../forms/index.js';
 import { useWords } from '../../i18n/useWords.js';
 import { useProperty } from '../../queries/properties.js';
 import { useMe, useTodayDate } from '../../queries/session.js';
@@ -65,10 +65,8 @@ function MandateForm({ navigation, defaults, makeAvailable, goesBack }) {
       </Card>
       <Card>
         <SegmentedField name="kind" options={options('mandateKind', MANDATE_KINDS)} />
-        <FieldRow>
-          <DateField name="startDate" required />
-          <DateField name="endDate" required />
-        </FieldRow>
+        <DateField name="startDate" required />
+        <DateField name="endDate" required />
         <NumberField
           name="feePct"
           required

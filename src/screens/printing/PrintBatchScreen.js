@@ -9,7 +9,7 @@ import { usePrintSheet } from './PrintSheet.js';
 
 const MAX = PUBLISHING_LIMITS.printBatch;
 
-export default function PrintBatchScreen() {
+export default function PrintBatchScreen({ navigation }) {
   const { t, titleOf, priceOf } = useWords();
   const openSheet = usePrintSheet();
   const [q, setQ] = useState();
@@ -62,7 +62,12 @@ export default function PrintBatchScreen() {
       <RecordList
         query={query}
         filtered={Boolean(q)}
-        empty={{ ...PRINT_LOOK, title: t('printing.empty'), hint: t('printing.emptyHint') }}
+        empty={{
+          ...PRINT_LOOK,
+          title: t('printing.empty'),
+          hint: t('printing.emptyHint'),
+          action: { title: t('properties.new'), onPress: () => navigation.navigate('PropertyForm') },
+        }}
         renderRow={renderRow}
       />
     </Screen>

@@ -42,7 +42,7 @@ export default function PropertyCard({ property, note, onPress, children }) {
       </Stack>
       <Row pad="md" justify="space-between" style={styles.pills}>
         <Pill tone="white" text={label('transaction', property.transaction)} />
-        <StatusPill property={property} />
+        <StatusPill onCover property={property} />
       </Row>
     </Card>
   );

@@ -10,7 +10,9 @@ export const STATUS_LOOKS = {
   withdrawn: { tone: 'red', icon: 'remove-circle-outline' },
 };
 
-export default function StatusPill({ property }) {
+export default function StatusPill({ property, onCover }) {
   const { language } = useWords();
-  return <Pill tone={STATUS_LOOKS[property.status].tone} text={statusLabel(property, language)} />;
+  const { tone } = STATUS_LOOKS[property.status];
+  // A cover with no photo is itself grey.
+  return <Pill tone={onCover && tone === 'grey' ? 'white' : tone} text={statusLabel(property, language)} />;
 }
