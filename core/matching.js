@@ -14,8 +14,8 @@ export const NEAR_BUDGET_PERCENT = 110;
 export const MATCH_THRESHOLD = 60;
 export const RECENT_MATCH_DAYS = 7;
 export const MATCHABLE_STATUSES = ['draft', 'available'];
-const ANSWERS = ['interested', 'rejected'];
-const MATCH_STATES = ['new', 'sent', ...ANSWERS];
+export const MATCH_ANSWERS = ['interested', 'rejected'];
+const MATCH_STATES = ['new', 'sent', ...MATCH_ANSWERS];
 const MISSES = ['underBudget', 'nearBudget', 'overBudget', 'location', 'surface', 'rooms'];
 
 function budgetMiss(price, { minPrice, maxPrice }) {
@@ -78,10 +78,10 @@ export const canAnswerMatch = (member, { property, contact }) => canEdit(member,
 /** The changes that an agent's answer makes. The alert leaving meanwhile is no conflict. */
 export function answerMatch(match, { state, base }, { member }) {
   if (!canAnswerMatch(member, match)) throw new Refusal('not_owner');
-  return mergeEdit(match, { state, base: ANSWERS.includes(match.state) ? base : undefined });
+  return mergeEdit(match, { state, base: MATCH_ANSWERS.includes(match.state) ? base : undefined });
 }
 
-export const matchEdit = editOf({ state: z.enum(ANSWERS) });
+export const matchEdit = editOf({ state: z.enum(MATCH_ANSWERS) });
 export const matchQuery = listQuery({ propertyId: id, contactId: id, state: z.enum(MATCH_STATES), recent: flag });
 
 export const matchAnswer = z.object({

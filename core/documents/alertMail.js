@@ -2,17 +2,13 @@ import { BRAND } from '../brand.js';
 import { formatPrice, formatRooms, formatSurface, propertyTitle } from '../format.js';
 import { markup } from '../html.js';
 import { fieldName, label, say } from '../language.js';
+import { formatBedrooms, referenceLine } from '../listing/ads.js';
 import { SCALES } from '../listing/energyScales.js';
 import { legalMentions } from '../listing/legalMentions.js';
 import { ENERGY_CLASSES } from '../properties/schemas.js';
 import { buttonStyle, htmlText } from './emailLayout.js';
 
-const TEXTS = {
-  misses: ['Compared with your search: {{misses}}.', 'Par rapport à votre recherche : {{misses}}.'],
-  bedroom: ['1 bedroom', '1 chambre'],
-  bedrooms: ['{{count}} bedrooms', '{{count}} chambres'],
-  reference: ['Ref. {{reference}}', 'Réf. {{reference}}'],
-};
+const MISSES = ['Compared with your search: {{misses}}.', 'Par rapport à votre recherche : {{misses}}.'];
 
 // Mail clients drop style sheets, so each scale is a table here.
 function scaleOf(name, own, language) {
@@ -30,14 +26,14 @@ function describe(listing, language) {
   const { address, postcode, city, rooms, bedrooms, features } = listing;
   return {
     title: propertyTitle(listing, language),
-    place: [address ?? [postcode, city].filter(Boolean).join(' '), say(TEXTS.reference, language, listing)]
+    place: [address ?? [postcode, city].filter(Boolean).join(' '), referenceLine(listing, language)]
       .filter(Boolean)
       .join(' · '),
     price: formatPrice(listing, language),
     facts: [
       formatSurface(listing.surfaceM2, language),
       rooms > 0 && formatRooms(rooms, language),
-      bedrooms > 0 && say(bedrooms === 1 ? TEXTS.bedroom : TEXTS.bedrooms, language, { count: bedrooms }),
+      bedrooms > 0 && formatBedrooms(bedrooms, language),
       ...features.map((feature) => label('feature', feature, language)),
     ]
       .filter(Boolean)
@@ -74,7 +70,7 @@ export function alertContent({ intro, listing, photo, misses, answerUrls }) {
   const described = describe(listing, language);
   const { title, place, price, facts, mentions } = described;
   const missed = misses.map((miss) => label('matchMiss', miss, language).toLowerCase()).join(', ');
-  const caveat = missed && say(TEXTS.misses, language, { misses: missed });
+  const caveat = missed && say(MISSES, language, { misses: missed });
   const answers = Object.entries(answerUrls).map(([answer, url]) => ({
     url,
     words: label('buyerAnswer', answer, language),

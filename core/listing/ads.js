@@ -67,13 +67,15 @@ export const tagsOf = ({ transaction, status, exclusive }, language) =>
     exclusive && label('adKind', 'exclusive', language),
   ].filter(Boolean);
 
+export const formatBedrooms = (count, language) =>
+  say(count === 1 ? ['1 bedroom', '1 chambre'] : ['{{count}} bedrooms', '{{count}} chambres'], language, { count });
+
 /** The few figures that a reader looks for first. */
 export function keyFactsOf({ surfaceM2, rooms, bedrooms, plotM2 }, language) {
-  const bedroomTexts = bedrooms === 1 ? ['1 bedroom', '1 chambre'] : ['{{bedrooms}} bedrooms', '{{bedrooms}} chambres'];
   return [
     formatSurface(surfaceM2, language),
     rooms > 0 && formatRooms(rooms, language),
-    bedrooms > 0 && say(bedroomTexts, language, { bedrooms }),
+    bedrooms > 0 && formatBedrooms(bedrooms, language),
     plotM2 && say(['{{plot}} plot', 'Terrain de {{plot}}'], language, { plot: formatSurface(plotM2, language) }),
   ].filter(Boolean);
 }

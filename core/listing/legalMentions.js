@@ -178,7 +178,7 @@ export function missingMentions(listing) {
  */
 export function legalMentions(listing, language) {
   const text = (key, params) => say(TEXTS[key], language, params);
-  const money = (euros) => formatMoney(euros, language).replace(/([.,]\d)(?!\d)/, '$10');
+  const money = (euros) => formatMoney(euros, language);
   const amount = (key, euros) => isKnown(euros) && text(key, { amount: money(euros) });
   const topics = {};
   for (const [name, sentencesOf] of Object.entries(TOPICS)) {

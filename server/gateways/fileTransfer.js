@@ -7,13 +7,13 @@ import { Readable, Writable } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
 import { Client as FtpClient, FTPError } from 'basic-ftp';
 import SftpClient from 'ssh2-sftp-client';
+import { asDetail } from '../platform/failures.js';
 
 const SILENCE_MS = 15_000;
 const DEADLINE_MS = 10 * 60_000;
 const IMPLICIT_TLS_PORT = 990;
 const FTP_LASTING_FAILURE = 500;
 const FTP_NOT_LOGGED_IN = 530;
-const MAX_DETAIL = 300;
 
 const namesOf = (files) => files.map(({ name }) => name);
 const coded = (code) => Object.assign(new Error(code), { code });
@@ -109,8 +109,8 @@ async function deliver(session, { folder = '', name, content, pictures }) {
 function failureOf(error, password) {
   if (['private_host', 'timeout', 'host_key_changed', 'too_large'].includes(error.code))
     return { code: error.code, detail: error.detail };
-  const said = error.message.replace(/[\p{Cc}\s]+/gu, ' ');
-  const detail = (password ? said.replaceAll(password, '…') : said).slice(0, MAX_DETAIL).toWellFormed();
+  const said = error.message;
+  const detail = asDetail(password ? said.replaceAll(password, '…') : said);
   if (error instanceof FTPError && error.code < FTP_LASTING_FAILURE) return { code: 'unreachable', detail };
   if (error instanceof FTPError)
     return { code: error.code === FTP_NOT_LOGGED_IN ? 'login_refused' : 'refused', detail };

@@ -14,3 +14,11 @@ export async function insertAll({ db }, table, records, { fields = Object.keys(r
     select ${list} from json_populate_recordset(null::${raw(table)}, ${JSON.stringify(rows)})
     ${when(skipRepeats, sql`on conflict do nothing`)}`);
 }
+
+export function* inBatches(list, size) {
+  for (let start = 0; start < list.length; start += size) yield list.slice(start, start + size);
+}
+
+/** The records as the agency's own, made now. */
+export const stamped = ({ agency, now }, records) =>
+  records.map((record) => ({ agencyId: agency.id, createdAt: now, ...record }));

@@ -2,7 +2,7 @@ import { addDays, instantAt, later } from '@linteau/core/dates.js';
 import { inAgency } from './context.js';
 import { sql } from './sql.js';
 
-const MORNING = '08:00';
+export const MORNING = '08:00';
 const RETRY_MINUTES = 10;
 
 function nextMorning({ now, today, agency }) {

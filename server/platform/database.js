@@ -1,5 +1,6 @@
 import { userInfo } from 'node:os';
 import pg from 'pg';
+import { fieldOf } from './sql.js';
 
 const MAX_PREPARED = 600;
 const { builtins } = pg.types;
@@ -21,11 +22,7 @@ pg.defaults.user ??= userInfo().username;
 
 const fieldNames = new Map();
 function fieldNameOf({ name }) {
-  if (!fieldNames.has(name))
-    fieldNames.set(
-      name,
-      name.replace(/_(.)/g, (_, letter) => letter.toUpperCase()),
-    );
+  if (!fieldNames.has(name)) fieldNames.set(name, fieldOf(name));
   return fieldNames.get(name);
 }
 

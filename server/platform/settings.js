@@ -1,5 +1,6 @@
 import { resolve } from 'node:path';
 import { z } from 'zod';
+import { fieldOf } from './sql.js';
 
 const count = (min, max) => z.coerce.number().int().min(min).max(max);
 const commaList = z.string().transform((text) =>
@@ -56,7 +57,7 @@ export function readSettings(env) {
   for (const [name, [schema, expected]] of Object.entries(SETTINGS)) {
     const result = schema.safeParse(env[name] || undefined);
     if (!result.success) faults.push(`${name} is ${env[name] ? 'not valid' : 'missing'}: set it to ${expected}.`);
-    settings[name.toLowerCase().replace(/_(.)/g, (_, letter) => letter.toUpperCase())] = result.data;
+    settings[fieldOf(name.toLowerCase())] = result.data;
   }
   if (faults.length > 0) throw new SetupError(faults.join('\n'));
   return settings;

@@ -8,6 +8,8 @@ const MAX_SEARCH_WORDS = 8;
 
 // Names come from our schemas and code, never from a request: schemas drop unknown keys.
 export const columnOf = (field) => field.replace(/[A-Z]/g, (letter) => `_${letter.toLowerCase()}`);
+export const fieldOf = (column) => column.replace(/_(.)/g, (_, letter) => letter.toUpperCase());
+
 const given = (values) => Object.entries(values).filter(([, value]) => value !== undefined);
 const equalities = (values, prefix = '') =>
   given(values).map(([field, value]) => sql`${raw(prefix + columnOf(field))} = ${value}`);

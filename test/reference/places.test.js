@@ -10,8 +10,8 @@ import { locate } from '../../server/features/places/geocoder.js';
 import { loadAddresses } from '../../server/features/places/importAddresses.js';
 import { bytesOfFile, cellReader, readPoint } from '../../server/features/places/publicFiles.js';
 import { agencyContext } from '../../server/platform/context.js';
+import { readTable } from '../../server/platform/spreadsheets.js';
 import { sql } from '../../server/platform/sql.js';
-import { readTable } from '../../server/platform/tables.js';
 import { openTestWorld } from '../support/world.js';
 
 const AT_ONCE = 4;

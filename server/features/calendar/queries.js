@@ -4,7 +4,7 @@ import { addDays, later, startOfDay } from '@linteau/core/dates.js';
 import { found } from '@linteau/core/refusal.js';
 import { readPage } from '../../platform/paging.js';
 import { assignmentsOf, empty, filtersOf, sql, valuesOf, when } from '../../platform/sql.js';
-import { columnsWithLinks } from '../tasks/links.js';
+import { columnsWithLinks } from '../portfolio/linkedRecords.js';
 
 const SHOWN_TODAY = 100;
 

@@ -1,3 +1,4 @@
+import { TASK_HOUR } from '@linteau/core/agenda/tasks.js';
 import { instantAt } from '@linteau/core/dates.js';
 import { say } from '@linteau/core/language.js';
 import { closeTask, ensureTask } from '../tasks/automatic.js';
@@ -17,7 +18,7 @@ export async function followDates(ctx, deal, changes, { reference }) {
       await closeTask(ctx, sourceRef, deal.state === 'completed' ? 'done' : 'cancelled');
     else if (changes[step]) {
       const { ownerMemberId: assigneeId, contactId, propertyId } = deal;
-      const dueAt = instantAt(deal[step], '09:00', ctx.agency.timeZone);
+      const dueAt = instantAt(deal[step], TASK_HOUR, ctx.agency.timeZone);
       await ensureTask(
         ctx,
         { sourceRef, title: say(title, ctx.agency.language, { reference }), dueAt, assigneeId, contactId, propertyId },

@@ -1,4 +1,4 @@
-import { addDays, startOfDay } from '@linteau/core/dates.js';
+import { spanOf } from '@linteau/core/agenda/periods.js';
 import { STAGES } from '@linteau/core/deals/funnel.js';
 import { raw, sql } from '../../platform/sql.js';
 import { readFees } from './fees.js';
@@ -18,7 +18,7 @@ export const restage = ({ db, agency }, { contactId }) =>
 export async function readSales(ctx) {
   const { db, agency } = ctx;
   const { from, to } = ctx.query;
-  const [start, end] = [from, addDays(to, 1)].map((day) => startOfDay(day, agency.timeZone));
+  const { start, end } = spanOf({ from, to }, agency.timeZone);
   const [fees, enquiries] = await Promise.all([
     readFees(ctx, { from, to, start, end }),
     // A mail that nobody has sorted may be anything, and is no lead until someone takes it up.

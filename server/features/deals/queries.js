@@ -3,8 +3,8 @@ import { offerAnswer, offerState } from '@linteau/core/deals/offers.js';
 import { found } from '@linteau/core/refusal.js';
 import { readPage } from '../../platform/paging.js';
 import { filtersOf, raw, sql, when } from '../../platform/sql.js';
+import { columnsWithLinks } from '../portfolio/linkedRecords.js';
 import { getProperty } from '../portfolio/properties/queries.js';
-import { columnsWithLinks } from '../tasks/links.js';
 
 const OWNER = sql`(select owner_member_id from properties where id = r.property_id)`;
 

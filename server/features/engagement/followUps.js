@@ -1,13 +1,14 @@
 import { addDays } from '@linteau/core/dates.js';
 import { BREATHING_DAYS, followUpRoute, silenceCutoffs } from '@linteau/core/followUps.js';
 import { say } from '@linteau/core/language.js';
+import { inBatches } from '../../platform/bulk.js';
 import { recordEvents } from '../../platform/events.js';
 import { sql } from '../../platform/sql.js';
 import { isUnreleased } from '../contacts/importHold.js';
-import { RECIPIENT_COLUMNS } from '../messages/byHand.js';
 import { findChannel } from '../messages/channels/store.js';
 import { draftMessages, isBlocked, storeDrafts } from '../messages/drafting.js';
 import { wordReason } from '../messages/queries.js';
+import { RECIPIENT_COLUMNS } from '../messages/recipients.js';
 import { closeTask, ensureTask } from '../tasks/automatic.js';
 
 const BATCH = 2000;
@@ -71,7 +72,7 @@ export async function followUpSilentBuyers(ctx) {
   );
   await recordEvents(ctx, 'contact.silent', flagged);
   const due = (await takeDueBuyers(ctx, cutoffs)).map(({ contactId }) => contactId);
-  for (let start = 0; start < due.length; start += BATCH) await writeTo(ctx, due.slice(start, start + BATCH));
+  for (const batch of inBatches(due, BATCH)) await writeTo(ctx, batch);
 }
 
 export const closeFollowUpTask = (ctx, { contactId }) => closeTask(ctx, taskRefOf(contactId), 'done');

@@ -15,6 +15,13 @@ const MAILBOX = ['imapHost', 'login', 'folder'];
 const findInbox = ({ db, agency }) => db.one(sql`select * from inboxes where agency_id = ${agency.id}`);
 const keeps = (fields, stored, settings) => fields.every((field) => stored?.settings[field] === settings[field]);
 
+/** The setting at fault when a mailbox cannot be read. Only the log gets the cause, which the mail server words. */
+function problemOf({ log }, error) {
+  if (!error.problem) throw error;
+  log.warn({ err: error.cause }, 'mailbox not read');
+  return error.problem;
+}
+
 export async function readInbox(ctx) {
   const { settings = null, readAt = null, problem = null } = (await findInbox(ctx)) ?? {};
   const siteUrl = `${ctx.settings.publicUrl}/feeds/${(await getAgency(ctx)).websiteFeedToken}/enquiries`;
@@ -30,7 +37,7 @@ export async function tryInbox(ctx) {
   const password = typed ?? ctx.secrets.unseal(stored.sealedPassword);
   const end = await ctx.gateways.inbox
     .findEnd({ ...settings, password })
-    .catch(({ problem }) => Promise.reject(invalid(problem)));
+    .catch((error) => Promise.reject(invalid(problemOf(ctx, error))));
   // Reading starts with the next mail: what is there already has been dealt with some other way.
   return {
     settings,
@@ -61,7 +68,7 @@ async function readNewMail(services, { id, agencyId, settings, sealedPassword, p
     );
   const visit = await gateways.inbox
     .readAfter({ ...settings, password: secrets.unseal(sealedPassword) }, position)
-    .catch(({ problem }) => ({ problem }));
+    .catch((error) => ({ problem: problemOf(services, error) }));
   // Providers lock an account on which a wrong password is tried every minute.
   if (visit.problem)
     return settle(

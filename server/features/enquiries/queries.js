@@ -3,7 +3,7 @@ import { enquiryAnswer } from '@linteau/core/enquiries/enquiries.js';
 import { found } from '@linteau/core/refusal.js';
 import { readPage } from '../../platform/paging.js';
 import { countUpTo100, filtersOf, sql, when } from '../../platform/sql.js';
-import { columnsWithLinks } from '../tasks/links.js';
+import { columnsWithLinks } from '../portfolio/linkedRecords.js';
 
 const COLUMNS = columnsWithLinks(enquiryAnswer, 'e');
 const SHOWN_TODAY = 5;

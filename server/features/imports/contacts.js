@@ -1,26 +1,22 @@
 import { randomUUID } from 'node:crypto';
-import { isDeepStrictEqual } from 'node:util';
 import { callConsentCutoff, CONSENTS, withConsentProofs } from '@linteau/core/consent.js';
 import { contactAnswer, isBuyer, newContact } from '@linteau/core/contacts.js';
-import { criteriaInput, SEARCH_LIMITS } from '@linteau/core/criteria.js';
 import { silenceCutoffs } from '@linteau/core/followUps.js';
 import { contactSearchText } from '@linteau/core/search.js';
 import { fold } from '@linteau/core/text.js';
 import { insertAll } from '../../platform/bulk.js';
 import { recordEvents } from '../../platform/events.js';
 import { columnsOf, raw, sql } from '../../platform/sql.js';
-import { placeColumns } from '../contacts/criteria.js';
 import { personalFingerprints } from '../contacts/fingerprints.js';
 import { getContact } from '../contacts/queries.js';
 import { changeContact } from '../contacts/service.js';
 import { addObjections, areListed } from '../prospecting/objections.js';
 import { absorb, MOST_COMPARED } from './directory.js';
-import { matchQuietly } from './holds.js';
+import { writeSearches } from './searches.js';
 
 const COLUMNS = columnsOf(contactAnswer, 'c');
 const STORED_FIELDS = [...Object.keys(contactAnswer.shape), 'sortName', 'searchText', 'importId'];
 const ABSORBED_FIELDS = ['kind', 'email', 'phone', 'fax', 'postalAddress', 'notes', ...CONSENTS];
-const SEARCH = criteriaInput.omit({ id: true });
 
 async function storedLookalikes({ db, agency }, people) {
   const sharing = (column, values, limit) =>
@@ -169,39 +165,6 @@ export async function writePeople(ctx, job, rows) {
     await ctx.db
       .run(sql`update contacts c set import_id = ${job.id} where agency_id = ${ctx.agency.id} and id = any (${changed})
       and not exists (select from imports where id = c.import_id and released_at is null)`);
-}
-
-const isSameSearch = (left, right) =>
-  Object.keys(SEARCH.shape).every((field) => isDeepStrictEqual(left[field], right[field]));
-
-async function writeSearches(ctx, rows) {
-  const held = new Map(rows.map(({ person }) => [person.id, []]));
-  const storedIds = rows.filter(({ person }) => person.stored).map(({ person }) => person.id);
-  for (const search of await ctx.db.all(
-    sql`select contact_id, ${columnsOf(SEARCH, 's')} from criteria s where contact_id = any (${storedIds})`,
-    { replan: true },
-  ))
-    held.get(search.contactId).push(search);
-
-  const added = [];
-  for (const row of rows) {
-    const own = held.get(row.person.id);
-    for (const search of row.searches) {
-      if (own.some((other) => isSameSearch(search, other))) continue;
-      if (own.length >= SEARCH_LIMITS.perContact) {
-        row.remarks = { ...row.remarks, otherSearches: ['too_many', { max: SEARCH_LIMITS.perContact }] };
-        continue;
-      }
-      own.push(search);
-      added.push({ agencyId: ctx.agency.id, ...placeColumns(search), ...search, contactId: row.person.id });
-    }
-  }
-  await insertAll(ctx, 'criteria', added);
-  await matchQuietly(
-    ctx,
-    'contact',
-    added.map(({ contactId }) => contactId),
-  );
 }
 
 export const contactImporter = {

@@ -1,31 +1,5 @@
+import { isManager } from '@linteau/core/permissions.js';
 import { sql } from '../../platform/sql.js';
-import { reconcileMatches } from '../matching/scoring.js';
-
-const SIDES = {
-  contact: { scored: sql`s.contact_id`, stored: sql`m.contact_id` },
-  property: { scored: sql`p.id`, stored: sql`m.property_id` },
-};
-
-/** Matches these contacts or properties, and marks what it finds as past, so that it is never mailed. */
-export async function matchQuietly(ctx, side, ids) {
-  if (ids.length === 0) return;
-  const { scored, stored } = SIDES[side];
-  const among = sql`and ${stored} = any (${ids})`;
-  await reconcileMatches(
-    ctx,
-    {},
-    {
-      table: sql`matches`,
-      stock: sql`properties`,
-      admits: sql`p.agency_id = ${ctx.agency.id} and ${scored} = any (${ids})`,
-      among,
-    },
-  );
-  await ctx.db.run(
-    sql`update matches m set imported = true where agency_id = ${ctx.agency.id} and created_at = ${ctx.now} ${among}`,
-    { replan: true },
-  );
-}
 
 /** Holds what Linteau would send by itself to, or about, a record of an import that is not released. */
 export const releaseCheck = {
@@ -49,7 +23,7 @@ export const releaseCheck = {
 
 export async function oldestUnreleased({ db, agency, member }) {
   const waiting =
-    member.role === 'manager' &&
+    isManager(member) &&
     (await db.one(sql`select id from imports where agency_id = ${agency.id}
       and released_at is null and state in ('done', 'failed') and imported + merged > 0 order by created_at limit 1`));
   return { unreleasedImportId: waiting?.id };

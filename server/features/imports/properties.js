@@ -9,8 +9,8 @@ import { nudge } from '../../platform/queues.js';
 import { sql } from '../../platform/sql.js';
 import { locate } from '../places/geocoder.js';
 import { identifyPeople, writePeople } from './contacts.js';
-import { matchQuietly } from './holds.js';
 import { photoQueue } from './photos.js';
+import { matchQuietly } from './quietMatches.js';
 
 const placeKey = ({ address, type, transaction }) => [fold(address), type, transaction].join();
 const referenceKey = (property, reference) => `${placeKey(property)} #${reference}`;

@@ -4,7 +4,7 @@ import { found, invalid, Refusal } from '@linteau/core/refusal.js';
 import { nudge } from '../../platform/queues.js';
 import { sql, valuesOf } from '../../platform/sql.js';
 import { releaseHeld } from '../messages/stops.js';
-import { reviewStock } from '../publishing/engine.js';
+import { reviewStock } from '../publishing/reviews.js';
 import { refreshShare } from '../sharing/shares.js';
 import { releaseCheck } from './holds.js';
 import { describeImport, findImport, writeImport } from './queries.js';

@@ -1,9 +1,7 @@
-import { contactAnswer } from '@linteau/core/contacts.js';
 import { canCancel, canRetry } from '@linteau/core/messages.js';
 import { allBlocked, templateOfSend } from '@linteau/core/messaging/drafts.js';
 import { propertyValues } from '@linteau/core/messaging/placeholders.js';
 import { found, invalid, Refusal } from '@linteau/core/refusal.js';
-import { columnsOf, sql } from '../../platform/sql.js';
 import { readListings } from '../portfolio/listings.js';
 import { findProperty } from '../portfolio/properties/queries.js';
 import { nextTextingTime } from './carriers.js';
@@ -11,19 +9,11 @@ import { findChannel } from './channels/store.js';
 import { describeBlocked, draftMessages, isBlocked, queueMessages } from './drafting.js';
 import { getMessage, lockMessage, partsOf, readMessages, wordReason, writeMessage } from './queries.js';
 import { readQuota } from './quota.js';
+import { findRecipients } from './recipients.js';
 import { stoppedBy, wakeDelivery } from './stops.js';
 import { findTemplate } from './templates.js';
 
-/** What drafting needs of a contact, aliased `c`. */
-export const RECIPIENT_COLUMNS = columnsOf(contactAnswer, 'c', {
-  except: ['notes', 'consentProofs', 'createdAt', 'updatedAt'],
-});
-
-export const findRecipients = ({ db, agency }, ids) =>
-  db.all(sql`select ${RECIPIENT_COLUMNS} from unnest(${ids}::uuid[]) with ordinality wanted (id, rank)
-    join contacts c on c.id = wanted.id and c.agency_id = ${agency.id} and c.retired_at is null order by wanted.rank`);
-
-async function valuesOf(ctx, propertyId) {
+async function placeholderValuesOf(ctx, propertyId) {
   if (!propertyId) return {};
   const property = await findProperty(ctx, propertyId);
   if (!property) throw invalid({ propertyId: 'unknown_record' });
@@ -37,7 +27,7 @@ async function requestsOf(ctx, send) {
   const contacts = await findRecipients(ctx, ids);
   if (contacts.length < ids.length) throw invalid({ contactIds: 'unknown_record' });
   const template = templateOfSend(send, templateId && (await findTemplate(ctx, templateId)));
-  const values = await valuesOf(ctx, propertyId);
+  const values = await placeholderValuesOf(ctx, propertyId);
   return [...contacts, ...addressees].map((contact) => ({ contact, channel, template, propertyId, values }));
 }
 

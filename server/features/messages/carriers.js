@@ -4,45 +4,17 @@ import { messageMail } from '@linteau/core/documents/messageMail.js';
 import { nextOpening } from '@linteau/core/hours.js';
 import { LAW } from '@linteau/core/law.js';
 import { faxNumber } from '@linteau/core/messaging/channelSettings.js';
-import { readPhoto } from '../portfolio/photos/service.js';
 import { inboundUrlOf, openChannel } from './channels/store.js';
+import { dataAddressOf, inlineAddressOf, inlinePhoto } from './embeddedPhotos.js';
 import { spendQuota } from './quota.js';
 import { TO_POST } from './stops.js';
 import { unsubscribeUrlOf } from './unsubscribe.js';
 
-const MAX_DETAIL = 200;
-
 export const nextTextingTime = ({ now, agency }) => nextOpening(LAW.texting.window, now, agency.timeZone);
-
-/** A photo's address inside an e-mail. Media needs a sign-in, so photos travel as attachments. */
-export const inlineAddressOf = (key) => key && `cid:${key}@linteau`;
-
-const inlinePhoto = async (ctx, key) => ({
-  cid: `${key}@linteau`,
-  filename: 'photo.jpg',
-  content: await readPhoto(ctx, key, 'thumb'),
-});
-
-export const dataAddressOf = async (ctx, key) =>
-  key && `data:image/jpeg;base64,${(await readPhoto(ctx, key, 'thumb')).toString('base64')}`;
 
 export async function renderLetter(ctx, parcel) {
   const logo = await dataAddressOf(ctx, parcel.agency.logoKey);
   return ctx.gateways.pdf.render(letterPdf(letterOf(parcel), logo));
-}
-
-/** What a gateway's failure means for its message. */
-export function stopOfFailure({ code, response }) {
-  if (code === 'private_host') return { reason: 'privateHost' };
-  if (!response) return { reason: 'unreachable', detail: code ?? 'EUNKNOWN' };
-  return {
-    reason: 'refused',
-    detail: response
-      .replace(/[\s\p{Cc}]+/gu, ' ')
-      .trim()
-      .slice(0, MAX_DETAIL)
-      .toWellFormed(),
-  };
 }
 
 async function byMail(ctx, write) {

@@ -3,10 +3,10 @@ import { MAX_ATTEMPTS, retryDelay } from '@linteau/core/messages.js';
 import { inAgency } from '../../platform/context.js';
 import { retryingDeadlocks } from '../../platform/deadlocks.js';
 import { leaseInTurns } from '../../platform/turns.js';
-import { CARRIERS, stopOfFailure } from './carriers.js';
+import { CARRIERS } from './carriers.js';
 import { makeLastChecks, markSent, stopMessage } from './lastChecks.js';
 import { lockMessage, writeMessage } from './queries.js';
-import { DELIVERY_QUEUE, wakeDelivery } from './stops.js';
+import { DELIVERY_QUEUE, stopOfFailure, wakeDelivery } from './stops.js';
 
 const INTERRUPTED = { reason: 'interrupted' };
 

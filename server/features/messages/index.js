@@ -1,8 +1,8 @@
+import { approveFirstAgency, approvalCommands } from './approval.js';
 import { channelRoutes } from './channels/routes.js';
 import { openChannel } from './channels/store.js';
 import { deliveryQueue } from './delivery.js';
 import { letterRoutes, lettersToday } from './letters.js';
-import { approveFirstAgency, quotaCommands } from './quota.js';
 import { messageRoutes } from './routes.js';
 import { smsInboundRoutes } from './smsInbound.js';
 import { addBuiltInTemplates, templateRoutes } from './templates.js';
@@ -20,6 +20,6 @@ export default {
   queues: [deliveryQueue],
   today: [lettersToday],
   newAgency: [addBuiltInTemplates, approveFirstAgency],
-  commands: quotaCommands,
+  commands: approvalCommands,
   smsGateway: [(ctx) => openChannel(ctx, 'sms')],
 };

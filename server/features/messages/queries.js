@@ -3,6 +3,7 @@ import { messageAnswer } from '@linteau/core/messages.js';
 import { reasonText } from '@linteau/core/messaging/reasons.js';
 import { smsParts } from '@linteau/core/messaging/sms.js';
 import { found } from '@linteau/core/refusal.js';
+import { insertAll, stamped } from '../../platform/bulk.js';
 import { readPage } from '../../platform/paging.js';
 import { assignmentsOf, columnsOf, filtersOf, sql, when } from '../../platform/sql.js';
 
@@ -57,13 +58,28 @@ export const lockMessage = ({ db, agency }, id) =>
 export const writeMessage = ({ db, agency }, id, changes) =>
   db.run(sql`update messages set ${assignmentsOf(changes)} where agency_id = ${agency.id} and id = ${id}`);
 
-/** Adds messages in one statement. One whose `sourceRef` was used before is left out. */
-export const insertMessages = ({ db, agency, now }, messages) =>
-  db.run(sql`
-    insert into messages (agency_id, created_at, id, contact_id, addressee_name, property_id, member_id, template_id, source_ref,
-      channel, purpose, status, hold_reason, error, error_detail, address, subject, body, due_at)
-    select ${agency.id}, ${now}, * from json_to_recordset(${JSON.stringify(messages)}) as given (
-      id uuid, "contactId" uuid, "addresseeName" text, "propertyId" uuid, "memberId" uuid, "templateId" uuid, "sourceRef" text,
-      channel text, purpose text, status text, "holdReason" text, error text, "errorDetail" text, address text, subject text, body text,
-      "dueAt" timestamptz)
-    on conflict do nothing`);
+const INSERTED = [
+  'id',
+  'agencyId',
+  'contactId',
+  'addresseeName',
+  'propertyId',
+  'memberId',
+  'templateId',
+  'sourceRef',
+  'channel',
+  'purpose',
+  'status',
+  'holdReason',
+  'error',
+  'errorDetail',
+  'address',
+  'subject',
+  'body',
+  'dueAt',
+  'createdAt',
+];
+
+/** A message whose `sourceRef` was used before is left out. */
+export const insertMessages = (ctx, messages) =>
+  insertAll(ctx, 'messages', stamped(ctx, messages), { fields: INSERTED, skipRepeats: true });

@@ -1,4 +1,5 @@
 import { later } from '@linteau/core/dates.js';
+import { asDetail } from '../../platform/failures.js';
 import { nudge } from '../../platform/queues.js';
 import { sql } from '../../platform/sql.js';
 
@@ -35,4 +36,11 @@ export async function releaseHeld(ctx, reason) {
     sql`update messages set due_at = ${now} where agency_id = ${agency.id} and hold_reason = ${reason} and due_at > ${later(now, 1, 'minute')}`,
   );
   if (released > 0) await wakeDelivery(ctx);
+}
+
+/** What a gateway's failure means for its message. */
+export function stopOfFailure({ code, response }) {
+  if (code === 'private_host') return { reason: 'privateHost' };
+  if (!response) return { reason: 'unreachable', detail: code ?? 'EUNKNOWN' };
+  return { reason: 'refused', detail: asDetail(response) };
 }

@@ -10,6 +10,7 @@ import {
   templateQuery,
 } from '@linteau/core/messaging/templates.js';
 import { found, Refusal } from '@linteau/core/refusal.js';
+import { insertAll, stamped } from '../../platform/bulk.js';
 import { readPage } from '../../platform/paging.js';
 import { assignmentsOf, columnsOf, filtersOf, sql, valuesOf, when } from '../../platform/sql.js';
 
@@ -20,10 +21,10 @@ export const findTemplate = ({ db, agency }, templateId, { lock = false } = {}) 
     sql`select ${COLUMNS} from templates t where agency_id = ${agency.id} and id = ${templateId} ${when(lock, sql`for no key update`)}`,
   );
 
-export const addBuiltInTemplates = ({ db, agency, now }) =>
-  db.run(sql`insert into templates (agency_id, created_at, built_in, channel, language, name, subject, body)
-    select ${agency.id}, ${now}, * from json_to_recordset(${JSON.stringify(BUILT_IN_TEMPLATES)})
-      as given ("builtIn" text, channel text, language text, name text, subject text, body text)`);
+export const addBuiltInTemplates = (ctx) =>
+  insertAll(ctx, 'templates', stamped(ctx, BUILT_IN_TEMPLATES), {
+    fields: Object.keys(templateAnswer.omit({ id: true }).shape),
+  });
 
 /** Gives a function from `{builtIn, channel}` to the agency's wording of it, or to ours if the agency has none. */
 export async function builtInPicker({ db, agency: { id: agencyId, language } }) {

@@ -2,7 +2,7 @@ import { say } from '@linteau/core/language.js';
 import { sql } from '../../platform/sql.js';
 import { findContact } from '../contacts/queries.js';
 import { setConsents } from '../contacts/service.js';
-import { signedPage } from './links.js';
+import { signedPage } from './signedPages.js';
 
 const TEXTS = {
   ask: ['Stop our e-mails?', 'Vous désinscrire ?'],

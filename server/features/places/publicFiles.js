@@ -6,8 +6,8 @@ import { formatNumber } from '@linteau/core/language.js';
 import { readNumber } from '@linteau/core/typed.js';
 import { gunzipped } from '../../platform/gunzipped.js';
 import { SetupError } from '../../platform/settings.js';
+import { columnKey, readTable, TableError } from '../../platform/spreadsheets.js';
 import { raw, sql } from '../../platform/sql.js';
-import { columnKey, readTable, TableError } from '../../platform/tables.js';
 
 const GZIP_MARK = 0x1f8b;
 const CHUNK_BYTES = 64 * 1024;

@@ -9,7 +9,7 @@ import { mandateAnswer } from '@linteau/core/mandates.js';
 import { propertyAnswer } from '@linteau/core/properties/schemas.js';
 import { columnsOf, objectOf, sql } from '../../platform/sql.js';
 import { memberOrManagerRow } from '../accounts/members.js';
-import { isActiveOn } from './mandates/queries.js';
+import { activeMandateOf } from './mandates/queries.js';
 
 /** The events after which a property's public view may differ. */
 export const LISTING_EVENTS = [
@@ -39,8 +39,7 @@ export async function readListings(ctx, ids) {
   const agency = await readPublicAgency(ctx);
   const rows = await ctx.db.all(sql`
     select ${PROPERTY}, (select ${AGENT} from ${memberOrManagerRow(ctx, sql`p.owner_member_id`)}) as agent,
-      (select ${MANDATE} from mandates m where m.property_id = p.id and ${isActiveOn(ctx.today)}
-        order by m.number desc nulls last limit 1) as mandate
+      (select ${MANDATE} from ${activeMandateOf(ctx, sql`p.id`)}) as mandate
     from unnest(${ids}::uuid[]) with ordinality wanted (id, rank)
     join properties p on p.agency_id = ${ctx.agency.id} and p.id = wanted.id
     order by wanted.rank`);

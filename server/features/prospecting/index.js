@@ -3,7 +3,8 @@ import { adRoutes } from './ads/routes.js';
 import { handOverAds } from './ads/service.js';
 import { feedQueue } from './feeds/pulling.js';
 import { feedRoutes } from './feeds/routes.js';
-import { objectionCheck, objectionRoutes } from './objections.js';
+import { objectionRoutes } from './objectionRoutes.js';
+import { objectionCheck } from './objections.js';
 
 export default {
   routes: [...adRoutes, ...feedRoutes, ...objectionRoutes],

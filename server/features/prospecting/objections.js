@@ -1,8 +1,6 @@
-import { z } from 'zod';
-import { id, pageOf } from '@linteau/core/fields.js';
 import { formatPhone } from '@linteau/core/format.js';
-import { objectionAnswer, objectionInput, objectionQuery } from '@linteau/core/prospecting/objections.js';
-import { found, invalid } from '@linteau/core/refusal.js';
+import { objectionAnswer } from '@linteau/core/prospecting/objections.js';
+import { found } from '@linteau/core/refusal.js';
 import { readPhone } from '@linteau/core/typed.js';
 import { recordEvents } from '../../platform/events.js';
 import { readPage } from '../../platform/paging.js';
@@ -52,7 +50,7 @@ export async function addObjections(ctx, { phone, fax, email, postalAddress }, {
   return entries;
 }
 
-async function removeObjection(ctx, objectionId) {
+export async function removeObjection(ctx, objectionId) {
   const { db, agency } = ctx;
   const removed = found(
     await db.one(sql`delete from objections where agency_id = ${agency.id} and id = ${objectionId} returning id`),
@@ -72,7 +70,7 @@ async function removeObjection(ctx, objectionId) {
   return removed;
 }
 
-async function listObjections(ctx) {
+export async function listObjections(ctx) {
   const { q, contactId } = ctx.query;
   const typed = q && { phone: readPhone(q), email: q.toLowerCase(), postalAddress: q };
   const person = contactId ? ((await findContact(ctx, contactId)) ?? {}) : typed;
@@ -99,35 +97,3 @@ export const objectionCheck = {
     return messages.map(({ contactId }, index) => ids.includes(contactId) || Boolean(listed[index]));
   },
 };
-
-export const objectionRoutes = [
-  {
-    method: 'GET',
-    url: '/objections',
-    summary: 'The do-not-contact list, latest first',
-    query: objectionQuery,
-    answer: pageOf(objectionAnswer),
-    handler: listObjections,
-  },
-  {
-    method: 'POST',
-    url: '/objections',
-    summary: 'Puts a phone number, an e-mail or an address on the do-not-contact list',
-    status: 201,
-    body: objectionInput,
-    answer: z.object({ items: z.array(objectionAnswer) }),
-    async handler(ctx) {
-      const { postalAddress } = ctx.body;
-      if (postalAddress && !identifyAddress(postalAddress)) throw invalid({ postalAddress: 'needs_street_and_town' });
-      return { items: await addObjections(ctx, ctx.body) };
-    },
-  },
-  {
-    method: 'DELETE',
-    url: '/objections/:id',
-    summary: 'Takes an entry off the do-not-contact list',
-    access: 'manager',
-    answer: z.object({ id }),
-    handler: (ctx) => removeObjection(ctx, ctx.params.id),
-  },
-];

@@ -9,25 +9,12 @@ import {
   portalAccountInput,
   siteListAnswer,
 } from '@linteau/core/listing/schemas.js';
-import {
-  createAccount,
-  listAccounts,
-  listSites,
-  readAccount,
-  recordTry,
-  removeAccount,
-  retryAccount,
-  tryAccount,
-  updateAccount,
-} from './accounts.js';
+import { createAccount, listAccounts, readAccount, removeAccount, retryAccount, updateAccount } from './accounts.js';
 import { refusePrivateAddress } from './addresses.js';
+import { CALLS_OUT } from './callsOut.js';
 import { CATALOGUE } from './catalogue.js';
-import { servePortalFeed } from './feeds.js';
-
-export const feedToken = z.string().regex(/^[\w-]{20,100}$/);
-
-/** For every button that makes the server call out at once. */
-export const CALLS_OUT = { name: 'publishing call', by: ({ agency }) => agency.id, max: 200, minutes: 10 };
+import { listSites, recordTry, tryAccount } from './connectionTests.js';
+import { feedToken, servePortalFeed } from './feeds.js';
 
 const guarded = {
   access: 'manager',

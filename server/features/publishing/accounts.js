@@ -1,5 +1,4 @@
 import { changedFields } from '@linteau/core/edits.js';
-import { describeTransferFailure } from '@linteau/core/listing/delivery.js';
 import { found, invalid, Refusal } from '@linteau/core/refusal.js';
 import { recordEvent } from '../../platform/events.js';
 import { readPage } from '../../platform/paging.js';
@@ -7,14 +6,13 @@ import { randomToken } from '../../platform/secrets.js';
 import { assignmentsOf, sql, valuesOf } from '../../platform/sql.js';
 import { checkAccount } from './accountChecks.js';
 import { splitLogin } from './addresses.js';
-import { openApi, outcomeOfError } from './apis/index.js';
+import { outcomeOf } from './callsOut.js';
 import { portalOf } from './catalogue.js';
 import { publishStock, takePublishingTurn } from './engine.js';
 import { formatOf } from './formats/index.js';
 import { unsentOf } from './leases.js';
 import { scheduleUploads } from './schedule.js';
 import { fileNameOf, senderIdFor, settingsOf } from './settings.js';
-import { reachPortal } from './uploads.js';
 
 const COLUMNS = sql`a.*, exists (select from publications where ${unsentOf(sql`a.id`)}) as behind`;
 const SENT_SETTINGS = ['url', 'username', 'fileName', 'accountId', 'options', 'sites'];
@@ -27,11 +25,6 @@ const asRow = ({ sites, ...fields }) => ({ ...fields, sites: sites && JSON.strin
 
 const writeAccount = ({ db }, id, changes) =>
   db.run(sql`update portal_accounts set ${assignmentsOf(asRow(changes))} where id = ${id}`);
-
-export const outcomeOf = (failure, language) => ({
-  error: describeTransferFailure(failure, language),
-  errorCode: failure?.code ?? null,
-});
 
 function present({ settings, language }, account) {
   const { id, portal, name, format, accountId, url, username, fileName, hostKey, paused, confirmed } = account;
@@ -164,35 +157,4 @@ export async function removeAccount(ctx, id) {
   if (url && shown > 0 && !(paused && error)) throw new Refusal('portal_still_shows_ads');
   await ctx.db.run(sql`delete from portal_accounts where id = ${id}`);
   await recordEvent(ctx, 'portalAccount.removed', { subjectId: id, data: { name } });
-}
-
-const askApi = (ctx, account, question) =>
-  question(openApi(ctx, account)).then(
-    (answer) => ({ answer }),
-    (error) => outcomeOfError(ctx, error),
-  );
-
-export async function listSites(ctx) {
-  const account = await getAccount(ctx, ctx.params.id);
-  const { api, sites } = formatOf(account);
-  if (!api || sites) return { items: sites ?? [] };
-  const { answer, failure } = await askApi(ctx, account, (gateway) => gateway.sites());
-  if (failure)
-    throw new Refusal('sites_unknown', { params: { reason: describeTransferFailure(failure, ctx.language) } });
-  return { items: answer };
-}
-
-export async function tryAccount(ctx) {
-  const account = await getAccount(ctx, ctx.params.id);
-  if (!account.url) throw new Refusal('nothing_to_test');
-  if (formatOf(account).api) return askApi(ctx, account, (api) => api.test());
-  return { url: account.url, ...(await reachPortal(ctx, account)) };
-}
-
-export async function recordTry({ db, params, language, prepared: { url, failure, hostKey } }) {
-  if (hostKey)
-    await db.run(
-      sql`update portal_accounts set host_key = ${hostKey} where id = ${params.id} and url = ${url} and host_key is null`,
-    );
-  return { ok: !failure, ...outcomeOf(failure, language) };
 }

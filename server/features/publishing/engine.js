@@ -1,8 +1,7 @@
-import { later } from '@linteau/core/dates.js';
 import { ADVERTISED_STATUSES } from '@linteau/core/listing/ads.js';
 import { PRINT, WEBSITE } from '@linteau/core/listing/schemas.js';
-import { inAgency, takeTurn } from '../../platform/context.js';
-import { nudge } from '../../platform/queues.js';
+import { inBatches } from '../../platform/bulk.js';
+import { takeTurn } from '../../platform/context.js';
 import { filtersOf, sql } from '../../platform/sql.js';
 import { faultsIn, formatOf } from './formats/index.js';
 import { watchLastAd } from './lastAd.js';
@@ -10,8 +9,7 @@ import { scheduleUploads } from './schedule.js';
 import { settingsOf } from './settings.js';
 import { reviseAds } from './versions.js';
 
-const BATCH = 100;
-const REVIEW_QUEUE = 'adReviews';
+export const ADS_A_BATCH = 100;
 const UNPUBLISHED = { enabled: true, versionId: null, shownVersionId: null, missing: [], lastPushAt: null };
 
 /** Every change of publications takes this turn and then reads afresh, so a late job cannot bring a sold property back. */
@@ -124,7 +122,7 @@ export async function publish(ctx, ids, { portalAccountId } = {}) {
   return verdicts;
 }
 
-const advertisedStock = ({ agency }) =>
+export const advertisedStock = ({ agency }) =>
   sql`properties where agency_id = ${agency.id} and status = any(${ADVERTISED_STATUSES})`;
 
 /** Publishes the whole stock, on one account if given, in this transaction: no portal gets a file with only part of it. */
@@ -133,44 +131,5 @@ export async function publishStock(ctx, portalAccountId) {
   const { ids } = await ctx.db.one(
     sql`select coalesce(json_agg(id order by created_at), '[]') as ids from ${advertisedStock(ctx)}`,
   );
-  for (let from = 0; from < ids.length; from += BATCH)
-    await publish(ctx, ids.slice(from, from + BATCH), { portalAccountId });
+  for (const batch of inBatches(ids, ADS_A_BATCH)) await publish(ctx, batch, { portalAccountId });
 }
-
-/** Has the whole stock looked at again, a batch at a time, so that single changes can pass between the batches. */
-export async function reviewStock(ctx) {
-  await takePublishingTurn(ctx);
-  const due = await ctx.db.run(sql`
-    insert into listings (agency_id, property_id, due_at) select agency_id, id, ${ctx.now} from ${advertisedStock(ctx)}
-    on conflict (property_id) do update set due_at = excluded.due_at`);
-  if (due > 0) await nudge(ctx.db, REVIEW_QUEUE);
-}
-
-async function reviewDue(ctx) {
-  await takePublishingTurn(ctx);
-  const due = await ctx.db.all(sql`
-    select property_id from listings where agency_id = ${ctx.agency.id} and due_at <= ${ctx.now} order by due_at limit ${BATCH}`);
-  await publish(
-    ctx,
-    due.map(({ propertyId }) => propertyId),
-  );
-}
-
-async function reviewNext(services) {
-  const first = await services.db.one(
-    sql`select agency_id from listings where due_at <= ${services.clock()} order by due_at limit 1`,
-  );
-  if (!first) return false;
-  await inAgency(services, first.agencyId, reviewDue).catch((err) => {
-    services.log.error({ err, agencyId: first.agencyId }, 'review of ads failed');
-    // To the back of the line, so that other agencies go on.
-    const now = services.clock();
-    return services.db.run(
-      sql`update listings set due_at = ${later(now, 1, 'minute')} where agency_id = ${first.agencyId} and due_at <= ${now}`,
-    );
-  });
-  return true;
-}
-
-/** Also takes an ad down at the midnight when its mandate ends, without waiting for the daily job. */
-export const reviewQueue = { name: REVIEW_QUEUE, lanes: 1, runNext: reviewNext };

@@ -1,7 +1,9 @@
 import { hash } from 'node:crypto';
 import { Readable } from 'node:stream';
+import { z } from 'zod';
 import { ADVERTISED_STATUSES, withLinks } from '@linteau/core/listing/ads.js';
 import { found } from '@linteau/core/refusal.js';
+import { inBatches } from '../../platform/bulk.js';
 import { RawAnswer } from '../../platform/http/answers.js';
 import { sql } from '../../platform/sql.js';
 import { mediaTypeOf, writeFile } from './formats/files.js';
@@ -30,10 +32,8 @@ export async function versionsFor(ctx, agencyId, targetKey) {
 }
 
 export async function* adBatches({ db, settings }, versionIds) {
-  for (let from = 0; from < versionIds.length; from += BATCH) {
-    const rows = await db.all(
-      sql`select content from listing_versions where id = any(${versionIds.slice(from, from + BATCH)}) order by id`,
-    );
+  for (const ids of inBatches(versionIds, BATCH)) {
+    const rows = await db.all(sql`select content from listing_versions where id = any(${ids}) order by id`);
     yield rows.map(({ content }) => withLinks(content, settings.publicUrl));
   }
 }
@@ -71,3 +71,5 @@ export async function servePortalFeed(ctx) {
     chunks: fileFor(ctx, account, versionIds, settings),
   });
 }
+
+export const feedToken = z.string().regex(/^[\w-]{20,100}$/);

@@ -13,7 +13,7 @@ import {
   versionQuery,
 } from '@linteau/core/listing/schemas.js';
 import { mediaKey } from '@linteau/core/photos.js';
-import { CALLS_OUT } from './accountRoutes.js';
+import { CALLS_OUT } from './callsOut.js';
 import { previewBatch, recordBatch, servePrintPhoto } from './print.js';
 import {
   listPublications,

@@ -5,13 +5,13 @@ import { readPage } from '../../platform/paging.js';
 import { sql } from '../../platform/sql.js';
 import { isUnreleased } from '../contacts/importHold.js';
 import { readListings } from '../portfolio/listings.js';
-import { isActiveOn } from '../portfolio/mandates/queries.js';
+import { activeMandateOf } from '../portfolio/mandates/queries.js';
 
 async function readStored({ db, agency, today }, ids) {
   const rows = await db.all(sql`
     select wanted.id, l.version_id, l.digest, l.dated_at, l.waived_class,
       (select ${isUnreleased('p')} from properties p where p.id = wanted.id) as unreleased,
-      (select end_date from mandates m where m.property_id = wanted.id and ${isActiveOn(today)} order by number desc nulls last limit 1)
+      (select end_date from ${activeMandateOf({ today }, sql`wanted.id`)})
     from unnest(${ids}::uuid[]) wanted (id) left join listings l on l.property_id = wanted.id and l.agency_id = ${agency.id}`);
   return new Map(rows.map((row) => [row.id, row]));
 }

@@ -1,8 +1,8 @@
 import { found, Refusal } from '@linteau/core/refusal.js';
 import { agencyContext } from '../../platform/context.js';
 import { assignmentsOf, filtersOf, sql, valuesOf } from '../../platform/sql.js';
+import { requireRoom } from './limits.js';
 import { announceAlliance } from './partners.js';
-import { requireRoom } from './room.js';
 
 const groupingsOf = ({ agency }) =>
   sql`groupings g where g.id in (select grouping_id from grouping_members where agency_id = ${agency.id})`;

@@ -4,8 +4,8 @@ import { requireUsableInvite, SHARING_CODE_DAYS } from '@linteau/core/sharing/al
 import { randomCode } from '../../platform/secrets.js';
 import { sql, valuesOf } from '../../platform/sql.js';
 import { joinGrouping, lockGrouping, requireRunner } from './groupings.js';
+import { requireRoom } from './limits.js';
 import { startPartnership } from './partners.js';
-import { requireRoom } from './room.js';
 import { listAllies } from './sources.js';
 
 const hashOf = ({ secrets }, code) => secrets.digest('sharing', code);

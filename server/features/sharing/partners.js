@@ -1,7 +1,7 @@
 import { found, Refusal } from '@linteau/core/refusal.js';
 import { recordEvent } from '../../platform/events.js';
 import { sql } from '../../platform/sql.js';
-import { requireRoom } from './room.js';
+import { requireRoom } from './limits.js';
 
 /** Says that this agency has begun or ceased to share with these others. */
 export const announceAlliance = (ctx, agencyIds) => recordEvent(ctx, 'alliance.changed', { data: { agencyIds } });

@@ -1,20 +1,18 @@
 import { MAX_TASK_TITLE, newTask, withHistory } from '@linteau/core/agenda/tasks.js';
 import { changedFields } from '@linteau/core/edits.js';
+import { shorten } from '@linteau/core/listing/shorten.js';
 import { memberOrManager } from '../accounts/members.js';
 import { insertTask, lockTaskOf, writeTask } from './queries.js';
 
 // The history credits automation, even when a member's request set it off.
 const asAutomation = (ctx) => ({ ...ctx, member: null });
 
-const shortened = (title) =>
-  title.length > MAX_TASK_TITLE ? `${title.slice(0, MAX_TASK_TITLE - 1).toWellFormed()}…` : title;
-
 /**
  * Makes the one task of `sourceRef`, which is `<resource>:<id>[:<step>]`. A repeat brings an open task in line with
  * what the source has changed since. A closed task stays closed, unless `reopen` is set.
  */
 export async function ensureTask(ctx, { sourceRef, ...asked }, { reopen = false } = {}) {
-  const sourceValues = { ...asked, title: shortened(asked.title) };
+  const sourceValues = { ...asked, title: shorten(asked.title, MAX_TASK_TITLE) };
   const values = { ...sourceValues, assigneeId: await memberOrManager(ctx, asked.assigneeId) };
   if (await insertTask(ctx, newTask({ ...values, sourceRef, sourceValues }, asAutomation(ctx)))) return;
 

@@ -2,7 +2,7 @@ import { dueBounds, taskAnswer } from '@linteau/core/agenda/tasks.js';
 import { found } from '@linteau/core/refusal.js';
 import { readPage } from '../../platform/paging.js';
 import { assignmentsOf, empty, filtersOf, sql, valuesOf, when } from '../../platform/sql.js';
-import { columnsWithLinks } from './links.js';
+import { columnsWithLinks } from '../portfolio/linkedRecords.js';
 
 export const TASK_COLUMNS = columnsWithLinks(taskAnswer, 't');
 

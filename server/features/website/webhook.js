@@ -1,6 +1,7 @@
 import { createHmac, randomUUID } from 'node:crypto';
 import { retryAt } from '@linteau/core/listing/delivery.js';
 import { Refusal } from '@linteau/core/refusal.js';
+import { failureOfRequest } from '../../platform/failures.js';
 import { nudge } from '../../platform/queues.js';
 import { sql } from '../../platform/sql.js';
 import { leaseInTurns } from '../../platform/turns.js';
@@ -28,8 +29,8 @@ async function call({ gateways, secrets, clock }, { url, sealedSecret }, { id, c
   try {
     const { status } = await gateways.http.request({ method: 'POST', url, headers, body, timeoutMs: TIMEOUT_MS });
     return status < 300 ? null : { code: 'refused', detail: `HTTP ${status}` };
-  } catch ({ code }) {
-    return ['private_host', 'timeout'].includes(code) ? { code } : { code: 'unreachable', detail: code };
+  } catch (error) {
+    return failureOfRequest(error);
   }
 }
 

@@ -1,5 +1,6 @@
 import pg from 'pg';
 import { invalid, Refusal } from '@linteau/core/refusal.js';
+import { fieldOf } from '../sql.js';
 import { jsonAnswer, sendAnswer } from './answers.js';
 import { languageOf } from './input.js';
 
@@ -12,7 +13,7 @@ function refusalOfDatabase({ code, constraint }) {
   if (code.startsWith(DATA_EXCEPTION_CLASS)) return new Refusal('invalid_input');
   // Foreign keys include the agency, so this is also how a link to another agency's record is turned down.
   const column = code === FOREIGN_KEY_VIOLATION && /_agency_id_(\w+)_fkey$/.exec(constraint)?.[1];
-  return column ? invalid({ [column.replace(/_(.)/g, (_, letter) => letter.toUpperCase())]: 'unknown_record' }) : null;
+  return column ? invalid({ [fieldOf(column)]: 'unknown_record' }) : null;
 }
 
 function refusalOf(error) {

@@ -2,17 +2,17 @@ import { z } from 'zod';
 import { listingMarkup } from '@linteau/core/documents/alertMail.js';
 import { propertyTitle } from '@linteau/core/format.js';
 import { label, say } from '@linteau/core/language.js';
+import { MATCH_ANSWERS } from '@linteau/core/matching.js';
 import { countAttempt } from '../../../platform/attempts.js';
 import { takeTurn } from '../../../platform/context.js';
 import { sql } from '../../../platform/sql.js';
 import { setMatchState } from '../../matching/answers.js';
-import { dataAddressOf } from '../../messages/carriers.js';
-import { signedPage } from '../../messages/links.js';
+import { dataAddressOf } from '../../messages/embeddedPhotos.js';
 import { logReply } from '../../messages/replies.js';
+import { signedPage } from '../../messages/signedPages.js';
 import { readListings } from '../../portfolio/listings.js';
 import { ensureTask } from '../../tasks/automatic.js';
 
-const ANSWERS = ['interested', 'rejected'];
 const CHANGES_OF_MIND = { name: 'alert answered', max: 10, minutes: 24 * 60 };
 
 /** A title and a text for each state of the page. */
@@ -56,7 +56,7 @@ const { urlOf, route } = signedPage('/alerts', 'messages');
 
 export function answerUrlsOf(ctx, messageId) {
   const url = urlOf(ctx, messageId);
-  return Object.fromEntries(ANSWERS.map((answer) => [answer, `${url}?answer=${answer}`]));
+  return Object.fromEntries(MATCH_ANSWERS.map((answer) => [answer, `${url}?answer=${answer}`]));
 }
 
 async function readAlert(ctx, messageId) {
@@ -83,7 +83,7 @@ async function pageOf(ctx, listing, state, { offered, main }) {
 // Mail scanners open every link, so this page only asks.
 async function ask(ctx, messageId) {
   const { listing } = await readAlert(ctx, messageId);
-  return pageOf(ctx, listing, isOnOffer(listing) ? 'ask' : 'gone', { offered: ANSWERS, main: ctx.query.answer });
+  return pageOf(ctx, listing, isOnOffer(listing) ? 'ask' : 'gone', { offered: MATCH_ANSWERS, main: ctx.query.answer });
 }
 
 async function recordAnswer(ctx, messageId) {
@@ -115,13 +115,13 @@ export const alertAnswerRoutes = [
   route({
     method: 'GET',
     summary: 'Asks a buyer what they think of an alert',
-    query: z.object({ answer: z.enum(ANSWERS).catch('interested') }),
+    query: z.object({ answer: z.enum(MATCH_ANSWERS).catch('interested') }),
     page: ask,
   }),
   route({
     method: 'POST',
     summary: 'Records a buyer’s answer to an alert',
-    body: z.object({ answer: z.enum(ANSWERS) }),
+    body: z.object({ answer: z.enum(MATCH_ANSWERS) }),
     page: recordAnswer,
   }),
 ];

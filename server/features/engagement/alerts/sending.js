@@ -3,8 +3,9 @@ import { addDays, instantAt, startOfDay } from '@linteau/core/dates.js';
 import { alertContent } from '@linteau/core/documents/alertMail.js';
 import { writeText } from '@linteau/core/messaging/drafts.js';
 import { propertyValues } from '@linteau/core/messaging/placeholders.js';
+import { MORNING } from '../../../platform/daily.js';
 import { sql } from '../../../platform/sql.js';
-import { inlineAddressOf } from '../../messages/carriers.js';
+import { inlineAddressOf } from '../../messages/embeddedPhotos.js';
 import { builtInPicker } from '../../messages/templates.js';
 import { readListings } from '../../portfolio/listings.js';
 import { answerUrlsOf } from './answers.js';
@@ -29,7 +30,7 @@ async function compose(ctx, { id, propertyId, contactId, channel, contact, agent
   // Planning keeps to the cap, but an agent may retry a failed alert on top of it.
   if (match.sentToday >= ALERTS.perDay)
     return {
-      stop: { reason: 'dailyCap', holds: true, until: instantAt(addDays(ctx.today, 1), '08:00', agency.timeZone) },
+      stop: { reason: 'dailyCap', holds: true, until: instantAt(addDays(ctx.today, 1), MORNING, agency.timeZone) },
     };
 
   const template = (await builtInPicker(ctx))({ builtIn: 'alert', channel });

@@ -3,7 +3,7 @@ import { reportAnswer } from '@linteau/core/sellerReports.js';
 import { readPage } from '../../../platform/paging.js';
 import { columnsOf, filtersOf, sql } from '../../../platform/sql.js';
 import { wordReason } from '../../messages/queries.js';
-import { isActiveOn } from '../../portfolio/mandates/queries.js';
+import { activeMandateOf } from '../../portfolio/mandates/queries.js';
 import { SELLER_IDS } from '../../portfolio/mandates/sellers.js';
 
 const COLUMNS = sql`${columnsOf(reportAnswer, 'r', { except: ['auto', 'recipients', 'sentMessageId'] })}, r.cycle is not null as auto,
@@ -41,17 +41,8 @@ export async function getReport(ctx, id, { lock = false } = {}) {
 }
 
 /** What a report needs of a property, aliased `p`, with the sellers of its active mandate. */
-export const reportedColumns = ({
-  today,
-}) => sql`p.id, p.owner_member_id, p.reference, p.status, p.title, p.type, p.transaction, p.price,
+export const reportedColumns = (
+  ctx,
+) => sql`p.id, p.owner_member_id, p.reference, p.status, p.title, p.type, p.transaction, p.price,
   p.rooms, p.surface_m2, p.address, p.city, p.listed_at,
-  (select ${SELLER_IDS} from mandates m
-    where m.property_id = p.id and ${isActiveOn(today)} order by m.number desc nulls last limit 1) as seller_ids`;
-
-export const insertReports = ({ db, agency, now }, reports) =>
-  db.run(sql`
-    insert into seller_reports (agency_id, created_at, id, property_id, cycle, period_start, period_end, views, enquiries, viewings,
-      buyers_alerted, feedback, shown_on, recipients)
-    select ${agency.id}, ${now}, * from json_to_recordset(${JSON.stringify(reports)}) as given (
-      id uuid, "propertyId" uuid, cycle int, "periodStart" date, "periodEnd" date, views int, enquiries int, viewings int,
-      "buyersAlerted" int, feedback jsonb, "shownOn" jsonb, recipients jsonb)`);
+  (select ${SELLER_IDS} from ${activeMandateOf(ctx, sql`p.id`)}) as seller_ids`;

@@ -9,8 +9,9 @@ import {
   reportQuery,
 } from '@linteau/core/sellerReports.js';
 import { sql } from '../../../platform/sql.js';
-import { findRecipients, sendOrRefuse } from '../../messages/byHand.js';
+import { sendOrRefuse } from '../../messages/byHand.js';
 import { wordReason } from '../../messages/queries.js';
+import { findRecipients } from '../../messages/recipients.js';
 import { getReport, listReports, reportedColumns } from './queries.js';
 import { nextReportDay } from './schedule.js';
 import { draftReports, issueReports, reportRequest } from './sending.js';

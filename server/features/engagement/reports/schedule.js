@@ -1,6 +1,7 @@
 import { addDays } from '@linteau/core/dates.js';
 import { BREATHING_DAYS } from '@linteau/core/followUps.js';
 import { REPORT_DAYS } from '@linteau/core/sellerReports.js';
+import { inBatches } from '../../../platform/bulk.js';
 import { sql } from '../../../platform/sql.js';
 import { isUnreleased } from '../../contacts/importHold.js';
 import { reportedColumns } from './queries.js';
@@ -23,7 +24,7 @@ export async function sendDueReports(ctx) {
       and (last.period_end is null or last.period_end < ${addDays(today, -BREATHING_DAYS)})`,
     { replan: true },
   );
-  for (let start = 0; start < due.length; start += BATCH) await issueReports(ctx, due.slice(start, start + BATCH));
+  for (const batch of inBatches(due, BATCH)) await issueReports(ctx, batch);
 }
 
 /** The day of an available property's next automatic report. */

@@ -1,11 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { periodText, reportMarkup, reportText } from '@linteau/core/documents/reportMail.js';
 import { propertyValues } from '@linteau/core/messaging/placeholders.js';
+import { insertAll, stamped } from '../../../platform/bulk.js';
 import { recordEvents } from '../../../platform/events.js';
-import { findRecipients } from '../../messages/byHand.js';
 import { draftMessages, isBlocked, storeDrafts } from '../../messages/drafting.js';
+import { findRecipients } from '../../messages/recipients.js';
 import { readFigures } from './figures.js';
-import { getReport, insertReports } from './queries.js';
+import { getReport } from './queries.js';
 
 /** The message of a report for one seller, as `draftMessages` takes it. */
 export const reportRequest = ({ agency: { language } }, { report, property, contact, channel }) => ({
@@ -58,10 +59,8 @@ const recipientOf = (draft) => ({
 /** Stores a report for each property, and mails it to the sellers who may get it. */
 export async function issueReports(ctx, properties) {
   const reports = await draftReports(ctx, properties);
-  await insertReports(
-    ctx,
-    reports.map(({ drafts, ...report }) => ({ ...report, recipients: drafts.map(recipientOf) })),
-  );
+  const rows = reports.map(({ drafts, ...report }) => ({ ...report, recipients: drafts.map(recipientOf) }));
+  await insertAll(ctx, 'seller_reports', stamped(ctx, rows));
   await storeDrafts(
     ctx,
     reports.flatMap(({ drafts }) => drafts.filter((draft) => !isBlocked(draft))),

@@ -6,7 +6,7 @@ import { fold } from '@linteau/core/text.js';
 import { readNumber } from '@linteau/core/typed.js';
 import { readDate } from '@linteau/core/typedDates.js';
 import { WORDS } from '@linteau/core/words/index.js';
-import { typeOf } from '../../sharing/readers/values.js';
+import { degrees, typeOf } from '../../sharing/readers/values.js';
 
 /** Stands for a cell that cannot be read. */
 class Fault {
@@ -25,7 +25,6 @@ const LARGEST_SHARE = 0.2;
 
 const consent = (text) => YES.test(text) || (NO.test(text) ? false : undefined);
 const yesOrNo = (text) => consent(text) ?? new Fault('not_yes_or_no');
-const degrees = (text) => Number(text.replace(',', '.'));
 
 /** Reads a stored value by its name, its label in either language, or one of `synonyms`. */
 function choice(group, synonyms = {}) {

@@ -4,7 +4,7 @@ import AdmZip from 'adm-zip';
 import { IMPORT_LIMITS } from '@linteau/core/imports.js';
 import { Refusal } from '@linteau/core/refusal.js';
 import { MEGABYTE } from '../../../platform/http/input.js';
-import { readTable, readUnderHeader, textOf } from '../../../platform/tables.js';
+import { readTable, readUnderHeader, textOf } from '../../../platform/spreadsheets.js';
 import { orDamaged } from '../../sharing/readers/archive.js';
 import { stockRows } from './stock.js';
 

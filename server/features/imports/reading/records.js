@@ -10,6 +10,7 @@ import { propertyInput } from '@linteau/core/properties/schemas.js';
 import { fieldName } from '@linteau/core/language.js';
 import { invalid } from '@linteau/core/refusal.js';
 import { validate } from '@linteau/core/validate.js';
+import { joined } from '../../sharing/readers/values.js';
 
 const USUAL_RADIUS_KM = 5;
 // No home sells for less, and few let for more.
@@ -39,8 +40,6 @@ const PROPERTY_EXTRAS = z.object({
   feePct: optional(mandateAnswer.shape.feePct),
   photoUrls: listOf(line(1000), PHOTO_LIMITS.perProperty).default([]),
 });
-
-const joined = (separator, ...parts) => parts.filter(Boolean).join(separator) || undefined;
 
 /** Validates, and names each fault after the file's column. */
 function validateAs(columns, schema, input) {

@@ -1,5 +1,6 @@
 import { IMPORT_FIELDS } from '@linteau/core/imports.js';
 import { fieldName } from '@linteau/core/language.js';
+import { inBatches } from '../../../platform/bulk.js';
 import { readStock } from '../../sharing/readers/index.js';
 import { cellOf } from '../spelling.js';
 
@@ -17,23 +18,21 @@ export async function* stockRows(bytes) {
   const faultsAt = new Map(
     problems.filter(({ skipped }) => !skipped).map((faults) => [`${faults.line} ${faults.reference}`, faults]),
   );
-  for (let start = 0; start < listings.length; start += ROWS_A_BATCH) {
-    yield listings
-      .slice(start, start + ROWS_A_BATCH)
-      .map(({ line, key, facts, exclusive, mandateDate, ...extras }) => ({
-        line,
-        cells: cellsOf({
-          reference: key,
-          ...facts,
-          ...extras,
-          photoUrls: [...extras.photoUrls, ...extras.photoFiles],
-          sellerNotes: extras.privateNotes,
-          ownerMemberId: extras.agentName,
-          startDate: mandateDate,
-          mandateKind: exclusive ? 'exclusive' : null,
-        }),
-        faults: faultsAt.get(`${line} ${extras.reference ?? null}`),
-      }));
+  for (const batch of inBatches(listings, ROWS_A_BATCH)) {
+    yield batch.map(({ line, key, facts, exclusive, mandateDate, ...extras }) => ({
+      line,
+      cells: cellsOf({
+        reference: key,
+        ...facts,
+        ...extras,
+        photoUrls: [...extras.photoUrls, ...extras.photoFiles],
+        sellerNotes: extras.privateNotes,
+        ownerMemberId: extras.agentName,
+        startDate: mandateDate,
+        mandateKind: exclusive ? 'exclusive' : null,
+      }),
+      faults: faultsAt.get(`${line} ${extras.reference ?? null}`),
+    }));
   }
   yield problems
     .filter(({ skipped }) => skipped)

@@ -4,9 +4,8 @@ import { CHANNEL_SETTINGS, channelsAnswer, smsTestInput } from '@linteau/core/me
 import { reasonText } from '@linteau/core/messaging/reasons.js';
 import { withPlainPunctuation } from '@linteau/core/messaging/sms.js';
 import { invalid, Refusal } from '@linteau/core/refusal.js';
-import { stopOfFailure } from '../carriers.js';
 import { readQuota } from '../quota.js';
-import { releaseHeld } from '../stops.js';
+import { releaseHeld, stopOfFailure } from '../stops.js';
 import { findChannel, inboundUrlOf, openChannel, removeChannel, saveChannel } from './store.js';
 
 const TEST_LIMIT = { name: 'channelTests', by: ({ agency }) => agency.id, max: 30, minutes: 60 };

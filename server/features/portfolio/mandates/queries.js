@@ -8,7 +8,11 @@ const COLUMNS = sql`${columnsOf(mandateAnswer, 'm', { except: ['status', 'ownerM
   (select owner_member_id from properties where id = m.property_id)`;
 
 /** The condition that a mandate aliased `m` is active. */
-export const isActiveOn = (today) => sql`m.cancelled_at is null and ${today}::date between m.start_date and m.end_date`;
+const isActiveOn = (today) => sql`m.cancelled_at is null and ${today}::date between m.start_date and m.end_date`;
+
+/** What follows `from` to read a property's active mandate, aliased `m`. Of two, the later one counts. */
+export const activeMandateOf = ({ today }, propertyId) =>
+  sql`mandates m where m.property_id = ${propertyId} and ${isActiveOn(today)} order by m.number desc nulls last limit 1`;
 
 const STATUS_FILTERS = {
   active: isActiveOn,

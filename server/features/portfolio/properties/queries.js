@@ -14,15 +14,15 @@ import {
   sql,
   valuesOf,
 } from '../../../platform/sql.js';
-import { isActiveOn } from '../mandates/queries.js';
+import { activeMandateOf } from '../mandates/queries.js';
 
 const OWN_COLUMNS = columnsOf(propertyAnswer, 'p', { except: ['mandate'] });
 const OWN_ANSWER = answerColumnsOf(propertyAnswer, 'p', { except: ['mandate'] });
 const MANDATE = objectOf(propertyAnswer.shape.mandate.unwrap(), 'm');
 
 /** The select list of a whole property, aliased `p`, with its active mandate. */
-const propertyColumns = ({ today }, own = OWN_COLUMNS) => sql`${own},
-  (select ${MANDATE} from mandates m where m.property_id = p.id and ${isActiveOn(today)} order by m.number desc nulls last limit 1) as mandate`;
+const propertyColumns = (ctx, own = OWN_COLUMNS) => sql`${own},
+  (select ${MANDATE} from ${activeMandateOf(ctx, sql`p.id`)}) as mandate`;
 
 export async function findProperty(ctx, id, { lock = false } = {}) {
   const theRow = sql`properties p where p.agency_id = ${ctx.agency.id} and p.id = ${id}`;

@@ -3,11 +3,11 @@ import { adAnswer, ATTEMPT_CHANNELS } from '@linteau/core/prospecting/ads.js';
 import { adSearchText, lastDayOnToday } from '@linteau/core/prospecting/followUp.js';
 import { found } from '@linteau/core/refusal.js';
 import { contactSearchWords } from '@linteau/core/search.js';
+import { insertAll, stamped } from '../../../platform/bulk.js';
 import { answerPage } from '../../../platform/paging.js';
 import {
   answerColumnsOf,
   assignmentsOf,
-  columnOf,
   columnsOf,
   containsWords,
   countUpTo100,
@@ -61,16 +61,8 @@ export function listAds(ctx) {
 }
 
 export function insertAds(ctx, ads) {
-  const toRow = (ad) =>
-    Object.fromEntries(
-      Object.entries({ ...ad, ...derivedColumns(ctx, ad), agencyId: ctx.agency.id }).map(([field, value]) => [
-        columnOf(field),
-        value,
-      ]),
-    );
-  return ctx.db.run(
-    sql`insert into ads select * from json_populate_recordset(null::ads, ${JSON.stringify(ads.map(toRow))})`,
-  );
+  const rows = ads.map(({ objection, sameNumber, ...ad }) => Object.assign(ad, derivedColumns(ctx, ad)));
+  return insertAll(ctx, 'ads', stamped(ctx, rows));
 }
 
 export function writeAd(ctx, before, { log, ...changes }) {

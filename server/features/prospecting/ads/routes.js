@@ -20,7 +20,7 @@ import {
   writeLetter,
 } from './service.js';
 
-const deed = (path, summary, handler, body) => ({
+const actionRoute = (path, summary, handler, body) => ({
   method: 'POST',
   url: `/ads/:id/${path}`,
   summary: `${summary}, and answers the ad`,
@@ -64,9 +64,9 @@ export const adRoutes = [
     answer: adInsightAnswer,
     handler: readInsight,
   },
-  deed('consent', 'Records what the seller agrees to', recordConsent, adConsentInput),
-  deed('attempts', 'Logs a call or a text', logAttempt, attemptInput),
-  deed('letter', 'Puts a letter to the seller among those to post', writeLetter),
-  deed('objection', 'Puts the seller on the do-not-contact list', recordObjection),
-  deed('convert', 'Makes a seller and a draft property, once', convertAd, conversionInput),
+  actionRoute('consent', 'Records what the seller agrees to', recordConsent, adConsentInput),
+  actionRoute('attempts', 'Logs a call or a text', logAttempt, attemptInput),
+  actionRoute('letter', 'Puts a letter to the seller among those to post', writeLetter),
+  actionRoute('objection', 'Puts the seller on the do-not-contact list', recordObjection),
+  actionRoute('convert', 'Makes a seller and a draft property, once', convertAd, conversionInput),
 ];

@@ -1,3 +1,4 @@
+import { insertAll } from '../../../platform/bulk.js';
 import { raw, sql } from '../../../platform/sql.js';
 import { identifyAddress } from '../../places/streetLines.js';
 import { readTown } from '../../places/towns.js';
@@ -34,11 +35,9 @@ const twinPairs = (ids) => sql`
 /** Flags those of these ads that another source also has, and those others. Nothing is merged. */
 export async function flagTwins(ctx, ads) {
   const { db } = ctx;
-  const marks = ads.flatMap((ad) => marksOf(ctx, ad).map((mark) => ({ mark, ad_id: ad.id })));
+  const marks = ads.flatMap((ad) => marksOf(ctx, ad).map((mark) => ({ mark, adId: ad.id })));
   if (marks.length === 0) return;
-  await db.run(
-    sql`insert into ad_marks select * from json_populate_recordset(null::ad_marks, ${JSON.stringify(marks)}) on conflict do nothing`,
-  );
+  await insertAll(ctx, 'ad_marks', marks, { skipRepeats: true });
   await db.run(
     sql`update ads set has_twin = true where not has_twin
       and id = any (array(select unnest(array[own_id, twin_id]) from (${twinPairs(ads.map(({ id }) => id))}) pairs))`,

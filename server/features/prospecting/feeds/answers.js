@@ -1,5 +1,5 @@
 import { MAPPED_FIELDS } from '@linteau/core/prospecting/feeds.js';
-import { columnKey, readTable, textOf } from '../../../platform/tables.js';
+import { columnKey, readTable, textOf } from '../../../platform/spreadsheets.js';
 
 const JSON_START = /^\s*[[{]/;
 

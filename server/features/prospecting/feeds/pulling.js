@@ -36,7 +36,7 @@ async function storeBatch(ctx, batch, counts) {
     updated.push(await writeAd(ctx, ad, { ...changes, feedValues: { ...feedValues, ...values } }));
     counts.priceDrops += Number(changes.price < ad.price);
   }
-  if (added.length > 0) await insertAds(ctx, added);
+  await insertAds(ctx, added);
   await flagTwins(ctx, [...added, ...updated]);
   counts.added += added.length;
   counts.updated += updated.length;

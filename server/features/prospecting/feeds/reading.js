@@ -2,6 +2,7 @@ import { readFeedItem } from '@linteau/core/prospecting/feedItems.js';
 import { FEED_LIMITS, isFeedFailure } from '@linteau/core/prospecting/feeds.js';
 import { hash } from 'node:crypto';
 import { setImmediate as giveWay } from 'node:timers/promises';
+import { inBatches } from '../../../platform/bulk.js';
 import { MEGABYTE } from '../../../platform/http/input.js';
 import { FeedError, readAnswer } from './answers.js';
 
@@ -92,10 +93,10 @@ export async function readFeed(ctx, feed, { seconds, take }) {
   const tally = { read: 0, skipped: 0, faults: [] };
   try {
     for await (const page of pagesOf(ctx, feed, deadline)) {
-      for (let at = 0; at < page.items.length; at += BATCH) {
+      for (const items of inBatches(page.items, BATCH)) {
         if (tally.read >= FEED_LIMITS.ads) throw new FeedError('endless');
         if (performance.now() > deadline) throw new FeedError('unfinished');
-        const ads = adsOf(page.items.slice(at, at + BATCH), page, source, tally);
+        const ads = adsOf(items, page, source, tally);
         if (await (ads.length > 0 ? take(ads) : giveWay())) return tally;
       }
     }

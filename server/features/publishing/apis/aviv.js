@@ -1,6 +1,7 @@
 import { z } from 'zod';
+import { asDetail } from '../../../platform/failures.js';
 import { aviv } from '../formats/aviv.js';
-import { allPages, asDetail, bodyIn, CallFailure } from './session.js';
+import { allPages, bodyIn, CallFailure } from './session.js';
 
 const UPDATE_TRIES = 3;
 const DAY_SECONDS = 86_400;

@@ -1,10 +1,10 @@
 import { release, type } from 'node:os';
 import { later } from '@linteau/core/dates.js';
+import { asDetail, failureOfRequest } from '../../../platform/failures.js';
 import { sql } from '../../../platform/sql.js';
 import { APP_VERSION } from '../formats/cells.js';
 
 const TIMEOUT_MS = 15_000;
-const MAX_DETAIL = 300;
 const MAX_PAGES = 100;
 const PAUSE_SECONDS = { unsaid: 60, max: 3600 };
 const TOKEN_MARGIN_SECONDS = 60;
@@ -14,13 +14,6 @@ const HEADERS = {
   // AVIV requires these three parts.
   'User-Agent': `Linteau/${APP_VERSION} Node/${process.versions.node} ${type()}/${release()}`,
 };
-
-/** What a portal said, fit to store and to show. */
-export const asDetail = (said) =>
-  said
-    .replace(/[\p{Cc}\s]+/gu, ' ')
-    .slice(0, MAX_DETAIL)
-    .toWellFormed();
 
 /** Carries the `{code, detail}` that is stored, and after a 429 the moment `until` which no call may leave. */
 export class CallFailure extends Error {
@@ -91,8 +84,9 @@ export function openSession({ db, gateways, secrets, clock }, account, { signIn,
         headers: { ...HEADERS, ...(body && { 'Content-Type': 'application/json' }), ...headers },
         timeoutMs: TIMEOUT_MS,
       })
-      .catch(({ code }) => {
-        throw ['private_host', 'timeout'].includes(code) ? new CallFailure(code) : new CallFailure('unreachable', code);
+      .catch((error) => {
+        const { code, detail } = failureOfRequest(error);
+        throw new CallFailure(code, detail);
       });
     if (answer.status === 429)
       throw new CallFailure('rate_limited', undefined, pauseEnd(clock(), answer.headers['retry-after']));

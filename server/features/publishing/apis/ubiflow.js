@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { httpUrl } from '@linteau/core/fields.js';
-import { allPages, asDetail, bodyIn } from './session.js';
+import { asDetail } from '../../../platform/failures.js';
+import { allPages, bodyIn } from './session.js';
 
 // Ubiflow does not say how long a token lasts. A 401 renews it sooner.
 const TOKEN_SECONDS = 10 * 3600;

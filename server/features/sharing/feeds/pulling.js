@@ -3,6 +3,7 @@ import { later } from '@linteau/core/dates.js';
 import { Refusal } from '@linteau/core/refusal.js';
 import { FEED_PULL_MINUTES } from '@linteau/core/sharing/alliances.js';
 import { agencyContext, inAgency, takeTurn } from '../../../platform/context.js';
+import { failureOfRequest } from '../../../platform/failures.js';
 import { MEGABYTE } from '../../../platform/http/input.js';
 import { assignmentsOf, sql } from '../../../platform/sql.js';
 import { leaseInTurns } from '../../../platform/turns.js';
@@ -24,12 +25,8 @@ async function download({ gateways, secrets }, { sealedAccess, hostKey }) {
     const { status, body } = await gateways.http.request({ url, headers, maxBytes, timeoutMs: TIMEOUT_MS });
     if (status === 200) return { bytes: body };
     return { failure: { code: status === 401 ? 'login_refused' : 'refused', detail: `HTTP ${status}` } };
-  } catch ({ code }) {
-    return {
-      failure: ['private_host', 'timeout', 'too_large'].includes(code)
-        ? { code }
-        : { code: 'unreachable', detail: code },
-    };
+  } catch (error) {
+    return { failure: error.code === 'too_large' ? { code: error.code } : failureOfRequest(error) };
   }
 }
 

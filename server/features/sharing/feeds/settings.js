@@ -4,7 +4,7 @@ import { found, invalid, Refusal } from '@linteau/core/refusal.js';
 import { takeTurn } from '../../../platform/context.js';
 import { nudge } from '../../../platform/queues.js';
 import { assignmentsOf, filtersOf, sql, valuesOf } from '../../../platform/sql.js';
-import { requireRoom } from '../room.js';
+import { requireRoom } from '../limits.js';
 import { feedQueue } from './pulling.js';
 
 const describeFailure = (failure, language) =>

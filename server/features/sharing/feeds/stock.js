@@ -2,6 +2,7 @@ import { hash } from 'node:crypto';
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import { publicListing } from '@linteau/core/listing/publicListing.js';
 import { sharedFacts } from '@linteau/core/sharing/listings.js';
+import { inBatches } from '../../../platform/bulk.js';
 import { recordEvent } from '../../../platform/events.js';
 import { columnOf, raw, sql } from '../../../platform/sql.js';
 import { locate } from '../../places/geocoder.js';
@@ -74,8 +75,8 @@ export async function replaceStock(ctx, feed, rows) {
     sql`delete from shared_listings where feed_id = ${feed.id} and id <> all (${rows.map(({ id }) => id)}::uuid[])`,
     { replan: true },
   );
-  for (let from = 0; from < rows.length; from += BATCH) {
-    const batch = `[${rows.slice(from, from + BATCH).map(({ json }) => json)}]`;
+  for (const some of inBatches(rows, BATCH)) {
+    const batch = `[${some.map(({ json }) => json)}]`;
     await db.run(sql`
       insert into shared_listings as l (id, agency_id, feed_id, shared_at, ${columnsIn('')})
       select id, ${agency.id}, ${feed.id}, ${now}, ${columnsIn('')} from json_populate_recordset(null::shared_listings, ${batch})

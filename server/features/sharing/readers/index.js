@@ -6,7 +6,7 @@ import { propertyInput } from '@linteau/core/properties/schemas.js';
 import { Refusal } from '@linteau/core/refusal.js';
 import { validate } from '@linteau/core/validate.js';
 import { MEGABYTE } from '../../../platform/http/input.js';
-import { textOf } from '../../../platform/tables.js';
+import { textOf } from '../../../platform/spreadsheets.js';
 import { unpack } from './archive.js';
 import { kyeroEntries } from './kyero.js';
 import { STOCK_FILE_LIMITS } from './limits.js';

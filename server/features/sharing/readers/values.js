@@ -36,4 +36,4 @@ export const photoUrlsOf = (addresses) =>
     .slice(0, PHOTO_LIMITS.perProperty)
     .map((address) => new URL(address).href);
 
-export const joined = (separator, ...parts) => parts.filter(Boolean).join(separator);
+export const joined = (separator, ...parts) => parts.filter(Boolean).join(separator) || undefined;
