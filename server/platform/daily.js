@@ -1,5 +1,6 @@
 import { addDays, instantAt, later } from '@linteau/core/dates.js';
 import { inAgency } from './context.js';
+import { retryingDeadlocks } from './deadlocks.js';
 import { sql } from './sql.js';
 
 export const MORNING = '08:00';
@@ -24,12 +25,14 @@ async function runSteps(ctx) {
   for (const step of ctx.offered('daily')) await step(ctx);
 }
 
+const runDailyOf = (services, agencyId) => retryingDeadlocks(() => inAgency(services, agencyId, runSteps));
+
 /** Runs the daily job now for every agency. One that fails does not stop the others. */
 export async function runDailyEverywhere(services) {
   const agencies = await services.db.all(sql`select id from agencies order by created_at`);
   let failed = 0;
   for (const { id } of agencies) {
-    await inAgency(services, id, runSteps).catch((err) => {
+    await runDailyOf(services, id).catch((err) => {
       services.log.error({ err, agencyId: id }, 'daily job failed');
       failed += 1;
     });
@@ -44,7 +47,7 @@ async function runNextDaily(services) {
     where agency_id = (select agency_id from daily_runs where due_at <= ${now} order by due_at limit 1 for update skip locked)
     returning agency_id`);
   if (!due) return false;
-  await inAgency(services, due.agencyId, runSteps);
+  await runDailyOf(services, due.agencyId);
   return true;
 }
 

@@ -143,17 +143,22 @@ test('an alert’s link cannot fill a history', async () => {
   assert.deepEqual([...statuses], [200, 429]);
 });
 
-test('the ads of a member who has left name a manager', async () => {
+test('the ads of a member who has left name a manager, until they come back', async () => {
   const manager = await newManager();
   await manager.patch('/agency', FEE_SCHEDULE);
   const agent = await world.newColleague(manager);
   const { id } = await addAvailableFlat(agent, LAWFUL);
   await world.settle();
   await manager.patch(`/members/${agent.member.id}`, { active: false });
-  await world.settle();
-  assert.deepEqual(String(await world.stranger.get(`/listings/${id}`)).match(/Alex Bernard|Camille Martin/g), [
-    'Camille Martin',
-  ]);
+  async function namedInAd() {
+    await world.settle();
+    return String(await world.stranger.get(`/listings/${id}`)).match(/Alex Bernard|Camille Martin/g);
+  }
+  assert.deepEqual(await namedInAd(), ['Camille Martin']);
+
+  await manager.post('/invites', { email: agent.email });
+  await (await world.signIn(agent.email)).post('/invites/accept', { code: await world.codeSentTo(agent.email) });
+  assert.deepEqual(await namedInAd(), ['Alex Bernard']);
 });
 
 test('a signed letting stays in Activity when the flat is let again', async () => {

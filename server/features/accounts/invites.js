@@ -3,6 +3,7 @@ import { later } from '@linteau/core/dates.js';
 import { say } from '@linteau/core/language.js';
 import { withPlainPunctuation } from '@linteau/core/messaging/sms.js';
 import { found, invalid, Refusal } from '@linteau/core/refusal.js';
+import { recordEvent } from '../../platform/events.js';
 import { readPage } from '../../platform/paging.js';
 import { randomCode } from '../../platform/secrets.js';
 import { columnsOf, sql, valuesOf } from '../../platform/sql.js';
@@ -59,5 +60,11 @@ export async function acceptInvite(ctx) {
   const invite = await ctx.db.one(sql`
     delete from invites where code_hash = ${hashOf(ctx, ctx.body.code)} and expires_at > ${ctx.now} returning agency_id, role`);
   if (!invite) throw invalid({ code: 'wrong_code' });
-  return addMember(ctx, invite);
+  const member = await addMember(ctx, invite);
+  // The ads of someone who comes back name them again.
+  await recordEvent({ ...ctx, agency: { id: invite.agencyId }, member }, 'member.changed', {
+    subjectId: member.id,
+    data: { changes: { active: { from: false, to: true } } },
+  });
+  return member;
 }
