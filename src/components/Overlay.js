@@ -1,4 +1,4 @@
-import { createContext, useCallback, useContext, useEffect, useState } from 'react';
+import { createContext, useCallback, useContext, useEffect, useRef, useState } from 'react';
 import { Keyboard, Modal, Platform } from 'react-native';
 
 const ShowContext = createContext(null);
@@ -9,6 +9,7 @@ let shownSoFar = 0;
 /** Lets what is inside open one sheet or dialog, which can in turn open another. */
 export function OverlayProvider({ children }) {
   const [shown, setShown] = useState(null);
+  const settleLast = useRef(null);
   const show = useCallback(
     (render) =>
       new Promise((resolve) => {
@@ -16,7 +17,12 @@ export function OverlayProvider({ children }) {
         Keyboard.dismiss();
         const key = (shownSoFar += 1);
         const update = (next) => setShown((current) => (current?.key === key ? next(current) : current));
+        // Whoever waits for the overlay that this one replaces must not wait for ever.
+        let answer;
+        settleLast.current?.();
+        settleLast.current = () => resolve(answer);
         function close(result) {
+          answer ??= result;
           function finish() {
             update(() => null);
             resolve(result);

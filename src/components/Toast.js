@@ -1,10 +1,8 @@
-import { useEffect, useState } from 'react';
+import { useEffect } from 'react';
 import { AccessibilityInfo, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 import { radius, shadow, space, tone } from '../constants/theme.js';
-import { useDevice } from '../lib/device.js';
-import { describeFailure } from '../lib/failures.js';
 import { Icon } from './Icon.js';
 import { Row } from './Layout.js';
 import { Text } from './Text.js';
@@ -59,23 +57,4 @@ export const toast = {
 export function ToastHost() {
   useEffect(() => showLatest, []);
   return <Toast config={LAYOUTS} topOffset={useSafeAreaInsets().top + HEADER_CLEARANCE} />;
-}
-
-/** `[run, busy]` for a button outside a form. A failure is shown as a toast. */
-export function useAction(work) {
-  const { crashes } = useDevice();
-  const [busy, setBusy] = useState(false);
-  async function run(...args) {
-    setBusy(true);
-    try {
-      await work(...args);
-    } catch (error) {
-      const { message, isBug } = describeFailure(error);
-      if (isBug) crashes.report(error);
-      toast.failed(message);
-    } finally {
-      setBusy(false);
-    }
-  }
-  return [run, busy];
 }

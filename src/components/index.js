@@ -25,5 +25,6 @@ export { StepCard } from './StepCard.js';
 export { Text } from './Text.js';
 export { Badged, FigureTile, Grid, HubTile, QuickAction, QuickActions } from './Tiles.js';
 export { TimelineEntry } from './Timeline.js';
-export { toast, useAction } from './Toast.js';
+export { toast } from './Toast.js';
+export { useAction } from './useAction.js';
 export { TrendChart } from './TrendChart.js';

@@ -2,7 +2,7 @@ import { useWords } from '../i18n/useWords.js';
 import { useDevice } from '../lib/device.js';
 import { Hindrance } from '../lib/failures.js';
 import { useConfirm } from './Dialog.js';
-import { useAction } from './Toast.js';
+import { useAction } from './useAction.js';
 
 /** `[locate, busy]`. It hands the phone's position to `onHere`, or explains why there is none. */
 export function useHere(onHere) {

@@ -1,7 +1,7 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useConfirmDiscard } from '../components/Dialog.js';
-import { Body, Button, Notice, Screen, Sheet } from '../components/index.js';
+import { Body, Button, IconButton, Notice, Screen, Sheet, useAction, useConfirm } from '../components/index.js';
 import { useWords } from '../i18n/useWords.js';
 import { FormContext } from './Field.js';
 
@@ -33,11 +33,21 @@ export function SubmitArea({ form, title, tone, onDone }) {
   );
 }
 
+function RemoveButton({ removal: { run, ...question }, onRemoved }) {
+  const { t } = useWords();
+  const confirm = useConfirm();
+  const [remove, busy] = useAction(async () => {
+    if (await confirm({ ...question, confirm: t('common.remove') })) await run().then(onRemoved);
+  });
+  return <IconButton icon="trash-outline" tone="red" label={t('common.remove')} disabled={busy} onPress={remove} />;
+}
+
 /**
  * A form as a screen. It goes back once saved, unless `onDone(result)` leads elsewhere, and asks before losing text.
  * It stays open when `review(result)`, a last step such as a preview, gives nothing.
+ * `removal` is `{title, text, run}`: what to ask before its record is removed, and how to remove it.
  */
-export function FormScreen({ form, submitTitle, dirty, review, onDone, children, ...screen }) {
+export function FormScreen({ form, submitTitle, dirty, review, removal, onDone, children, ...screen }) {
   const navigation = useNavigation();
   const confirmDiscard = useConfirmDiscard();
   const [outcome, setOutcome] = useState(null);
@@ -46,7 +56,7 @@ export function FormScreen({ form, submitTitle, dirty, review, onDone, children,
     if (await confirmDiscard()) navigation.dispatch(data.action);
   });
   // Leaving waits for a render, by which the guard above is lifted.
-  const leave = useEffectEvent(({ result }) => (onDone ? onDone(result) : navigation.goBack()));
+  const leave = useEffectEvent(({ result, removed }) => (onDone && !removed ? onDone(result) : navigation.goBack()));
   useEffect(() => {
     if (outcome) leave(outcome);
   }, [outcome]);
@@ -57,7 +67,11 @@ export function FormScreen({ form, submitTitle, dirty, review, onDone, children,
 
   return (
     <Form form={form}>
-      <Screen {...screen} footer={<SubmitArea form={form} title={submitTitle} onDone={finish} />}>
+      <Screen
+        {...screen}
+        actions={removal ? <RemoveButton removal={removal} onRemoved={() => setOutcome({ removed: true })} /> : null}
+        footer={<SubmitArea form={form} title={submitTitle} onDone={finish} />}
+      >
         <Body>{children}</Body>
       </Screen>
     </Form>

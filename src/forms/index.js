@@ -4,6 +4,7 @@ export { Field, PickerBox, useField } from './Field.js';
 export { Form, FormScreen, FormSheet, SubmitArea } from './Frames.js';
 export { MomentField } from './MomentField.js';
 export { DateField, RecordField, SelectField } from './PickerFields.js';
+export { RecordToEdit } from './RecordToEdit.js';
 export { FieldRow, NumberField, TextField } from './TextField.js';
 export { useAppForm } from './useAppForm.js';
 export { useRecordForm } from './useRecordForm.js';

@@ -3,7 +3,7 @@ import { useForm } from 'react-hook-form';
 import { AccessibilityInfo } from 'react-native';
 import { validate } from '@linteau/core/validate.js';
 import { useDevice } from '../lib/device.js';
-import { describeFailure } from '../lib/failures.js';
+import { describeFailure, noteFailure } from '../lib/failures.js';
 
 /**
  * A form that checks its values with a schema of core's and hands the clean ones to `onSubmit`.
@@ -27,8 +27,7 @@ export function useAppForm({ schema, defaults = {}, prepare = (values) => values
     try {
       return { result: await onSubmit(validate(schema, prepare(controls.getValues()))) };
     } catch (error) {
-      const described = describeFailure(error);
-      if (described.isBug) crashes.report(error);
+      const described = noteFailure(error, crashes);
       setFailure(described);
       AccessibilityInfo.announceForAccessibility(described.message);
       if (described.fields) controls.setFocus(Object.keys(described.fields)[0]);

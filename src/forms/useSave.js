@@ -36,7 +36,9 @@ export function useSave({ resource, labelOf, create = (values) => values, check,
 
   return {
     async create(input, { fixing } = {}) {
-      const values = { ...input, id: input.id ?? newId() };
+      // A field left untouched is undefined, which would hide core's default for it.
+      const given = Object.entries(input).filter(([, value]) => value !== undefined);
+      const values = { ...Object.fromEntries(given), id: input.id ?? newId() };
       const shown = create(values, context());
       return queue(creation, shown, { values, shown, url: createUrl }, fixing);
     },

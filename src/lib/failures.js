@@ -10,6 +10,13 @@ export class Hindrance extends Error {
   }
 }
 
+/** Like `describeFailure`, and reports one that is the app's own fault. */
+export function noteFailure(error, crashes) {
+  const failure = describeFailure(error);
+  if (failure.isBug) crashes.report(error);
+  return failure;
+}
+
 /** What to tell the user of any failure: `{message, fields, canRetry, isBug}`. */
 export function describeFailure(error) {
   const { t, language } = i18n;

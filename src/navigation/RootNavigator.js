@@ -14,6 +14,7 @@ import SignUpScreen from '../screens/entrance/SignUpScreen.js';
 import { offered, SCREENS } from './areas.js';
 import { OfferedContext } from './offered.js';
 import TabNavigator from './TabNavigator.js';
+import { withoutRepeats } from './withoutRepeats.js';
 
 const Stack = createNativeStackNavigator();
 const THEME = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: color.page, primary: color.selected } };
@@ -27,7 +28,7 @@ const AT_WORK = { Tabs: TabNavigator, ...SCREENS };
 function Screens({ screens }) {
   return (
     <NavigationContainer theme={THEME} documentTitle={DOCUMENT_TITLE}>
-      <Stack.Navigator screenOptions={OPTIONS} screenLayout={withOverlays}>
+      <Stack.Navigator screenOptions={OPTIONS} screenLayout={withOverlays} UNSTABLE_router={withoutRepeats}>
         {Object.entries(screens).map(([name, component]) => (
           <Stack.Screen key={name} name={name} component={component} />
         ))}

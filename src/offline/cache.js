@@ -8,6 +8,15 @@ export const recordKey = (resource, id) => [resource, 'record', id];
 const TODAY_KEY = readKey('today', {});
 
 export const itemsOf = (data) => data?.pages.flatMap(({ items }) => items) ?? [];
+const SHORT_LIST_PAGES = 2;
+
+/** A list is read again from its top, a request for each page, so one that was scrolled far is read sparingly. */
+export const isLongList = ({ state }) => state.data?.pages?.length > SHORT_LIST_PAGES;
+
+/** Whether `storeAnswer` has updated this list in place. It cannot know where a new row belongs. */
+export const showsChange = ({ state }, { action, recordId }) =>
+  action !== 'create' && itemsOf(state.data).some(({ id }) => id === recordId);
+
 const listsOf = (queryClient, resource) =>
   queryClient
     .getQueryCache()

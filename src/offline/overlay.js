@@ -1,3 +1,5 @@
+import { isWithin } from '@linteau/core/geo.js';
+import { adSearchText } from '@linteau/core/prospecting/followUp.js';
 import { contactSearchText, contactSearchWords, hasWords, propertySearchText } from '@linteau/core/search.js';
 
 /** Filters that are more than "this field has this value", by resource. */
@@ -6,14 +8,21 @@ const FILTERS = {
     kind: (contact, kind) => contact.kind === kind || contact.kind === 'both',
     q: (contact, q) => hasWords(contactSearchText(contact), contactSearchWords(q)),
   },
-  properties: { q: (property, q) => hasWords(propertySearchText(property), q) },
+  properties: {
+    q: (property, q) => hasWords(propertySearchText(property), q),
+    south: (property, south, bounds) => property.lat !== null && isWithin(property, bounds),
+  },
+  ads: {
+    q: (ad, q) => hasWords(adSearchText(ad), contactSearchWords(q)),
+    priceDropped: (ad) => Boolean(ad.previousPrice),
+  },
 };
 
 export const fitsList = (resource, record, params) =>
   Object.entries(params).every(
     ([name, value]) =>
       value === undefined ||
-      (FILTERS[resource]?.[name]?.(record, value) ?? (!(name in record) || record[name] === value)),
+      (FILTERS[resource]?.[name]?.(record, value, params) ?? (!(name in record) || record[name] === value)),
   );
 
 /**

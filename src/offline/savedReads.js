@@ -22,6 +22,7 @@ function rowOf({ queryKey, state }) {
 
 /** Puts what was read before back in the cache, and from then on keeps a copy of each read, oldest out first. */
 export async function openSavedReads({ shelf, queryClient, report }) {
+  const cache = queryClient.getQueryCache();
   const sizes = new Map();
   const unsaved = new Set();
   const inTurn = createTurns();
@@ -38,6 +39,13 @@ export async function openSavedReads({ shelf, queryClient, report }) {
     await shelf.remove(hash);
   }
 
+  /** Memory follows the disk, or a phone that is never restarted would hold all that it has ever read. */
+  async function evict(hash) {
+    await forget(hash);
+    const query = cache.get(hash);
+    if (query?.getObserversCount() === 0 && !unsaved.has(query)) cache.remove(query);
+  }
+
   async function save(query) {
     const { row, bytes } = rowOf(query) ?? {};
     if (!row) return forget(query.queryHash);
@@ -46,7 +54,7 @@ export async function openSavedReads({ shelf, queryClient, report }) {
     for (const [oldest, size] of sizes) {
       if (total <= MAX_BYTES.all) break;
       total -= size;
-      await forget(oldest);
+      await evict(oldest);
     }
     sizes.set(query.queryHash, bytes);
     return shelf.put(query.queryHash, row);
@@ -63,8 +71,12 @@ export async function openSavedReads({ shelf, queryClient, report }) {
     });
   }
 
-  // Only successes are heard, so a failed refetch leaves the saved copy alone.
-  const unsubscribe = queryClient.getQueryCache().subscribe(({ query, action }) => {
+  const unsubscribe = cache.subscribe(({ type, query, action }) => {
+    if (type === 'removed') {
+      unsaved.delete(query);
+      inTurn(() => sizes.has(query.queryHash) && forget(query.queryHash)).catch(report);
+    }
+    // A failed refetch leaves the saved copy alone.
     if (action?.type !== 'success' || query.meta?.saved === false) return;
     unsaved.add(query);
     timer ??= setTimeout(flush, SAVE_AFTER_MS);

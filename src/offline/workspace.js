@@ -1,6 +1,6 @@
 import { QueryClient } from '@tanstack/react-query';
 import { createApi } from '../api/createApi.js';
-import { storeAnswer } from './cache.js';
+import { isLongList, showsChange, storeAnswer } from './cache.js';
 import { createEditQueue } from './editQueue.js';
 import { createPhotoQueue } from './photoQueue.js';
 import { openQueueStore } from './queueStore.js';
@@ -11,12 +11,15 @@ import { serverShelf } from './shelf.js';
 const SECOND_LOOK_MS = 1200;
 
 /** All that a queued edit or a job can change. */
-const RECORDS = { predicate: ({ queryKey }) => queryKey[0] !== 'members' };
+const isOfRecords = ({ queryKey }) => queryKey[0] !== 'members';
+const SECOND_LOOK = { predicate: (query) => isOfRecords(query) && !isLongList(query) };
+
+const FRESH_MS = { usual: 10_000, longList: 120_000 };
 
 const QUERY_DEFAULTS = {
   networkMode: 'always',
   gcTime: Infinity,
-  staleTime: 10_000,
+  staleTime: (query) => (isLongList(query) ? FRESH_MS.longList : FRESH_MS.usual),
   retry: (failures, error) => failures < 1 && error.status >= 500,
 };
 
@@ -33,23 +36,24 @@ export async function openWorkspace({ device, token, member, language, onUnautho
   );
 
   let secondLook;
-  let changed = false;
+  const applied = [];
 
   function refresh(filters = {}) {
     clearTimeout(secondLook);
-    secondLook = setTimeout(() => queryClient.invalidateQueries(RECORDS, { cancelRefetch: false }), SECOND_LOOK_MS);
+    secondLook = setTimeout(() => queryClient.invalidateQueries(SECOND_LOOK, { cancelRefetch: false }), SECOND_LOOK_MS);
     return queryClient.invalidateQueries(filters);
   }
 
   async function onApplied(entry, answer) {
-    changed = true;
+    applied.push(entry);
     await storeAnswer(queryClient, entry, answer);
     await savedReads.flush();
   }
 
   function refreshIfChanged() {
-    if (changed) refresh(RECORDS);
-    changed = false;
+    const changes = applied.splice(0);
+    const isSpared = (query) => isLongList(query) && changes.every((change) => showsChange(query, change));
+    if (changes.length > 0) refresh({ predicate: (query) => isOfRecords(query) && !isSpared(query) });
   }
 
   const photos = createPhotoQueue({

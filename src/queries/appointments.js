@@ -1,4 +1,3 @@
-import { useEffect } from 'react';
 import {
   appointmentTitle,
   editAppointment,
@@ -7,11 +6,10 @@ import {
   newAppointment,
 } from '@linteau/core/agenda/appointments.js';
 import { periodAround, spanOf } from '@linteau/core/agenda/periods.js';
-import { PAGE_SIZE } from '@linteau/core/fields.js';
 import { cachedRecord } from '../offline/cache.js';
 import { overlayList } from '../offline/overlay.js';
-import { useInOrderOf, useWithLinks } from './links.js';
-import { useList, useRead, useRecord } from './reads.js';
+import { useInOrderOf, useLinked } from './links.js';
+import { onceEach, useList, useRead, useRecord, useWholeList } from './reads.js';
 import { useMe, useTodayDate, useWorkspace } from './session.js';
 import { useUnsent } from './sync.js';
 
@@ -28,7 +26,7 @@ function useWithin(period, listed) {
   if (!listed) return undefined;
 
   const edited = unsent.map(({ recordId }) => cachedRecord(queryClient, resource, recordId)).filter(Boolean);
-  const items = [...new Map([...edited, ...listed].map((item) => [item.id, item])).values()];
+  const items = onceEach([...edited, ...listed]);
   return inOrder(
     overlayList({ resource, params: {}, items }, unsent).filter((appointment) => fallsIn(appointment, span)),
   );
@@ -37,10 +35,7 @@ function useWithin(period, listed) {
 /** The agency's appointments in the whole weeks that hold two dates. A week is read to its end, and so is there with no signal. */
 export function useWeeks(first, last = first) {
   const period = { from: periodAround(first, 'week').from, to: periodAround(last, 'week').to };
-  const query = useList(resource, { ...period, limit: PAGE_SIZE.max });
-  useEffect(() => {
-    if (!query.error) query.loadMore();
-  });
+  const query = useWholeList(resource, period);
   return { ...query, period, data: useWithin(period, query.data) };
 }
 
@@ -52,10 +47,7 @@ export function useAppointmentsOf(link) {
 
 export const useBusyDays = (period, options) => useRead('appointment-days', period, options);
 
-export function useAppointment(id) {
-  const query = useRecord(resource, id);
-  return { ...query, data: useWithLinks()(query.data) };
-}
+export const useAppointment = (id) => useLinked(useRecord(resource, id));
 
 /** Less those whose outcome this phone has recorded since Today was read. */
 export function useUnreportedViewings({ unreportedViewings }) {

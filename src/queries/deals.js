@@ -1,12 +1,10 @@
 import { editDeal } from '@linteau/core/deals/deals.js';
 import { editOffer, newOffer } from '@linteau/core/deals/offers.js';
 import { formatMoney, propertyTitle } from '@linteau/core/format.js';
-import { cachedRecord } from '../offline/cache.js';
+import { useLinked } from './links.js';
 import { useList, useRead, useRecord } from './reads.js';
-import { useWorkspace } from './session.js';
 
-export const useOffers = (filters) => useList('offers', filters);
-export const useOffer = (id) => useRecord('offers', id);
+export const useOffers = (filters) => useLinked(useList('offers', filters));
 export const useDeals = (filters) => useList('deals', filters);
 
 export const useSales = (period) => useRead('activity/sales', period);
@@ -16,12 +14,6 @@ export function useDeal({ id, propertyId }) {
   const list = useList('deals', { propertyId }, { enabled: !id, staleTime: 0 });
   const record = useRecord('deals', id);
   return id ? record : { ...list, data: list.data?.[0], hasNone: list.data?.length === 0 };
-}
-
-/** Gives a function that returns the server's latest copy of an offer, if the phone has one. */
-export function useStoredOffer() {
-  const { queryClient } = useWorkspace();
-  return (id) => cachedRecord(queryClient, 'offers', id);
 }
 
 export const OFFER = {

@@ -3,7 +3,7 @@ import { overlayRecord } from '../offline/overlay.js';
 import { useWorkspace } from './session.js';
 import { useUnsent } from './sync.js';
 
-/** Gives a function that adds `contact` and `property` to a task or an appointment that the server has yet to see. */
+/** Gives a function that adds `contact` and `property` to a record that the server has yet to see. */
 export function useWithLinks() {
   const { queryClient } = useWorkspace();
   const unsent = useUnsent();
@@ -26,6 +26,12 @@ export function useWithLinks() {
           property: find('properties', record.propertyId, record.property),
         }
       : record;
+}
+
+/** The same for the query of a record or of a list. */
+export function useLinked({ data, ...query }) {
+  const withLinks = useWithLinks();
+  return { ...query, data: Array.isArray(data) ? data.map(withLinks) : withLinks(data) };
 }
 
 /** Like `useWithLinks`, for a list that is to be in the order of an instant. */

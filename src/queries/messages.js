@@ -1,29 +1,37 @@
 import { PAGE_SIZE } from '@linteau/core/fields.js';
 import { editTemplate, newTemplate } from '@linteau/core/messaging/templates.js';
 import { cachedRecord, itemsOf } from '../offline/cache.js';
-import { useList, useRead, useRecord } from './reads.js';
+import { polling } from './polling.js';
+import { useList, useRead, useRecord, useWholeList } from './reads.js';
 import { useWorkspace } from './session.js';
 
 const WATCH_MS = 2000;
 const WATCHED_AHEAD_MS = 90_000;
 
 const isLeaving = (message) =>
-  message?.status === 'queued' && !message.holdReason && Date.parse(message.dueAt) < Date.now() + WATCHED_AHEAD_MS;
+  message.status === 'queued' && !message.holdReason && Date.parse(message.dueAt) < Date.now() + WATCHED_AHEAD_MS;
 
 /** A list that reads itself again while one of its messages is on its way. */
 export const useMessages = (filters) =>
-  useList('messages', filters, { refetchInterval: ({ state }) => itemsOf(state.data).some(isLeaving) && WATCH_MS });
+  useList(
+    'messages',
+    filters,
+    polling((data) => itemsOf(data).some(isLeaving) && WATCH_MS),
+  );
 
 export function useMessage(id) {
   const { queryClient } = useWorkspace();
-  const query = useRead(`messages/${id}`, {}, { refetchInterval: ({ state }) => isLeaving(state.data) && WATCH_MS });
+  const query = useRead(
+    `messages/${id}`,
+    {},
+    polling((message) => isLeaving(message) && WATCH_MS),
+  );
   return { ...query, data: query.data ?? cachedRecord(queryClient, 'messages', id) };
 }
 
 export const useLettersToPost = () => useList('messages', { holdReason: 'toPost', limit: PAGE_SIZE.max });
 
-export const useTemplates = (language) => useList('templates', { language, limit: PAGE_SIZE.max });
-export const useTemplate = (id) => useRecord('templates', id);
+export const useTemplates = (language) => useWholeList('templates', { language });
 export const TEMPLATE = {
   resource: 'templates',
   labelOf: ({ name }) => name,

@@ -1,5 +1,6 @@
 import { PAGE_SIZE } from '@linteau/core/fields.js';
 import { itemsOf } from '../offline/cache.js';
+import { polling } from './polling.js';
 import { useList, useRead } from './reads.js';
 
 const WHOLE = { limit: PAGE_SIZE.max };
@@ -11,7 +12,7 @@ const isDueSoon = ({ nextDeliveryAt }) => nextDeliveryAt && Date.parse(nextDeliv
 /** Reads again and again while an upload is about to change what is shown. */
 const followingUploads = (recordsOf) => ({
   staleTime: 0,
-  refetchInterval: ({ state: { data } }) => (data && recordsOf(data).some(isDueSoon) ? LOOK_AGAIN_MS : false),
+  ...polling((data) => recordsOf(data).some(isDueSoon) && LOOK_AGAIN_MS),
 });
 
 /** A property that only this phone holds has no reference yet, and nothing to read. */

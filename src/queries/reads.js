@@ -1,6 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-query';
-import { useMemo } from 'react';
+import { useEffect, useMemo } from 'react';
+import { PAGE_SIZE } from '@linteau/core/fields.js';
 import { cachedRecord, itemsOf, listKey, readKey, recordKey } from '../offline/cache.js';
 import { overlayList, overlayRecord } from '../offline/overlay.js';
 import { useWorkspace } from './session.js';
@@ -22,6 +23,12 @@ function useReadOptions({ saved = true, keepPrevious = false, ...options }) {
   };
 }
 
+/** Gives a function that returns the server's latest copy of a record, if the phone has one. */
+export function useStored(resource) {
+  const { queryClient } = useWorkspace();
+  return (id) => cachedRecord(queryClient, resource, id);
+}
+
 /** Any GET, as in `useRead('today')`. */
 export function useRead(path, params = {}, options = {}) {
   const { api } = useWorkspace();
@@ -32,6 +39,9 @@ export function useRead(path, params = {}, options = {}) {
   });
   return { data, error, refetch };
 }
+
+/** Of records that share an id, the last, in the place of the first. */
+export const onceEach = (records) => [...new Map(records.map((record) => [record.id, record])).values()];
 
 /** A paged list with queued changes laid over it. `data` is its rows so far. */
 export function useList(resource, params = {}, options = {}) {
@@ -59,7 +69,8 @@ export function useList(resource, params = {}, options = {}) {
 
   const filters = JSON.stringify(params);
   const data = useMemo(() => {
-    const items = overlayList({ resource, params: JSON.parse(filters), items: itemsOf(pages) }, unsent);
+    // A row that moved while the list was being scrolled comes in two pages.
+    const items = overlayList({ resource, params: JSON.parse(filters), items: onceEach(itemsOf(pages)) }, unsent);
     return pages || isLocal || items.length > 0 ? items : undefined;
   }, [resource, filters, pages, unsent, isLocal]);
   return {
@@ -70,6 +81,15 @@ export function useList(resource, params = {}, options = {}) {
     hasMore: hasNextPage,
     loadMore: () => hasNextPage && !isFetching && fetchNextPage(),
   };
+}
+
+/** A list that is read to its end, for a screen that filters or counts it. */
+export function useWholeList(resource, params, options) {
+  const query = useList(resource, { ...params, limit: PAGE_SIZE.max }, options);
+  useEffect(() => {
+    if (!query.error) query.loadMore();
+  });
+  return query;
 }
 
 /** One record with queued changes laid over it. A list's row stands in until it is read, and when it cannot be. */

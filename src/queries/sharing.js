@@ -1,3 +1,4 @@
+import { polling } from './polling.js';
 import { useList, useRead, useRecord } from './reads.js';
 
 const LOOK_AGAIN_MS = 1500;
@@ -33,7 +34,7 @@ export const useSharing = () =>
     {
       ...ALWAYS_FRESH,
       saved: false,
-      refetchInterval: ({ state }) => (state.data?.feeds.some(({ waiting }) => waiting) ? LOOK_AGAIN_MS : false),
+      ...polling(({ feeds }) => feeds.some(({ waiting }) => waiting) && LOOK_AGAIN_MS),
     },
   );
 

@@ -1,7 +1,7 @@
 import { dueBounds, editTask, followingTask, isDueIn, newTask, TODAY_GROUPS } from '@linteau/core/agenda/tasks.js';
 import { cachedRecord } from '../offline/cache.js';
 import { overlayList } from '../offline/overlay.js';
-import { useInOrderOf, useWithLinks } from './links.js';
+import { useInOrderOf, useLinked } from './links.js';
 import { useList, useRecord } from './reads.js';
 import { useMe, useTodayDate, useWorkspace } from './session.js';
 import { useUnsent } from './sync.js';
@@ -37,10 +37,7 @@ export function useTasks(filters) {
   return { ...query, data: useSifter()(query.data, filters) };
 }
 
-export function useTask(id) {
-  const query = useRecord('tasks', id);
-  return { ...query, data: useWithLinks()(query.data) };
-}
+export const useTask = (id) => useLinked(useRecord('tasks', id));
 
 /** `{due, tasks, count}` for each of Today's groups. The count includes those that the server left out. */
 export function useTodaysTasks({ tasks: items, taskCounts, date }) {

@@ -23,7 +23,8 @@ export function useSend() {
 
   return async function send(method, url, body = {}) {
     const request = { method, url, body };
-    const intent = JSON.stringify(request);
+    // Two uploads look alike as JSON, and must not share an id.
+    const intent = body instanceof FormData ? body : JSON.stringify(request);
     if (unanswered.current?.intent !== intent) unanswered.current = { intent, requestId: newId() };
     const { requestId } = unanswered.current;
     if (workspace) await syncWhatItNeeds(workspace, request);

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { listKey } from '../../src/offline/cache.js';
 import { addFlat, addSeller } from '../support/records.js';
 import { signedInPhone } from '../support/signedInPhone.js';
 import { openTestWorld } from '../support/world.js';
@@ -44,6 +45,47 @@ test('5,000 properties under many filters stay within Android’s limits, and le
   assert.ok(phone.storage.used < 3_100_000);
   assert.ok(phone.shown('properties', { filter: 15 }).length >= 200);
   assert.deepEqual([phone.shown('properties', { filter: 1 }), phone.reports], [[], []]);
+});
+
+test('a read that is dropped, as those of an erased person are, leaves the disk too', async (t) => {
+  const manager = await world.newManager();
+  await addSeller(manager);
+  const phone = await signedInPhone(t, world, manager);
+  await phone.read('contacts');
+  await phone.session.close();
+  await phone.restart();
+  phone.workspace().queryClient.removeQueries({ queryKey: ['contacts'] });
+  await phone.session.close();
+  assert.doesNotMatch([...phone.storage.rows.values()].join(), /Marchand/);
+});
+
+test('memory holds no more reads than the disk does', async (t) => {
+  const phone = await signedInPhone(t, world, await world.newManager());
+  const { queryClient } = phone.workspace();
+  for (let rank = 0; rank < 20; rank += 1) queryClient.setQueryData(['large', rank], { text: 'x'.repeat(400_000) });
+  await phone.create('contacts', { kind: 'buyer', name: 'Paul Lacave' });
+  await phone.sync();
+  assert.deepEqual(
+    queryClient.getQueriesData({ queryKey: ['large'] }).map(([[, rank]]) => rank),
+    [13, 14, 15, 16, 17, 18, 19],
+  );
+});
+
+test('an edit of one of its rows updates a long list in place, and a new row has it read again', async (t) => {
+  const manager = await world.newManager();
+  const [first] = await Promise.all(['Anne', 'Bruno', 'Chloé'].map((name) => addSeller(manager, { name })));
+  const phone = await signedInPhone(t, world, manager);
+  const [short, long] = [{}, { limit: 1 }];
+  const isDue = (params) => phone.workspace().queryClient.getQueryState(listKey('contacts', params)).isInvalidated;
+  await Promise.all([short, long].map((params) => phone.read('contacts', params)));
+
+  await phone.edit('contacts', first.id, { name: 'Annie' });
+  await phone.sync();
+  assert.deepEqual(namesOf(phone.shown('contacts', long)), ['Annie', 'Bruno', 'Chloé']);
+  assert.deepEqual([short, long].map(isDue), [true, false]);
+  await phone.create('contacts', { kind: 'buyer', name: 'Denis' });
+  await phone.sync();
+  assert.equal(isDue(long), true);
 });
 
 test('signing out leaves nothing for the next user, even with a read in flight', async (t) => {

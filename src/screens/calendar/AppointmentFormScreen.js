@@ -1,15 +1,16 @@
 import { APPOINTMENT_KINDS, appointmentInput } from '@linteau/core/agenda/appointments.js';
 import { nextSlot } from '@linteau/core/agenda/periods.js';
 import { later } from '@linteau/core/dates.js';
-import { Card, RecordScreen, toast } from '../../components/index.js';
-import { FormScreen, MomentField, SegmentedField, SelectField, TextField, useRecordForm } from '../../forms/index.js';
+import { Card, toast } from '../../components/index.js';
+import { FormScreen, MomentField, RecordToEdit, SegmentedField, TextField, useRecordForm } from '../../forms/index.js';
 import { useWords } from '../../i18n/useWords.js';
 import { useDevice } from '../../lib/device.js';
-import { APPOINTMENT, useAppointment } from '../../queries/appointments.js';
+import { APPOINTMENT } from '../../queries/appointments.js';
 import { useMe } from '../../queries/session.js';
 import ContactField from '../contacts/ContactField.js';
 import PropertyField from '../properties/PropertyField.js';
 import ClashWarning from './ClashWarning.js';
+import MemberField from './MemberField.js';
 import { useTeam } from './useTeam.js';
 
 function AppointmentForm({ appointment, defaults }) {
@@ -43,9 +44,7 @@ function AppointmentForm({ appointment, defaults }) {
         {kind === 'other' || (appointment ?? defaults)?.title ? <TextField name="title" /> : null}
         <MomentField name="start" onMove={keepLength} />
         <MomentField name="end" />
-        {team.options.some(({ value }) => value !== memberId) ? (
-          <SelectField name="memberId" required options={team.options} />
-        ) : null}
+        {team.options.some(({ value }) => value !== memberId) ? <MemberField name="memberId" /> : null}
         <ClashWarning draft={{ id: form.watch('id'), memberId, start, end }} />
       </Card>
       <Card>
@@ -60,12 +59,9 @@ function AppointmentForm({ appointment, defaults }) {
 
 export default function AppointmentFormScreen({ route }) {
   const { t } = useWords();
-  const { id, defaults } = route.params ?? {};
-  const query = useAppointment(id);
-  if (!id) return <AppointmentForm defaults={defaults} />;
   return (
-    <RecordScreen query={query} title={t('calendar.edit')}>
-      {(appointment) => <AppointmentForm appointment={appointment} />}
-    </RecordScreen>
+    <RecordToEdit kind={APPOINTMENT} title={t('calendar.edit')}>
+      {(appointment) => <AppointmentForm appointment={appointment} defaults={route.params?.defaults} />}
+    </RecordToEdit>
   );
 }

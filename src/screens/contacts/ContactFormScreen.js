@@ -1,18 +1,19 @@
 import { CONSENT_SOURCES_BY_HAND, CONSENTS } from '@linteau/core/consent.js';
 import { CONTACT_KINDS, contactInput } from '@linteau/core/contacts.js';
 import { instantAt } from '@linteau/core/dates.js';
-import { Card, RecordScreen, Section, Text } from '../../components/index.js';
+import { Card, Section, Text } from '../../components/index.js';
 import {
   ChoiceField,
   DateField,
   FormScreen,
+  RecordToEdit,
   SegmentedField,
   SwitchField,
   TextField,
   useRecordForm,
 } from '../../forms/index.js';
 import { useWords } from '../../i18n/useWords.js';
-import { CONTACT, useContact } from '../../queries/contacts.js';
+import { CONTACT } from '../../queries/contacts.js';
 import { useMe } from '../../queries/session.js';
 import IdentityFields from './IdentityFields.js';
 
@@ -67,18 +68,15 @@ function changesConsent(contact, values) {
 
 export default function ContactFormScreen({ navigation, route }) {
   const { t } = useWords();
-  const { id, defaults, likePropertyId } = route.params ?? {};
-  const query = useContact(id);
-
+  const { defaults, likePropertyId } = route.params ?? {};
   function openNew(contact) {
     navigation.replace('Contact', { id: contact.id });
     if (likePropertyId) navigation.push('SearchForm', { contactId: contact.id, likePropertyId });
   }
 
-  if (!id) return <ContactForm defaults={defaults} onDone={openNew} />;
   return (
-    <RecordScreen query={query} title={t('contacts.edit')}>
-      {(contact) => <ContactForm contact={contact} />}
-    </RecordScreen>
+    <RecordToEdit kind={CONTACT} title={t('contacts.edit')}>
+      {(contact) => <ContactForm contact={contact} defaults={defaults} onDone={contact ? undefined : openNew} />}
+    </RecordToEdit>
   );
 }

@@ -12,8 +12,8 @@ import {
 } from '../../forms/index.js';
 import { useWords } from '../../i18n/useWords.js';
 import { DEAL } from '../../queries/deals.js';
-import { useList } from '../../queries/reads.js';
 import { useTodayDate } from '../../queries/session.js';
+import { useAllies } from '../../queries/sharing.js';
 import MemberField from '../calendar/MemberField.js';
 
 function useDealForm(deal, schema, defaults) {
@@ -41,7 +41,7 @@ export function ScheduleSheet({ deal, onClose }) {
 export function MoneySheet({ deal, onClose }) {
   const { t, field } = useWords();
   const form = useDealForm(deal, dealMoney);
-  const { data: allies = [] } = useList('partners');
+  const allies = useAllies();
   function pick({ name, feeSharePct }) {
     form.set('partnerName', name);
     form.set('partnerSharePct', feeSharePct);

@@ -1,9 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
 import { FINANCINGS, offerInput } from '@linteau/core/deals/offers.js';
-import { Card, RecordScreen } from '../../components/index.js';
-import { ChoiceField, DateField, FormScreen, NumberField, TextField, useRecordForm } from '../../forms/index.js';
+import { Card } from '../../components/index.js';
+import {
+  ChoiceField,
+  DateField,
+  FormScreen,
+  NumberField,
+  RecordToEdit,
+  TextField,
+  useRecordForm,
+} from '../../forms/index.js';
 import { useWords } from '../../i18n/useWords.js';
-import { OFFER, useOffer } from '../../queries/deals.js';
+import { OFFER } from '../../queries/deals.js';
 import { useProperty } from '../../queries/properties.js';
 import ContactField from '../contacts/ContactField.js';
 import PropertyField from '../properties/PropertyField.js';
@@ -45,13 +53,9 @@ function OfferForm({ offer, defaults }) {
 
 export default function OfferFormScreen({ route }) {
   const { t } = useWords();
-  const { id, defaults } = route.params ?? {};
-  const query = useOffer(id);
-  return id ? (
-    <RecordScreen query={query} title={t('offers.revise')}>
-      {(offer) => <OfferForm offer={offer} />}
-    </RecordScreen>
-  ) : (
-    <OfferForm defaults={defaults} />
+  return (
+    <RecordToEdit kind={OFFER} title={t('offers.revise')}>
+      {(offer) => <OfferForm offer={offer} defaults={route.params?.defaults} />}
+    </RecordToEdit>
   );
 }

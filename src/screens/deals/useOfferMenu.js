@@ -5,7 +5,8 @@ import { useAction, useChoose, useConfirm, useOverlay } from '../../components/i
 import { DateField, FormSheet, NumberField, useAppForm, useSave } from '../../forms/index.js';
 import { useWords } from '../../i18n/useWords.js';
 import { useOpenRecord } from '../../navigation/offered.js';
-import { OFFER, useStoredOffer } from '../../queries/deals.js';
+import { OFFER } from '../../queries/deals.js';
+import { useStored } from '../../queries/reads.js';
 import { useMe } from '../../queries/session.js';
 import { useOfferMandate } from '../mandates/mandateForm.js';
 
@@ -38,7 +39,7 @@ function CounterSheet({ offer, onClose }) {
 export function useOfferMenu(offer) {
   const { t, money, titleOf } = useWords();
   const openRecord = useOpenRecord();
-  const storedOffer = useStoredOffer();
+  const storedOffer = useStored('offers');
   const offerMandate = useOfferMandate({ id: offer.propertyId }, t('offers.mandateFirst'), { goesBack: true });
   const navigation = useNavigation();
   const { member } = useMe();

@@ -1,8 +1,8 @@
 import { enquiryInput, SOURCES_BY_HAND } from '@linteau/core/enquiries/enquiries.js';
-import { Card, RecordScreen } from '../../components/index.js';
-import { ChoiceField, FormScreen, TextField, useRecordForm } from '../../forms/index.js';
+import { Card } from '../../components/index.js';
+import { ChoiceField, FormScreen, RecordToEdit, TextField, useRecordForm } from '../../forms/index.js';
 import { useWords } from '../../i18n/useWords.js';
-import { ENQUIRY, useEnquiry } from '../../queries/enquiries.js';
+import { ENQUIRY } from '../../queries/enquiries.js';
 import MemberField from '../calendar/MemberField.js';
 import ContactField from '../contacts/ContactField.js';
 import PropertyField from '../properties/PropertyField.js';
@@ -40,13 +40,9 @@ function EnquiryForm({ enquiry, defaults }) {
 
 export default function EnquiryFormScreen({ route }) {
   const { t } = useWords();
-  const { id, defaults } = route.params ?? {};
-  const query = useEnquiry(id);
-  return id ? (
-    <RecordScreen query={query} title={t('enquiries.edit')}>
-      {(enquiry) => <EnquiryForm enquiry={enquiry} />}
-    </RecordScreen>
-  ) : (
-    <EnquiryForm defaults={defaults} />
+  return (
+    <RecordToEdit kind={ENQUIRY} title={t('enquiries.edit')}>
+      {(enquiry) => <EnquiryForm enquiry={enquiry} defaults={route.params?.defaults} />}
+    </RecordToEdit>
   );
 }

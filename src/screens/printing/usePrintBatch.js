@@ -1,10 +1,9 @@
 import { useState } from 'react';
 import { label } from '@linteau/core/language.js';
 import { PRINT_LAYOUTS, printAds } from '@linteau/core/listing/printAds.js';
-import { useConfirm } from '../../components/index.js';
+import { useAction, useConfirm } from '../../components/index.js';
 import { useWords } from '../../i18n/useWords.js';
 import { useDevice } from '../../lib/device.js';
-import { describeFailure } from '../../lib/failures.js';
 import { useTodayDate } from '../../queries/session.js';
 import { usePrinting } from '../../queries/usePrinting.js';
 import { useSend } from '../../queries/useSend.js';
@@ -15,7 +14,7 @@ const REASONS_SHOWN = 3;
 /** `make('preview')` opens the print preview, and `make('share')` the share sheet. `progress` is `{step, done, total}` meanwhile. */
 export function usePrintBatch({ propertyIds, layout }) {
   const { t, language } = useWords();
-  const { documents, crashes } = useDevice();
+  const { documents } = useDevice();
   const { inlinePhoto, letterhead } = usePrinting();
   const today = useTodayDate();
   const send = useSend();
@@ -54,6 +53,7 @@ export function usePrintBatch({ propertyIds, layout }) {
   }
 
   async function produce(purpose) {
+    setFailure(null);
     setProgress({ step: 'checking', done: 0, total: propertyIds.length });
     const batch = await send('POST', '/print-previews', { propertyIds });
     if (!(await agreeToLeaveOut(batch))) return;
@@ -70,15 +70,7 @@ export function usePrintBatch({ propertyIds, layout }) {
     await send('POST', '/print-batches', { propertyIds: ads.map(({ id }) => id) });
   }
 
-  async function make(purpose) {
-    setFailure(null);
-    await produce(purpose).catch((error) => {
-      const { message, isBug } = describeFailure(error);
-      if (isBug) crashes.report(error);
-      setFailure(message);
-    });
-    setProgress(null);
-  }
+  const [make] = useAction((purpose) => produce(purpose).finally(() => setProgress(null)), setFailure);
 
   return { make, progress, failure };
 }

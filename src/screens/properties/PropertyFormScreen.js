@@ -1,9 +1,10 @@
 import { useState } from 'react';
 import { propertyInput } from '@linteau/core/properties/schemas.js';
-import { Card, Notice, RecordScreen } from '../../components/index.js';
-import { FormScreen, useRecordForm } from '../../forms/index.js';
+import { Card, Notice } from '../../components/index.js';
+import { FormScreen, RecordToEdit, useRecordForm } from '../../forms/index.js';
 import { useWords } from '../../i18n/useWords.js';
-import { PROPERTY, useProperty, useStoredProperty } from '../../queries/properties.js';
+import { PROPERTY } from '../../queries/properties.js';
+import { useStored } from '../../queries/reads.js';
 import ContactField from '../contacts/ContactField.js';
 import NewPhotos from '../photos/NewPhotos.js';
 import { useQueuePhoto } from '../photos/usePhotos.js';
@@ -14,7 +15,7 @@ function PropertyForm({ property, defaults, navigation }) {
   const { t } = useWords();
   const queuePhoto = useQueuePhoto();
   const placePin = usePlacePin();
-  const storedProperty = useStoredProperty();
+  const storedProperty = useStored('properties');
   const [uris, setUris] = useState([]);
 
   async function afterSave(saved) {
@@ -60,12 +61,9 @@ function PropertyForm({ property, defaults, navigation }) {
 
 export default function PropertyFormScreen({ navigation, route }) {
   const { t } = useWords();
-  const id = route.params?.id;
-  const query = useProperty(id);
-  if (!id) return <PropertyForm defaults={route.params?.defaults} navigation={navigation} />;
   return (
-    <RecordScreen query={query} title={t('properties.edit')}>
-      {(property) => <PropertyForm property={property} navigation={navigation} />}
-    </RecordScreen>
+    <RecordToEdit kind={PROPERTY} title={t('properties.edit')}>
+      {(property) => <PropertyForm property={property} defaults={route.params?.defaults} navigation={navigation} />}
+    </RecordToEdit>
   );
 }

@@ -1,16 +1,24 @@
 import { PROPERTY_TYPES } from '@linteau/core/properties/schemas.js';
 import { leadInput } from '@linteau/core/prospecting/ads.js';
-import { Card, RecordScreen, Section } from '../../components/index.js';
-import { AddressField, ChoiceField, FormScreen, NumberField, TextField, useRecordForm } from '../../forms/index.js';
+import { Card, Section } from '../../components/index.js';
+import {
+  AddressField,
+  ChoiceField,
+  FormScreen,
+  NumberField,
+  RecordToEdit,
+  TextField,
+  useRecordForm,
+} from '../../forms/index.js';
 import { useWords } from '../../i18n/useWords.js';
-import { AD, useAd } from '../../queries/ads.js';
+import { AD } from '../../queries/ads.js';
 import SizeFields from '../estimate/SizeFields.js';
 
-function AdForm({ ad, title, onDone }) {
+function AdForm({ ad, onDone }) {
   const { t, field, options } = useWords();
   const form = useRecordForm({ kind: AD, record: ad, schema: leadInput });
   return (
-    <FormScreen form={form} title={title} onDone={onDone}>
+    <FormScreen form={form} title={t(ad ? 'prospecting.edit' : 'prospecting.newLead')} onDone={onDone}>
       <Card>
         <TextField name="title" required placeholder={t('prospecting.leadPlaceholder')} />
         <AddressField name="address" />
@@ -29,15 +37,12 @@ function AdForm({ ad, title, onDone }) {
   );
 }
 
-export default function AdFormScreen({ navigation, route }) {
+export default function AdFormScreen({ navigation }) {
   const { t } = useWords();
-  const query = useAd(route.params?.id);
-  const title = t('prospecting.edit');
-  return route.params?.id ? (
-    <RecordScreen query={query} title={title}>
-      {(ad) => <AdForm ad={ad} title={title} />}
-    </RecordScreen>
-  ) : (
-    <AdForm title={t('prospecting.newLead')} onDone={({ id }) => navigation.replace('PrivateAd', { id })} />
+  const openNew = ({ id }) => navigation.replace('PrivateAd', { id });
+  return (
+    <RecordToEdit kind={AD} title={t('prospecting.edit')}>
+      {(ad) => <AdForm ad={ad} onDone={ad ? undefined : openNew} />}
+    </RecordToEdit>
   );
 }

@@ -4,7 +4,7 @@ import { criteriaInput } from '@linteau/core/criteria.js';
 import { searchLike } from '@linteau/core/enquiries/enquiries.js';
 import { canEdit } from '@linteau/core/permissions.js';
 import { PROPERTY_TYPES, TRANSACTIONS } from '@linteau/core/properties/schemas.js';
-import { Card, IconButton, Notice, RecordScreen, Section, useAction, useConfirm } from '../../components/index.js';
+import { Card, Notice, RecordScreen, Section } from '../../components/index.js';
 import {
   ChoiceField,
   FieldRow,
@@ -21,9 +21,8 @@ import { useProperty } from '../../queries/properties.js';
 import { useMe } from '../../queries/session.js';
 import PlaceFields from './PlaceFields.js';
 
-function SearchForm({ contact, searches, id, like, navigation }) {
+function SearchForm({ contact, searches, id, like }) {
   const { t, options } = useWords();
-  const confirm = useConfirm();
   const [search] = useState(() => searches.find((candidate) => candidate.id === id));
   const save = useSave(searchOf(contact));
   const saveContact = useSave(CONTACT);
@@ -36,27 +35,14 @@ function SearchForm({ contact, searches, id, like, navigation }) {
     // A seller who has a search is a buyer too.
     beforeSave: () => isBuyer(contact) || saveContact.edit(contact, { kind: 'both' }),
   });
-  const [remove] = useAction(async () => {
-    if (
-      !(await confirm({
-        title: t('searches.removeTitle'),
-        text: t('searches.removeText'),
-        confirm: t('common.remove'),
-      }))
-    )
-      return;
-    await save.remove(search);
-    navigation.goBack();
-  });
+  const removal = { title: t('searches.removeTitle'), text: t('searches.removeText'), run: () => save.remove(search) };
 
   return (
     <FormScreen
       form={form}
       title={t(search ? 'searches.edit' : 'searches.new')}
       subtitle={contact.name}
-      actions={
-        search ? <IconButton icon="trash-outline" tone="red" label={t('common.remove')} onPress={remove} /> : null
-      }
+      removal={search ? removal : null}
     >
       {isOwn ? null : <Notice tone="orange" text={t('searches.ofColleague')} />}
       <Card>
@@ -87,7 +73,7 @@ function SearchForm({ contact, searches, id, like, navigation }) {
   );
 }
 
-export default function SearchFormScreen({ navigation, route }) {
+export default function SearchFormScreen({ route }) {
   const { t } = useWords();
   const { id, contactId, likePropertyId } = route.params;
   const like = useProperty(likePropertyId);
@@ -96,15 +82,7 @@ export default function SearchFormScreen({ navigation, route }) {
   const query = [contact, id && searches, likePropertyId && like].find((needed) => needed && !needed.data) ?? contact;
   return (
     <RecordScreen query={query} title={t('searches.title')}>
-      {() => (
-        <SearchForm
-          contact={contact.data}
-          searches={searches.data ?? []}
-          id={id}
-          like={like.data}
-          navigation={navigation}
-        />
-      )}
+      {() => <SearchForm contact={contact.data} searches={searches.data ?? []} id={id} like={like.data} />}
     </RecordScreen>
   );
 }

@@ -1,18 +1,17 @@
 import { nextSlot } from '@linteau/core/agenda/periods.js';
 import { taskInput } from '@linteau/core/agenda/tasks.js';
-import { Card, RecordScreen } from '../../components/index.js';
-import { FormScreen, MomentField, SelectField, TextField, useRecordForm } from '../../forms/index.js';
+import { Card } from '../../components/index.js';
+import { FormScreen, MomentField, RecordToEdit, TextField, useRecordForm } from '../../forms/index.js';
 import { useWords } from '../../i18n/useWords.js';
 import { useMe } from '../../queries/session.js';
-import { TASK, useTask } from '../../queries/tasks.js';
-import { useTeam } from '../calendar/useTeam.js';
+import { TASK } from '../../queries/tasks.js';
+import MemberField from '../calendar/MemberField.js';
 import ContactField from '../contacts/ContactField.js';
 import PropertyField from '../properties/PropertyField.js';
 
 function TaskForm({ task, defaults }) {
   const { t } = useWords();
   const { member, agency } = useMe();
-  const { options } = useTeam();
   const form = useRecordForm({
     kind: TASK,
     record: task,
@@ -25,7 +24,7 @@ function TaskForm({ task, defaults }) {
       <Card>
         <TextField name="title" required placeholder={t('tasks.titlePlaceholder')} />
         <MomentField name="dueAt" />
-        <SelectField name="assigneeId" required options={options} />
+        <MemberField name="assigneeId" />
       </Card>
       <Card>
         <ContactField />
@@ -38,12 +37,9 @@ function TaskForm({ task, defaults }) {
 
 export default function TaskFormScreen({ route }) {
   const { t } = useWords();
-  const { id, defaults } = route.params ?? {};
-  const query = useTask(id);
-  if (!id) return <TaskForm defaults={defaults} />;
   return (
-    <RecordScreen query={query} title={t('tasks.edit')}>
-      {(task) => <TaskForm task={task} />}
-    </RecordScreen>
+    <RecordToEdit kind={TASK} title={t('tasks.edit')}>
+      {(task) => <TaskForm task={task} defaults={route.params?.defaults} />}
+    </RecordToEdit>
   );
 }

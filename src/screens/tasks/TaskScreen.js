@@ -26,7 +26,7 @@ function useSourceRow({ sourceRef, contactId, propertyId }) {
   const { t } = useWords();
   const open = useOpenRecord();
   const [resource, id] = sourceRef?.split(':') ?? [];
-  const hasScreen = useOffered('records').some((kind) => kind.resource === resource);
+  const hasScreen = useOffered('records').some((kind) => kind.resource === resource && kind.screen);
   if (!hasScreen || [contactId, propertyId].includes(id)) return null;
   return (
     <ListRow

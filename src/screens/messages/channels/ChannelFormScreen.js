@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import {
   CHANNEL_SETTINGS,
   FAX_NUMBER_STYLES,
@@ -6,7 +5,7 @@ import {
   KANNEL,
   SMTP_SECURITIES,
 } from '@linteau/core/messaging/channelSettings.js';
-import { Card, IconButton, RecordScreen, useAction, useConfirm } from '../../../components/index.js';
+import { Card, RecordScreen } from '../../../components/index.js';
 import { ChoiceField, FormScreen, SegmentedField, TextField, useAppForm } from '../../../forms/index.js';
 import { useWords } from '../../../i18n/useWords.js';
 import { useChannels } from '../../../queries/messages.js';
@@ -55,9 +54,7 @@ const FORMS = {
 
 function ChannelForm({ channel, stored }) {
   const { t } = useWords();
-  const navigation = useNavigation();
   const send = useSend();
-  const confirm = useConfirm();
   const { Fields, defaults } = FORMS[channel];
   const title = t(`channels.${channel}.title`);
   const form = useAppForm({
@@ -66,20 +63,10 @@ function ChannelForm({ channel, stored }) {
     prepare: (values) => ({ ...values, password: values.password || undefined }),
     onSubmit: (values) => send('POST', `/channels/${channel}`, values),
   });
-  const [remove] = useAction(async () => {
-    if (!(await confirm({ title, text: t('channels.removeHint'), confirm: t('common.remove') }))) return;
-    await send('DELETE', `/channels/${channel}`);
-    navigation.goBack();
-  });
+  const removal = { title, text: t('channels.removeHint'), run: () => send('DELETE', `/channels/${channel}`) };
 
   return (
-    <FormScreen
-      form={form}
-      title={title}
-      actions={
-        stored ? <IconButton icon="trash-outline" tone="red" label={t('common.remove')} onPress={remove} /> : null
-      }
-    >
+    <FormScreen form={form} title={title} removal={stored ? removal : null}>
       <Fields
         form={form}
         passwordProps={{

@@ -1,32 +1,18 @@
-import { useNavigation } from '@react-navigation/native';
 import { CHANNELS } from '@linteau/core/messages.js';
 import { BUILT_IN_TEMPLATES, isAutomatic, pickBuiltIn, purposeOf } from '@linteau/core/messaging/builtInTemplates.js';
 import { templateInput } from '@linteau/core/messaging/templates.js';
-import { Button, Card, IconButton, RecordScreen, Stack, useAction, useConfirm } from '../../../components/index.js';
-import { FormScreen, SegmentedField, TextField, useRecordForm, useSave } from '../../../forms/index.js';
+import { Button, Card, Stack } from '../../../components/index.js';
+import { FormScreen, RecordToEdit, SegmentedField, TextField, useRecordForm, useSave } from '../../../forms/index.js';
 import { useWords } from '../../../i18n/useWords.js';
-import { TEMPLATE, useTemplate } from '../../../queries/messages.js';
+import { TEMPLATE } from '../../../queries/messages.js';
 import TextFields from '../TextFields.js';
 import LivePreview from './LivePreview.js';
 
 const withoutSmsSubject = (values) => (values.channel === 'sms' ? { ...values, subject: null } : values);
 
-function RemoveButton({ template }) {
-  const { t } = useWords();
-  const navigation = useNavigation();
-  const confirm = useConfirm();
-  const save = useSave(TEMPLATE);
-  const [remove] = useAction(async () => {
-    if (!(await confirm({ title: template.name, text: t('templates.removeHint'), confirm: t('common.remove') })))
-      return;
-    await save.remove(template);
-    navigation.goBack();
-  });
-  return <IconButton icon="trash-outline" tone="red" label={t('common.remove')} onPress={remove} />;
-}
-
 function TemplateForm({ template, language }) {
   const { t, label, options } = useWords();
+  const save = useSave(TEMPLATE);
   const form = useRecordForm({
     kind: TEMPLATE,
     schema: templateInput,
@@ -43,7 +29,11 @@ function TemplateForm({ template, language }) {
       form={form}
       title={template?.name ?? t('templates.new')}
       subtitle={`${label('channel', typed.channel)} · ${label('language', typed.language)}`}
-      actions={template && !isAutomatic(template) ? <RemoveButton template={template} /> : null}
+      removal={
+        template && !isAutomatic(template)
+          ? { title: template.name, text: t('templates.removeHint'), run: () => save.remove(template) }
+          : null
+      }
     >
       <Stack>
         <Card>
@@ -67,11 +57,9 @@ function TemplateForm({ template, language }) {
 
 export default function TemplateFormScreen({ route: { params } }) {
   const { field } = useWords();
-  const query = useTemplate(params.id);
-  if (!params.id) return <TemplateForm language={params.language} />;
   return (
-    <RecordScreen query={query} title={field('templateId')}>
-      {(template) => <TemplateForm template={template} />}
-    </RecordScreen>
+    <RecordToEdit kind={TEMPLATE} title={field('templateId')}>
+      {(template) => <TemplateForm template={template} language={params.language} />}
+    </RecordToEdit>
   );
 }

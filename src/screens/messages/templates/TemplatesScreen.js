@@ -71,7 +71,6 @@ export default function TemplatesScreen({ navigation }) {
                 templates.filter((template) => !isAutomatic(template)),
               )}
               {group(t('templates.automatic'), templates.filter(isAutomatic))}
-              {query.hasMore ? <Button kind="plain" small title={t('common.more')} onPress={query.loadMore} /> : null}
             </>
           )}
         </Loaded>

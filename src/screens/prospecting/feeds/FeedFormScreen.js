@@ -7,7 +7,7 @@ import {
   PAGINGS,
   PULL_HOURS,
 } from '@linteau/core/prospecting/feeds.js';
-import { Card, IconButton, Section, useAction, useConfirm } from '../../../components/index.js';
+import { Card, Section } from '../../../components/index.js';
 import { FormScreen, SegmentedField, SwitchField, TextField, useAppForm } from '../../../forms/index.js';
 import { useWords } from '../../../i18n/useWords.js';
 import { useSend } from '../../../queries/useSend.js';
@@ -61,9 +61,9 @@ function LayoutFields({ form }) {
 }
 
 /** A new feed is saved paused, and starts once the manager has seen its first ads. */
-export default function FeedFormScreen({ navigation, route }) {
+export default function FeedFormScreen({ route }) {
   const { t } = useWords();
-  const [send, confirm, test] = [useSend(), useConfirm(), useFeedTest()];
+  const [send, test] = [useSend(), useFeedTest()];
   const opened = route.params.feed;
   const [feed, setFeed] = useState(opened);
   const form = useAppForm({
@@ -85,10 +85,11 @@ export default function FeedFormScreen({ navigation, route }) {
       return opened && !saved.enabled ? null : test.run(saved);
     },
   });
-  const [remove] = useAction(async () => {
-    const question = { title: feed.name, text: t('adFeeds.removeHint'), confirm: t('common.remove') };
-    if (await confirm(question)) await send('DELETE', `/ad-feeds/${feed.id}`).then(() => navigation.goBack());
-  });
+  const removal = feed && {
+    title: feed.name,
+    text: t('adFeeds.removeHint'),
+    run: () => send('DELETE', `/ad-feeds/${feed.id}`),
+  };
 
   return (
     <FormScreen
@@ -96,7 +97,7 @@ export default function FeedFormScreen({ navigation, route }) {
       title={opened?.name ?? t('adFeeds.new')}
       submitTitle={t(opened && !form.watch('enabled') ? 'common.save' : 'adFeeds.saveAndTest')}
       review={(outcome) => !outcome || test.show(outcome)}
-      actions={feed ? <IconButton icon="trash-outline" tone="red" label={t('common.remove')} onPress={remove} /> : null}
+      removal={removal}
     >
       <Card>
         <TextField name="name" required />
