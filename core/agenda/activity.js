@@ -1,5 +1,6 @@
 import { z } from 'zod';
-import { date, id } from '../fields.js';
+import { date, id, listOf, listQuery, PAGE_SIZE } from '../fields.js';
+import { linkedRecords } from './links.js';
 import { inOrder, lengthOf } from './periods.js';
 
 export const MEASURES = ['calls', 'viewings', 'mandates', 'sales', 'messages'];
@@ -21,4 +22,25 @@ export const activityAnswer = report.extend({
   unit: z.enum(Object.keys(CHART_UNITS)),
   previous: report,
   nextCursor: z.null(),
+});
+
+const commaSeparatedIds = z.preprocess((value) => String(value).split(','), listOf(id, PAGE_SIZE.max));
+
+export const countedRecordQuery = inOrder(
+  listQuery({
+    figure: z.enum([...MEASURES, 'deals', 'enquiries']),
+    from: date,
+    to: date,
+    memberIds: commaSeparatedIds,
+  }),
+);
+
+/** `resource` and `recordId` name what it opens. An erasure may leave nothing to open. */
+export const countedRecordAnswer = z.object({
+  id: z.string(),
+  at: z.iso.datetime(),
+  memberId: id.nullable(),
+  resource: z.string(),
+  recordId: id.nullable(),
+  ...linkedRecords,
 });

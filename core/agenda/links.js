@@ -12,7 +12,16 @@ export const linkedContact = z.object({
   doNotContact: z.boolean(),
 });
 export const linkedProperty = propertySummary
-  .pick({ id: true, reference: true, title: true, type: true, rooms: true, surfaceM2: true })
+  .pick({
+    id: true,
+    reference: true,
+    title: true,
+    type: true,
+    transaction: true,
+    ownerMemberId: true,
+    rooms: true,
+    surfaceM2: true,
+  })
   .extend({ address: z.string() });
 
 /** What an answer carries of them, so that a row needs no request of its own. */

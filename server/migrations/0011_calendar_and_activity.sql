@@ -36,6 +36,7 @@ create table activity_events (
   primary key (agency_id, kind, source_id),
   foreign key (agency_id, member_id) references members (agency_id, id)
 );
+create index on activity_events (agency_id, kind, day, at);
 
 -- Their sums, so that a year costs the same however busy it was.
 create table activity_days (

@@ -46,6 +46,48 @@ test('each fact counts once, for whoever did it, on the agency’s day, beside t
   await assertInvalid(manager.attempt.get('/activity?from=2030-03-02&to=2030-03-01'), 'to');
 });
 
+test('the list behind a figure holds what it counts, for the period and the agents chosen', async () => {
+  const { manager, agent } = await newTeam();
+  const buyer = await addBuyer(manager);
+  const flat = await addAvailableFlat(agent);
+  const links = { contactId: buyer.id, propertyId: flat.id };
+  for (const [client, at] of [[agent, '2030-02-28T22:59:00Z'], [agent], [manager]])
+    await client.post(`/contacts/${buyer.id}/calls`, { at });
+  const viewing = await book(agent, world.now(), links);
+  const enquiry = await agent.post('/enquiries', { ...links, assigneeId: agent.member.id });
+  const { queued } = await agent.post('/messages', {
+    contactIds: [buyer.id],
+    channel: 'email',
+    subject: 'Objet',
+    body: 'Texte',
+  });
+  const offer = await agent.post('/offers', { ...links, amount: 270_000 });
+  const { dealId } = await agent.patch(`/offers/${offer.id}`, { state: 'accepted' });
+  await agent.patch(`/deals/${dealId}`, { state: 'completed', deedDate: '2030-03-15' });
+  const other = await manager.patch(`/properties/${(await addAvailableFlat(manager)).id}`, { status: 'sold' });
+  await world.settle();
+
+  const opened = async (figure, ...clients) =>
+    (await manager.list(`/activity/records?figure=${figure}&memberIds=${clients.map(({ member }) => member.id)}`)).map(
+      ({ resource, recordId }) => `${resource}/${recordId}`,
+    );
+  const expected = {
+    calls: `contacts/${buyer.id}`,
+    viewings: `appointments/${viewing.id}`,
+    mandates: `mandates/${flat.mandate.id}`,
+    sales: `deals/${dealId}`,
+    messages: `messages/${queued[0].id}`,
+    deals: `deals/${dealId}`,
+    enquiries: `enquiries/${enquiry.id}`,
+  };
+  for (const [figure, record] of Object.entries(expected)) assert.deepEqual(await opened(figure, agent), [record]);
+  assert.deepEqual(await opened('sales', manager), [`properties/${other.id}`]);
+  assert.equal((await opened('calls', manager, agent)).length, 2);
+  const { nextCursor } = await manager.get('/activity/records?from=2030-02-01&to=2030-03-31&limit=2');
+  const [oldest] = await manager.list(`/activity/records?from=2030-02-01&to=2030-03-31&cursor=${nextCursor}`);
+  assert.deepEqual([oldest.at, oldest.contact.name], ['2030-02-28T22:59:00.000Z', buyer.name]);
+});
+
 test('a message counts for its writer once it has left, and an alert for nobody', async () => {
   const { manager, agent, counts } = await newTeam();
   const buyer = await addBuyer(manager, { postalAddress: '1 rue Haute, 35000 Rennes' });

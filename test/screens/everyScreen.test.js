@@ -39,6 +39,7 @@ async function paramsByScreen(manager) {
     PrivateAd: ad,
     ConvertAd: ad,
     Estimate: { query: { ...GRASLIN, type: 'flat', transaction: 'sale', surfaceM2: 60 } },
+    CountedRecords: { figure: 'viewings', period: { from: '2020-01-01', to: '2099-12-31' }, agents: [] },
     ChannelForm: { channel: 'sms' },
     TemplateForm: await first('/templates'),
     SharedListing: await first('/shared-listings?direction=in'),

@@ -1,6 +1,13 @@
-import { activityAnswer, activityQuery } from '@linteau/core/agenda/activity.js';
+import {
+  activityAnswer,
+  activityQuery,
+  countedRecordAnswer,
+  countedRecordQuery,
+} from '@linteau/core/agenda/activity.js';
+import { pageOf } from '@linteau/core/fields.js';
 import { touches } from '../../platform/events.js';
 import { countCall, countDeal, countMandate, countMessage, countSaleWithoutDeal, countViewing } from './counting.js';
+import { listCountedRecords } from './records.js';
 import { readActivity } from './report.js';
 
 export default {
@@ -13,6 +20,15 @@ export default {
       query: activityQuery,
       answer: activityAnswer,
       handler: readActivity,
+    },
+    {
+      method: 'GET',
+      url: '/activity/records',
+      summary: 'The records that one figure counts in a period, latest first: this month’s calls by default',
+      access: 'manager',
+      query: countedRecordQuery,
+      answer: pageOf(countedRecordAnswer),
+      handler: listCountedRecords,
     },
   ],
   reactions: [

@@ -24,9 +24,15 @@ function totalsOf(slices, members) {
   });
 }
 
+/** A date that is left out is the first or last of the other's month, or of this one. */
+export function periodAsked({ query: { from, to }, today }) {
+  const month = periodAround(from ?? to ?? today, 'month');
+  return { from: from ?? month.from, to: to ?? month.to };
+}
+
 export async function readActivity(ctx) {
-  const { db, agency, query, today } = ctx;
-  const period = { ...periodAround(query.from ?? query.to ?? today, 'month'), ...query };
+  const { db, agency } = ctx;
+  const period = periodAsked(ctx);
   const unit = chartUnitOf(period);
   const members = await db.all(
     sql`select id, active from members where agency_id = ${agency.id} order by created_at, id`,

@@ -89,7 +89,5 @@ export default {
       offered: ['Offers', 'Offres'],
       signed: ['Signed', 'Signatures'],
     },
-    seeDeals: ['See the deals', 'Voir les affaires'],
-    seeEnquiries: ['See the enquiries', 'Voir les demandes'],
   },
 };

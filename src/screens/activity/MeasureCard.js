@@ -1,21 +1,10 @@
-import { useNavigation } from '@react-navigation/native';
 import { totalOf } from '@linteau/core/agenda/activity.js';
-import {
-  BarChart,
-  Button,
-  Card,
-  Divider,
-  IconTile,
-  Pill,
-  Row,
-  Stack,
-  Text,
-  TrendChart,
-} from '../../components/index.js';
+import { BarChart, Card, Divider, IconTile, Pill, Row, Stack, Text, TrendChart } from '../../components/index.js';
 import { useWords } from '../../i18n/useWords.js';
 import { useTodayDate } from '../../queries/session.js';
 import { isAmong } from '../calendar/AgentChips.js';
 import { useTeam } from '../calendar/useTeam.js';
+import { CountedRecordsLink } from './CountedRecordsScreen.js';
 
 const LOOKS = {
   calls: { icon: 'call-outline', tone: 'blue' },
@@ -24,13 +13,7 @@ const LOOKS = {
   sales: { icon: 'ribbon-outline', tone: 'purple' },
   messages: { icon: 'mail-outline', tone: 'teal' },
 };
-/** Where a measure's records are. Calls are only in each contact's history. */
-const LISTS = {
-  viewings: (params) => ['Agenda', params],
-  mandates: () => ['Register'],
-  sales: () => ['Deals', { tab: 'completed' }],
-  messages: () => ['Messages'],
-};
+
 const DATE_STYLES = { day: 'short', week: 'short', month: 'medium', year: 'medium' };
 
 const upTo = ({ slices }, index) => ({ items: slices.slice(0, index + 1).flatMap(({ items }) => items) });
@@ -48,10 +31,9 @@ function Change({ by }) {
 /** One measure: its running total, and each agent's share. A period under way is held against as much of the one before. */
 export default function MeasureCard({ measure, activity, agents }) {
   const { t, number, date } = useWords();
-  const navigation = useNavigation();
   const { memberOf } = useTeam();
   const today = useTodayDate();
-  const { slices, unit, previous } = activity;
+  const { from, to, slices, unit, previous } = activity;
   const title = t(`activity.measures.${measure}`);
   const sumOf = ({ items }, chosen = agents) => totalOf(items.filter(isAmong(chosen)), measure);
 
@@ -105,18 +87,7 @@ export default function MeasureCard({ measure, activity, agents }) {
         format={number}
         describe={({ label, value, compared }) => t('activity.bar', { label, value, compared, title })}
       />
-      {LISTS[measure] && sumOf(activity) > 0 ? (
-        <Button
-          small
-          kind="plain"
-          title={t(`activity.lists.${measure}`)}
-          onPress={() =>
-            navigation.push(
-              ...LISTS[measure]({ view: 'week', date: slices.find((slice) => sumOf(slice) > 0).from, agents }),
-            )
-          }
-        />
-      ) : null}
+      {sumOf(activity) > 0 ? <CountedRecordsLink figure={measure} period={{ from, to }} agents={agents} /> : null}
     </Card>
   );
 }

@@ -1,7 +1,8 @@
 import ActivityScreen from './ActivityScreen.js';
+import CountedRecordsScreen from './CountedRecordsScreen.js';
 
 export default {
-  screens: { Activity: ActivityScreen },
+  screens: { Activity: ActivityScreen, CountedRecords: CountedRecordsScreen },
   moreTiles: [
     {
       order: 80,

@@ -16,7 +16,7 @@ const IN_HISTORY = {
 
 export default {
   tabs: [{ order: 4, name: 'Calendar', title: 'calendar.title', icon: 'calendar', Screen: CalendarScreen }],
-  screens: { Agenda: CalendarScreen, Appointment: AppointmentScreen, AppointmentForm: AppointmentFormScreen },
+  screens: { Appointment: AppointmentScreen, AppointmentForm: AppointmentFormScreen },
   records: [{ resource: 'appointments', screen: 'Appointment', form: 'AppointmentForm' }],
   quickActions: [
     { order: 4, title: 'today.add.appointment', hint: 'calendar.book', ...CALENDAR_LOOK, opens: bookingOf() },

@@ -1,9 +1,10 @@
-import { useNavigation } from '@react-navigation/native';
 import { STAGES } from '@linteau/core/deals/funnel.js';
-import { BarChart, Button, Card, Loaded, Row, Stack, Text } from '../../components/index.js';
+import { BarChart, Card, Loaded, Row, Stack, Text } from '../../components/index.js';
 import { useDuration } from '../../i18n/useDuration.js';
 import { useWords } from '../../i18n/useWords.js';
 import { useSales } from '../../queries/deals.js';
+import { CountedRecordsLink } from '../activity/CountedRecordsScreen.js';
+import { isAmong } from '../calendar/AgentChips.js';
 import { useTeam } from '../calendar/useTeam.js';
 
 const total = (rows, field) => rows.reduce((sum, row) => sum + row[field], 0);
@@ -25,8 +26,7 @@ function Figures({ figures }) {
   );
 }
 
-function FeesCard({ fees }) {
-  const navigation = useNavigation();
+function FeesCard({ fees, ...choice }) {
   const { t, field, money } = useWords();
   const { memberOf } = useTeam();
   const euros = (amount) => money(Math.round(amount));
@@ -46,13 +46,12 @@ function FeesCard({ fees }) {
         ]}
       />
       <BarChart tone="gold" bars={largestFirst(bars)} format={euros} describe={describe} />
-      <Button small kind="plain" title={t('sales.seeDeals')} onPress={() => navigation.push('Deals')} />
+      <CountedRecordsLink figure="deals" {...choice} />
     </Card>
   );
 }
 
-function FunnelCards({ enquiries }) {
-  const navigation = useNavigation();
+function FunnelCards({ enquiries, ...choice }) {
   const { t, label, number, percent } = useWords();
   const duration = useDuration();
   const [count, answered] = [total(enquiries, 'count'), total(enquiries, 'answered')];
@@ -83,7 +82,7 @@ function FunnelCards({ enquiries }) {
         <Card>
           <Text as="eyebrow">{t('sales.bySource')}</Text>
           <BarChart tone="teal" format={number} describe={describe} bars={largestFirst(sources)} />
-          <Button small kind="plain" title={t('sales.seeEnquiries')} onPress={() => navigation.push('Enquiries')} />
+          <CountedRecordsLink figure="enquiries" {...choice} />
         </Card>
       ) : null}
     </>
@@ -91,13 +90,13 @@ function FunnelCards({ enquiries }) {
 }
 
 export default function SalesSections({ period, agents }) {
-  const isChosen = ({ memberId }) => agents.length === 0 || agents.includes(memberId);
+  const isChosen = isAmong(agents);
   return (
     <Loaded query={useSales(period)} rows={2}>
       {({ fees, enquiries }) => (
         <>
-          <FeesCard fees={fees.filter(isChosen)} />
-          <FunnelCards enquiries={enquiries.filter(isChosen)} />
+          <FeesCard fees={fees.filter(isChosen)} period={period} agents={agents} />
+          <FunnelCards enquiries={enquiries.filter(isChosen)} period={period} agents={agents} />
         </>
       )}
     </Loaded>

@@ -108,7 +108,11 @@ export default {
     await openFromMore(manager, 'Activity');
     await expect(manager.byRole('img', 'Mandates, Alex Bernard: 2 against 0')).toBeVisible();
     await manager.sees('€15,645');
-    await manager.tap('See the register');
+    await manager.tap('See the mandates');
+    await seesButton(manager, /Yann Thébaud/);
+    await manager.back();
+    await manager.back();
+    await openFromMore(manager, 'Mandates');
     await seesButton(manager, /^No\.\s414/);
     expect(await exportRegister(manager, /^PDF/)).toMatch(/^%PDF/);
     expect(await exportRegister(manager, /^CSV/)).toMatch(/413.*Hélène Marchand[^]*414.*Yann Thébaud/);
