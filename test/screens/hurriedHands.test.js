@@ -2,7 +2,7 @@ import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-
 import App from '../../App.js';
 import TabNavigator from '../../src/navigation/TabNavigator.js';
 import { addBuyer, addSeller } from '../support/records.js';
-import { openApp, sees, tap, type } from './support/openApp.js';
+import { openApp, sees, tap } from './support/openApp.js';
 
 const navigation = () => screen.UNSAFE_getByType(TabNavigator).props.navigation;
 const openScreens = () =>
