@@ -13,7 +13,7 @@ export default {
     place: ['Place', 'Lieu'],
     outcome: ['Outcome', 'Résultat'],
     interest: ['Interest', 'Intérêt'],
-    feedback: ['Feedback for the seller', 'Retour pour le vendeur'],
+    feedback: ['Feedback', 'Retour de visite'],
     from: ['From', 'Du'],
     to: ['To', 'Au'],
   },

@@ -95,7 +95,7 @@ export default {
       views: ['Page views', 'Vues de l’annonce'],
       enquiries: ['Enquiries', 'Demandes'],
       viewings: ['Viewings', 'Visites'],
-      buyersAlerted: ['Buyers alerted', 'Acquéreurs alertés'],
+      buyersAlerted: ['Clients alerted', 'Clients alertés'],
       notReported: ['not reported', 'non communiqué'],
       feedback: ['What visitors said', 'L’avis des visiteurs'],
       shownOn: ['Where the ad is shown', 'Diffusion de l’annonce'],

@@ -16,7 +16,7 @@ export default function OfferedTabs({ of, record, paneProps }) {
       <Stack gap="lg">
         <Tabs
           ground="page"
-          options={tabs.map(({ name, title }) => ({ value: name, label: t(title) }))}
+          options={tabs.map(({ name, title }) => ({ value: name, label: t(title, { context: record.transaction }) }))}
           value={open.name}
           onChange={(tab) => navigation.setParams({ tab })}
         />

@@ -16,7 +16,7 @@ const source = readdirSync('src', { recursive: true })
   .filter((file) => file.endsWith('.js') && !file.includes('texts'))
   .map((file) => readFileSync(`src/${file}`, 'utf8'))
   .join('\n');
-const keys = new Set(pairsOf(TEXTS).map(([key]) => key.replace(/_(zero|one|other)$/, '')));
+const keys = new Set(pairsOf(TEXTS).map(([key]) => key.replace(/_(zero|one|other|rent)$/, '')));
 
 test('every text is there in English and in French, with the same placeholders', () => {
   for (const [key, entry] of [...pairsOf(TEXTS), ...pairsOf(WORDS)]) {

@@ -73,7 +73,14 @@ test('every screen and tab renders on the sample network, with all its text insi
   const { navigation } = screen.UNSAFE_getByType(TabNavigator).props;
 
   const tabsOf = (name, key) => offered(key).map((tab) => ({ name, params: { ...params[name], tab: tab.name } }));
+  const [{ id: rentalId, mandate }] = await manager.list('/properties?transaction=rent');
+  const ofLetting = [
+    { name: 'Mandate', params: { id: mandate.id } },
+    { name: 'MandateForm', params: { defaults: { propertyId: rentalId } } },
+    { name: 'Property', params: { id: rentalId, tab: 'report' } },
+  ];
   const routes = [
+    ...ofLetting,
     ...offered('tabs').map(({ name }) => ({ name: 'Tabs', params: { screen: name } })),
     ...Object.keys(SCREENS).map((name) => ({ name, params: params[name] ?? {} })),
     ...tabsOf('Property', 'propertyTabs'),
@@ -92,6 +99,8 @@ test('every screen and tab renders on the sample network, with all its text insi
       failures: screen.queryAllByText('This could not be loaded').length,
     };
     expect({ route, ...outcome }).toEqual({ route, bare: [], crashes: [], failures: 0 });
+    if (ofLetting.includes(route))
+      expect(screen.queryAllByText(/buyer|seller/i).map(({ props }) => props.children)).toEqual([]);
     if (SCREENS[route.name]) expect(screen.UNSAFE_queryAllByType(SCREENS[route.name])).toHaveLength(1);
   }
 });

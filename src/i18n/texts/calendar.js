@@ -33,9 +33,15 @@ export default {
     awaitsOutcome: ['Outcome needed', 'Résultat à noter'],
     outcomeTitle: ['Record the outcome', 'Noter le résultat'],
     editOutcome: ['Change the outcome', 'Modifier le résultat'],
+    feedback: ['Feedback for the seller', 'Retour pour le vendeur'],
+    feedback_rent: ['Feedback for the landlord', 'Retour pour le bailleur'],
     feedbackHint: [
       'The seller reads this in their report. Do not name the visitor.',
       'Le vendeur lira ce texte dans son compte rendu. N’y nommez pas le visiteur.',
+    ],
+    feedbackHint_rent: [
+      'The landlord reads this in their report. Do not name the visitor.',
+      'Le bailleur lira ce texte dans son compte rendu. N’y nommez pas le visiteur.',
     ],
     cancel: ['Call it off', 'Annuler le RDV'],
     restore: ['Restore the appointment', 'Rétablir le rendez-vous'],

@@ -26,7 +26,9 @@ export default {
       countered: ['Make a counter-offer', 'Faire une contre-offre'],
       refused: ['Refuse', 'Refuser'],
       revised: ['The buyer revises it', 'L’acquéreur la révise'],
+      revised_rent: ['The tenant revises it', 'Le locataire la révise'],
       withdrawn: ['The buyer withdraws it', 'L’acquéreur la retire'],
+      withdrawn_rent: ['The tenant withdraws it', 'Le locataire la retire'],
     },
     mandateFirst: [
       'Without a mandate, the agency has no right to a fee. Enter it, then accept the offer.',

@@ -60,9 +60,14 @@ export default {
       'Ils apparaissent quand un bien répond à une recherche.',
     ],
     noBuyers: ['No buyer matches yet', 'Aucun acquéreur ne correspond'],
+    noBuyers_rent: ['No tenant matches yet', 'Aucun locataire ne correspond'],
     noBuyersHint: [
       'Buyers who score 60 or more are ranked here.',
       'Les acquéreurs s’affichent ici à partir d’un score de 60.',
+    ],
+    noBuyersHint_rent: [
+      'Tenants who score 60 or more are ranked here.',
+      'Les locataires s’affichent ici à partir d’un score de 60.',
     ],
     noProperties: ['No property matches yet', 'Aucun bien ne correspond'],
     noPropertiesHint: [
@@ -89,5 +94,6 @@ export default {
       'Les {{count}} meilleurs rapprochements. Touchez un repère pour ouvrir le bien.',
     ],
     addBuyer: ['Add a buyer', 'Ajouter un acquéreur'],
+    addBuyer_rent: ['Add a tenant', 'Ajouter un locataire'],
   },
 };

@@ -6,6 +6,7 @@ export default {
     write: ['Write', 'Écrire'],
     writeFirst: ['Write a message', 'Écrire un message'],
     writeToBuyer: ['Write to the buyer', 'Écrire à l’acquéreur'],
+    writeToBuyer_rent: ['Write to the tenant', 'Écrire au locataire'],
     empty: ['No messages yet', 'Aucun message pour l’instant'],
     emptyHint: [
       'What you send shows here, with the alerts, follow-ups and reports.',

@@ -1,4 +1,10 @@
 export default {
+  parties: {
+    seller: ['Seller', 'Vendeur'],
+    seller_rent: ['Landlord', 'Bailleur'],
+    buyer: ['Buyer', 'Acquéreur'],
+    buyer_rent: ['Tenant', 'Locataire'],
+  },
   properties: {
     title: ['Properties', 'Biens'],
     new: ['New property', 'Nouveau bien'],
@@ -41,6 +47,7 @@ export default {
     statusHints: {
       draft: ['Being prepared. Nothing goes out.', 'En préparation. Rien n’est diffusé.'],
       available: ['Advertised, and buyers are alerted.', 'Diffusé, et les acquéreurs sont alertés.'],
+      available_rent: ['Advertised, and tenants are alerted.', 'Diffusé, et les locataires sont alertés.'],
       underOffer: ['Still advertised, with no new matches.', 'Toujours diffusé, sans nouveau rapprochement.'],
       sold: ['Signed. Its ads come down.', 'Signé. Ses annonces sont retirées.'],
       withdrawn: ['Off the market. Its ads come down.', 'N’est plus proposé. Ses annonces sont retirées.'],
@@ -49,11 +56,14 @@ export default {
       sale: ['As advertised, with any fee that the buyer pays.', 'Prix affiché, honoraires acquéreur inclus.'],
       rent: ['Monthly rent, charges included.', 'Loyer mensuel, charges comprises.'],
     },
-    owners: { sale: ['Seller', 'Vendeur'], rent: ['Landlord', 'Bailleur'] },
     putOnMarket: ['Put it on the market', 'Lancer la commercialisation'],
     putOnMarketHint: [
       'Its ad goes out, and matching buyers are alerted.',
       'L’annonce est diffusée et les acquéreurs sont alertés.',
+    ],
+    putOnMarketHint_rent: [
+      'Its ad goes out, and matching tenants are alerted.',
+      'L’annonce est diffusée et les locataires sont alertés.',
     ],
   },
   details: {

@@ -21,7 +21,6 @@ export default {
     edit: ['Edit ad', 'Modifier l’annonce'],
     leadPlaceholder: ['“For sale” sign, second floor', 'Panneau « À vendre » au 2e étage'],
     street: ['Seen in the street', 'Repérée dans la rue'],
-    seller: ['Seller', 'Vendeur'],
     priceDrop: ['Price drop', 'Baisse de prix'],
     wasPrice: ['Was {{price}}', 'Avant : {{price}}'],
     twin: ['On another source', 'Sur une autre source'],

@@ -41,12 +41,14 @@ export default {
     holder: ['Held by', 'Titulaire du mandat'],
     feeSplit: ['Fee split', 'Partage des honoraires'],
     buyersSide: ['Buyer’s agency', 'Agence de l’acquéreur'],
+    buyersSide_rent: ['Tenant’s agency', 'Agence du locataire'],
     holdersSide: ['Mandate holder', 'Titulaire du mandat'],
     blurred: [
       'Approximate position. Ask the holder for the address.',
       'Position approximative. Demandez l’adresse au titulaire.',
     ],
     yourBuyers: ['Your buyers', 'Vos acquéreurs'],
+    yourBuyers_rent: ['Your tenants', 'Vos candidats locataires'],
     noBuyersHint: [
       'A shared listing matches only inside an area or a radius that a search names.',
       'Un bien partagé n’est rapproché que dans un secteur ou un rayon précisé par la recherche.',
@@ -69,6 +71,10 @@ export default {
     privacy: [
       'The other agency sees your name, your phone and your message, but not who the buyer is.',
       'L’autre agence voit votre nom, votre téléphone et votre message, mais pas l’identité de l’acquéreur.',
+    ],
+    privacy_rent: [
+      'The other agency sees your name, your phone and your message, but not who the tenant is.',
+      'L’autre agence voit votre nom, votre téléphone et votre message, mais pas l’identité du locataire.',
     ],
     from: ['From {{name}}', 'Reçue · {{name}}'],
     to: ['To {{name}}', 'Envoyée · {{name}}'],

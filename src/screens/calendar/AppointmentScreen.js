@@ -52,11 +52,11 @@ function Summary({ appointment, agent }) {
   );
 }
 
-function Feedback({ appointment: { interest, feedback } }) {
-  const { field, label } = useWords();
+function Feedback({ appointment: { interest, feedback, property } }) {
+  const { t, label } = useWords();
   if (!interest && !feedback) return null;
   return (
-    <Section title={field('feedback')}>
+    <Section title={t('calendar.feedback', { context: property?.transaction })}>
       <Card>
         {interest ? (
           <Row>

@@ -7,6 +7,7 @@ export default function OutcomeSheet({ appointment, onClose }) {
   const { t, options, language } = useWords();
   const save = useSave(APPOINTMENT);
   const { kind, outcome, interest, feedback } = appointment;
+  const context = appointment.property?.transaction;
   const hasFeedback = (values) => kind === 'viewing' && values.outcome === 'done';
   const form = useAppForm({
     schema: outcomeInput,
@@ -26,7 +27,12 @@ export default function OutcomeSheet({ appointment, onClose }) {
       {hasFeedback(form.watch()) ? (
         <>
           <ChoiceField name="interest" options={options('appointmentInterest', INTERESTS)} />
-          <TextField name="feedback" multiline hint={t('calendar.feedbackHint')} />
+          <TextField
+            name="feedback"
+            multiline
+            label={t('calendar.feedback', { context })}
+            hint={t('calendar.feedbackHint', { context })}
+          />
         </>
       ) : null}
     </FormSheet>

@@ -46,7 +46,7 @@ export function useOfferMenu(offer) {
   const [choose, confirm, show, save] = [useChoose(), useConfirm(), useOverlay(), useSave(OFFER)];
   const steps = STEPS.filter(({ allowed }) => isUndecided(offer) && allowed(member, offer)).map((step) => ({
     ...step,
-    label: t(`offers.steps.${step.value}`),
+    label: t(`offers.steps.${step.value}`, { context: offer.property?.transaction }),
   }));
   const { contact, property } = offer;
   const links = [

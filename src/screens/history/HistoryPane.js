@@ -7,7 +7,13 @@ import { useHistory } from '../../queries/history.js';
 /** These follow from another change, which is the one shown. */
 const DERIVED = ['lat', 'lng', 'precision', 'postcode', 'city', 'cityCode', 'listedAt', 'availableSince', 'soldAt'];
 
-function Entry({ event: { data, at, authorName }, look: { icon, tone, title, detail, resource }, about, last }) {
+function Entry({
+  event: { data, at, authorName },
+  look: { icon, tone, title, detail, resource },
+  about,
+  transaction,
+  last,
+}) {
   const words = useWords();
   const { t } = words;
   const { changes = {} } = data;
@@ -18,7 +24,7 @@ function Entry({ event: { data, at, authorName }, look: { icon, tone, title, det
     <TimelineEntry
       icon={icon}
       tone={tone}
-      title={t(title)}
+      title={t(title, { context: transaction })}
       footnote={`${authorName ?? t('history.automatic')} · ${words.moment(at)}`}
       last={last}
     >
@@ -53,6 +59,7 @@ export default function HistoryPane({ property, contact }) {
         <Entry
           event={event}
           look={lookOf(event)}
+          transaction={property?.transaction}
           about={property ? event.contactName : event.propertyReference}
           last={event === events.at(-1)}
         />

@@ -27,7 +27,7 @@ export default function AmendSheet({ mandate, renewal, onClose }) {
     <FormSheet
       form={form}
       title={t(renewal ? 'mandates.renewTitle' : 'mandates.amendTitle')}
-      subtitle={t('mandates.amendHint')}
+      subtitle={t('mandates.amendHint', { context: mandate.transaction })}
       submitTitle={t('mandates.enter')}
       onClose={onClose}
     >
@@ -38,7 +38,9 @@ export default function AmendSheet({ mandate, renewal, onClose }) {
             <NumberField name="price" unit="€" required />
             <NumberField name="feePct" decimals unit="%" required />
           </FieldRow>
-          <SegmentedField name="feePayer" options={options('feePayer', FEE_PAYERS)} />
+          {mandate.transaction === 'sale' ? (
+            <SegmentedField name="feePayer" options={options('feePayer', FEE_PAYERS)} />
+          ) : null}
         </>
       )}
       <DateField name="endDate" required />

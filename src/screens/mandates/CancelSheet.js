@@ -26,7 +26,7 @@ export default function CancelSheet({ mandate, onClose }) {
       <Notice tone="orange" text={t('mandates.cancelWarning')} />
       <TextField name="cancelReason" required />
       <ChipGroup>
-        {USUAL_REASONS.map((name) => t(`mandates.reasons.${name}`)).map((reason) => (
+        {USUAL_REASONS.map((name) => t(`mandates.reasons.${name}`, { context: mandate.transaction })).map((reason) => (
           <Chip key={reason} role="button" label={reason} onPress={() => form.set('cancelReason', reason)} />
         ))}
       </ChipGroup>

@@ -3,7 +3,7 @@ import { Button, Row } from '../../components/index.js';
 import { useWords } from '../../i18n/useWords.js';
 import ContactField from '../contacts/ContactField.js';
 
-export default function CoSellerFields({ form }) {
+export default function CoSellerFields({ form, transaction: context }) {
   const { t } = useWords();
   const ids = form.watch('coSellerContactIds');
   return (
@@ -12,7 +12,7 @@ export default function CoSellerFields({ form }) {
         <ContactField
           key={index}
           name={`coSellerContactIds.${index}`}
-          label={t('mandates.sellerNumber', { number: index + 2 })}
+          label={t('mandates.sellerNumber', { number: index + 2, context })}
           kind="seller"
         />
       ))}
@@ -22,7 +22,7 @@ export default function CoSellerFields({ form }) {
             small
             kind="plain"
             icon="add"
-            title={t('mandates.addSeller')}
+            title={t('mandates.addSeller', { context })}
             onPress={() => form.set('coSellerContactIds', [...ids, null])}
           />
         </Row>

@@ -60,8 +60,13 @@ function MandateForm({ navigation, defaults, makeAvailable, goesBack }) {
       <Card>
         <PropertyField required filters={{ mine: !isManager(member) || undefined }} onPick={follow} />
         {property && !form.busy ? <StandingMandate propertyId={property.id} /> : null}
-        <ContactField name="sellerContactId" kind="seller" label={t(`properties.owners.${transaction}`)} required />
-        <CoSellerFields form={form} />
+        <ContactField
+          name="sellerContactId"
+          kind="seller"
+          label={t('parties.seller', { context: transaction })}
+          required
+        />
+        <CoSellerFields form={form} transaction={transaction} />
       </Card>
       <Card>
         <SegmentedField name="kind" options={options('mandateKind', MANDATE_KINDS)} />

@@ -10,6 +10,7 @@ import RegisterLines from './RegisterLines.js';
 
 function MandatePage({ mandate, navigation }) {
   const { t, field, label, date, day, moment, money, percent, priceOf } = useWords();
+  const context = mandate.transaction;
   const editable = canEdit(useMe().member, mandate) && !mandate.cancelledAt;
 
   return (
@@ -37,7 +38,7 @@ function MandatePage({ mandate, navigation }) {
               key={contactId}
               leading={<Avatar name={name} />}
               title={name}
-              detail={postalAddress ?? field('sellerContactId')}
+              detail={postalAddress ?? t('parties.seller', { context })}
               onPress={() => navigation.push('Contact', { id: contactId })}
             />
           ))}
@@ -50,7 +51,7 @@ function MandatePage({ mandate, navigation }) {
               [field('endDate'), date(mandate.endDate, 'long')],
               [field('price'), priceOf(mandate)],
               [field('feePct'), `${percent(mandate.feePct)} · ${money(feeOf(mandate))}`],
-              [field('feePayer'), label('feePayer', mandate.feePayer)],
+              [field('feePayer'), t(`parties.${mandate.feePayer}`, { context })],
               [t('mandates.enteredOn'), moment(mandate.createdAt)],
               [t('mandates.enteredBy'), mandate.authorName],
             ]}

@@ -1,3 +1,4 @@
+import { canEdit } from '@linteau/core/permissions.js';
 import MandateFormScreen from './MandateFormScreen.js';
 import MandateScreen from './MandateScreen.js';
 import RegisterScreen from './RegisterScreen.js';
@@ -22,7 +23,8 @@ export default {
       order: 30,
       title: 'mandates.add',
       ...LOOK,
-      when: ({ kind, outcome }) => kind === 'valuation' && outcome === 'done',
+      when: ({ kind, outcome, property }, member) =>
+        kind === 'valuation' && outcome === 'done' && (!property || canEdit(member, property)),
       opens: ({ propertyId, contactId }) => ['MandateForm', { defaults: { propertyId, sellerContactId: contactId } }],
     },
   ],

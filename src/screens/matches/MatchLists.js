@@ -10,14 +10,20 @@ const SHOWN_TODAY = 3;
 export function PropertyMatches({ property }) {
   const { t } = useWords();
   const navigation = useNavigation();
+  const context = property.transaction;
   const action = {
-    title: t('matches.addBuyer'),
+    title: t('matches.addBuyer', { context }),
     onPress: () => navigation.navigate('ContactForm', { likePropertyId: property.id }),
   };
   return (
     <InlineList
       query={useMatches({ propertyId: property.id })}
-      empty={{ ...NO_MATCHES, title: t('matches.noBuyers'), hint: t('matches.noBuyersHint'), action }}
+      empty={{
+        ...NO_MATCHES,
+        title: t('matches.noBuyers', { context }),
+        hint: t('matches.noBuyersHint', { context }),
+        action,
+      }}
       renderRow={(match) => <MatchCard match={match} shows="buyer" />}
     />
   );

@@ -110,7 +110,7 @@ function MatchSheet({ match, onClose }) {
             key={title}
             icon={icon}
             tone={tone}
-            title={t(title)}
+            title={t(title, { context: property.transaction })}
             onPress={() => onClose({ opens: opens(match) })}
           />
         ))}

@@ -52,7 +52,7 @@ function PropertyForm({ property, defaults, navigation }) {
             <Notice tone="orange" text={t('mandates.priceNeedsAmendment')} />
           ) : null}
         </EssentialFields>
-        {mandate ? null : <ContactField kind="seller" label={t(`properties.owners.${transaction}`)} />}
+        {mandate ? null : <ContactField kind="seller" label={t('parties.seller', { context: transaction })} />}
       </Card>
       {property ? null : <NewPhotos uris={uris} onChange={setUris} />}
     </FormScreen>

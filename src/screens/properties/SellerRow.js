@@ -8,7 +8,7 @@ export default function SellerRow({ property: { contactId, transaction } }) {
   const { t } = useWords();
   const open = useOpenRecord();
   const { data: seller } = useContact(contactId);
-  const role = t(`properties.owners.${transaction}`);
+  const role = t('parties.seller', { context: transaction });
   return (
     <ListRow
       icon="person-outline"

@@ -19,7 +19,7 @@ export default function StatusButton({ property }) {
     const options = PROPERTY_STATUSES.map((status) => ({
       value: status,
       label: statusLabel({ ...property, status }, language),
-      detail: t(`properties.statusHints.${status}`),
+      detail: t(`properties.statusHints.${status}`, { context: property.transaction }),
       ...STATUS_LOOKS[status],
     }));
     const chosen = await choose({ title: t('properties.changeStatus'), options, value: property.status });

@@ -37,5 +37,10 @@ export function useNextStep(property) {
     };
   return status === 'available'
     ? null
-    : { title: t('properties.putOnMarket'), hint: t('properties.putOnMarketHint'), busy, onPress: putOnMarket };
+    : {
+        title: t('properties.putOnMarket'),
+        hint: t('properties.putOnMarketHint', { context: property.transaction }),
+        busy,
+        onPress: putOnMarket,
+      };
 }

@@ -40,7 +40,7 @@ function ConvertForm({ ad, valued, onDone }) {
       submitTitle={t('prospecting.convert')}
       onDone={onDone}
     >
-      <Section title={t('prospecting.seller')}>
+      <Section title={t('parties.seller', { context: form.watch('transaction') })}>
         <Card>
           {contactId ? (
             <ContactField kind="seller" />

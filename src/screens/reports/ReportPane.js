@@ -75,6 +75,7 @@ export default function ReportPane({ property, editable }) {
   const navigation = useNavigation();
   const { t } = useWords();
   const openReport = useReportSheet();
+  const context = property.transaction;
   const past = useSellerReports(property.id);
   return (
     <Stack gap="xl">
@@ -83,8 +84,8 @@ export default function ReportPane({ property, editable }) {
       ) : (
         <EmptyState
           {...LOOK}
-          title={t('reports.noSeller')}
-          hint={t('reports.noSellerHint')}
+          title={t('reports.noSeller', { context })}
+          hint={t('reports.noSellerHint', { context })}
           action={
             editable
               ? {
@@ -99,7 +100,7 @@ export default function ReportPane({ property, editable }) {
         <Section title={t('reports.past')}>
           <InlineList
             query={past}
-            empty={{ ...LOOK, title: t('reports.none'), hint: t('reports.noneHint') }}
+            empty={{ ...LOOK, title: t('reports.none'), hint: t('reports.noneHint', { context }) }}
             renderRow={(report) => <PastReport report={report} onPress={openReport} />}
           />
         </Section>

@@ -37,8 +37,9 @@ export function ColleagueRow({ colleague: { displayName, phone } }) {
   );
 }
 
-export function FeeSplit({ feeSharePct }) {
+export function FeeSplit({ feeSharePct, transaction }) {
   const { t, percent } = useWords();
+  const clientsSide = t('sharing.buyersSide', { context: transaction });
   const side = (share, text, align, ink) => (
     <Stack gap="none" grow>
       <Text as="title" ink={ink} align={align}>
@@ -53,15 +54,15 @@ export function FeeSplit({ feeSharePct }) {
     <Stack gap="sm" pad="lg">
       <Text as="eyebrow">{t('sharing.feeSplit')}</Text>
       <Row align="flex-start">
-        {side(feeSharePct, t('sharing.buyersSide'), 'left', SHARING_LOOK.tone)}
+        {side(feeSharePct, clientsSide, 'left', SHARING_LOOK.tone)}
         {side(100 - feeSharePct, t('sharing.holdersSide'), 'right', 'brand')}
       </Row>
-      <ProgressBar share={feeSharePct / 100} tone={SHARING_LOOK.tone} label={t('sharing.buyersSide')} />
+      <ProgressBar share={feeSharePct / 100} tone={SHARING_LOOK.tone} label={clientsSide} />
     </Stack>
   );
 }
 
-export default function Holder({ listing: { agency, agent, through, feeSharePct } }) {
+export default function Holder({ listing: { agency, agent, through, feeSharePct, transaction } }) {
   const { t, label } = useWords();
   return (
     <Section title={t('sharing.holder')}>
@@ -73,7 +74,7 @@ export default function Holder({ listing: { agency, agent, through, feeSharePct 
           action={agency.phone ? <DialButton name={agency.name} phone={agency.phone} /> : null}
         />
         {agent ? <ColleagueRow colleague={agent} /> : null}
-        <FeeSplit feeSharePct={feeSharePct} />
+        <FeeSplit feeSharePct={feeSharePct} transaction={transaction} />
       </RowGroup>
     </Section>
   );

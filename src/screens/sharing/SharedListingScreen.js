@@ -24,6 +24,7 @@ function ListingPage({ listing, navigation }) {
   const { t, label } = useWords();
   const { refresh } = useWorkspace();
   const about = { propertyId: listing.id };
+  const context = listing.transaction;
   const canAsk = listing.through.kind !== 'outside';
   return (
     <Screen
@@ -49,10 +50,10 @@ function ListingPage({ listing, navigation }) {
         <Holder listing={listing} />
         <Description listing={listing} />
         <Place listing={listing} />
-        <Section title={t('sharing.yourBuyers')}>
+        <Section title={t('sharing.yourBuyers', { context })}>
           <InlineList
             query={useMatches(about)}
-            empty={{ ...NO_MATCHES, title: t('matches.noBuyers'), hint: t('sharing.noBuyersHint') }}
+            empty={{ ...NO_MATCHES, title: t('matches.noBuyers', { context }), hint: t('sharing.noBuyersHint') }}
             renderRow={(match) => <MatchCard match={match} shows="buyer" />}
           />
         </Section>

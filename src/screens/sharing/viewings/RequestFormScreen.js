@@ -11,9 +11,10 @@ import ContactField from '../../contacts/ContactField.js';
 const USUAL_TIME = '11:00';
 
 export default function RequestFormScreen({ route }) {
-  const { t, label, titleOf } = useWords();
+  const { t, titleOf } = useWords();
   const send = useSend();
   const { data: listing } = useSharedListing(route.params.propertyId);
+  const context = listing?.transaction;
   const form = useAppForm({
     schema: viewingRequestInput,
     defaults: { ...route.params, start: instantAt(addDays(useTodayDate(), 1), USUAL_TIME, useMe().agency.timeZone) },
@@ -28,10 +29,10 @@ export default function RequestFormScreen({ route }) {
       ) : null}
       <Card>
         <MomentField name="start" label={t('viewingRequests.when')} />
-        <ContactField kind="buyer" label={label('contactKind', 'buyer')} />
+        <ContactField kind="buyer" label={t('parties.buyer', { context })} />
         <TextField name="note" label={t('viewingRequests.message')} multiline />
       </Card>
-      <Notice icon="lock-closed-outline" text={t('viewingRequests.privacy')} />
+      <Notice icon="lock-closed-outline" text={t('viewingRequests.privacy', { context })} />
     </FormScreen>
   );
 }
