@@ -1,5 +1,6 @@
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { color, radius, size, space, tone as tones } from '../constants/theme.js';
+import { useWords } from '../i18n/useWords.js';
 import { Icon } from './Icon.js';
 import { Press } from './Press.js';
 import { inkOf, Text } from './Text.js';
@@ -67,4 +68,13 @@ export function IconButton({ icon, label, tone = 'navy', active, disabled, onPre
       </View>
     </Press>
   );
+}
+
+export function EditButton({ onPress }) {
+  return <IconButton icon="create-outline" label={useWords().t('common.edit')} onPress={onPress} />;
+}
+
+/** It reads "Add", and its `label` tells a screen reader what. */
+export function AddButton(button) {
+  return <Button small icon="add" title={useWords().t('common.add')} {...button} />;
 }

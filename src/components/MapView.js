@@ -4,7 +4,7 @@ import { size } from '../constants/theme.js';
 import { useWords } from '../i18n/useWords.js';
 import { useDevice } from '../lib/device.js';
 import { Stack } from './Layout.js';
-import { Notice } from './Pill.js';
+import { Notice } from './Notice.js';
 
 const MAINLAND = { south: 42, north: 51.2, west: -5, east: 8.5 };
 const styles = StyleSheet.create({ card: { height: size.map, pointerEvents: 'none' }, fill: { flex: 1 } });

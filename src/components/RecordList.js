@@ -6,7 +6,7 @@ import { useWords } from '../i18n/useWords.js';
 import { Button } from './Button.js';
 import { Card, RowGroup } from './Card.js';
 import { Stack } from './Layout.js';
-import { Screen, usePullToRefresh } from './Screen.js';
+import { usePullToRefresh } from './Screen.js';
 import { EmptyState, Loaded, NoResults } from './States.js';
 
 const styles = StyleSheet.create({
@@ -78,15 +78,5 @@ export function InlineList({ query, renderRow, empty, keepsAction, inCard }) {
         )
       }
     </Loaded>
-  );
-}
-
-/** A screen about one record: `children(record)` once it is known, and until then a frame with a way back. */
-export function RecordScreen({ query, title, children }) {
-  if (query.data !== undefined) return children(query.data);
-  return (
-    <Screen title={title}>
-      <Loaded query={query} pad="lg" />
-    </Screen>
   );
 }

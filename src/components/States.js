@@ -3,9 +3,10 @@ import { color, radius, space } from '../constants/theme.js';
 import { useWords } from '../i18n/useWords.js';
 import { describeFailure } from '../lib/failures.js';
 import { Button, IconButton } from './Button.js';
-import { Card, ListRow } from './Card.js';
+import { Card } from './Card.js';
 import { IconTile } from './Icon.js';
 import { Row, Stack } from './Layout.js';
+import { ListRow } from './ListRow.js';
 import { Text } from './Text.js';
 
 const bone = { backgroundColor: color.recess, borderRadius: radius.mini };

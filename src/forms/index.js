@@ -2,6 +2,7 @@ export { AddressField, PlaceSuggestions } from './AddressField.js';
 export { ChoiceField, SegmentedField, SwitchField, SwitchRow } from './ChoiceFields.js';
 export { Field, PickerBox, useField } from './Field.js';
 export { Form, FormScreen, FormSheet, SubmitArea } from './Frames.js';
+export { MemberField } from './MemberField.js';
 export { MomentField } from './MomentField.js';
 export { DateField, RecordField, SelectField } from './PickerFields.js';
 export { RecordToEdit } from './RecordToEdit.js';

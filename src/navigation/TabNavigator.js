@@ -4,7 +4,7 @@ import { Icon, Press, Text } from '../components/index.js';
 import { withOverlays } from '../components/Overlay.js';
 import { color, shadow, size, space } from '../constants/theme.js';
 import { useWords } from '../i18n/useWords.js';
-import { useOffered } from './offered.js';
+import { useOffered, useOfferedParts } from './offered.js';
 
 const Tab = createBottomTabNavigator();
 const OPTIONS = { headerShown: false };
@@ -42,12 +42,10 @@ function TabBar({ tabs, state, navigation, insets }) {
 
 export default function TabNavigator() {
   const tabs = useOffered('tabs');
-  const workers = useOffered('backgroundWork');
+  const workers = useOfferedParts('backgroundWork');
   return (
     <>
-      {workers.map(({ order, Worker }) => (
-        <Worker key={order} />
-      ))}
+      {workers}
       <Tab.Navigator
         screenOptions={OPTIONS}
         screenLayout={withOverlays}

@@ -13,6 +13,13 @@ export function useOffered(key, subject) {
   );
 }
 
+/** The same, drawn with `props`, for a key whose entries each hold one component. */
+export const useOfferedParts = (key, props, subject) =>
+  useOffered(key, subject).map(({ order, Action, Row, Section, Worker }) => {
+    const Part = Action ?? Row ?? Section ?? Worker;
+    return <Part key={order} {...props} />;
+  });
+
 /** `open('properties', id, params)` shows any record on its own screen. */
 export function useOpenRecord() {
   const navigation = useNavigation();

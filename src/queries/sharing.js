@@ -1,5 +1,5 @@
 import { polling } from './polling.js';
-import { useList, useRead, useRecord } from './reads.js';
+import { useList, useRead, useRecord, useWholeList } from './reads.js';
 
 const LOOK_AGAIN_MS = 1500;
 // Another agency can end a share, or answer a request, at any moment.
@@ -23,7 +23,8 @@ export function useIsAlone() {
   };
 }
 
-export const useViewingRequests = (filters) => useList('viewing-requests', filters, ALWAYS_FRESH);
+export const useViewingRequests = () => useList('viewing-requests', {}, ALWAYS_FRESH);
+export const useRequestsOfListing = (propertyId) => useWholeList('viewing-requests', { propertyId }, ALWAYS_FRESH);
 export const useViewingRequest = (id) => useRecord('viewing-requests', id);
 
 /** It holds codes, so it stays off the disk. It is read again while a pull is awaited. */

@@ -60,6 +60,9 @@ test('activity and phone sync', async ({ phone }) => {
   await phone.openTab(t('more.title'));
   await phone.tap(t('activity.title'));
   await phone.picture('activity');
+  await phone.tap(t('activity.lists.viewings'));
+  await phone.picture('activity-viewings');
+  await phone.back();
   await phone.tap(t('periods.week'), 'radio');
   await phone.tap(t('periods.previous'));
   await phone.byRole('img', t('activity.trend', { title: t('activity.measures.calls') })).hover();

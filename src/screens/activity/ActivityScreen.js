@@ -3,7 +3,7 @@ import { MEASURES } from '@linteau/core/agenda/activity.js';
 import { addUnits, periodAround } from '@linteau/core/agenda/periods.js';
 import { Body, IconButton, Loaded, PeriodStepper, Screen, Stack, Text, useOverlay } from '../../components/index.js';
 import { useWords } from '../../i18n/useWords.js';
-import { useOffered } from '../../navigation/offered.js';
+import { useOfferedParts } from '../../navigation/offered.js';
 import { useActivity } from '../../queries/activity.js';
 import { useTodayDate, useWorkspace } from '../../queries/session.js';
 import { AgentChips } from '../calendar/AgentChips.js';
@@ -24,9 +24,9 @@ export default function ActivityScreen() {
   const show = useOverlay();
   const { refresh } = useWorkspace();
   const today = useTodayDate();
-  const sections = useOffered('activitySections');
   const [agents, setAgents] = useState([]);
   const [{ unit, period }, setChoice] = useState({ unit: 'month', period: periodAround(today, 'month') });
+  const sections = useOfferedParts('activitySections', { period, agents });
   const query = useActivity(period);
   const title = usePeriodTitle(period, unit);
 
@@ -69,9 +69,7 @@ export default function ActivityScreen() {
               {MEASURES.map((measure) => (
                 <MeasureCard key={measure} measure={measure} activity={activity} agents={agents} />
               ))}
-              {sections.map(({ order, Section }) => (
-                <Section key={order} period={period} agents={agents} />
-              ))}
+              {sections}
             </>
           )}
         </Loaded>

@@ -3,8 +3,8 @@ import { Button, Card, ListRow, RecordList, Screen, Text } from '../../component
 import { useWords } from '../../i18n/useWords.js';
 import { useOpenRecord } from '../../navigation/offered.js';
 import { useCountedRecords } from '../../queries/activity.js';
+import { useTeam } from '../../queries/team.js';
 import { usePeriodTitle } from '../calendar/usePeriodTitle.js';
-import { useTeam } from '../calendar/useTeam.js';
 
 /** Opens what a `figure` of Activity counts, for its `period` and `agents`. */
 export function CountedRecordsLink(choice) {

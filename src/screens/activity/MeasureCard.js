@@ -2,8 +2,8 @@ import { totalOf } from '@linteau/core/agenda/activity.js';
 import { BarChart, Card, Divider, IconTile, Pill, Row, Stack, Text, TrendChart } from '../../components/index.js';
 import { useWords } from '../../i18n/useWords.js';
 import { useTodayDate } from '../../queries/session.js';
+import { useTeam } from '../../queries/team.js';
 import { isAmong } from '../calendar/AgentChips.js';
-import { useTeam } from '../calendar/useTeam.js';
 import { CountedRecordsLink } from './CountedRecordsScreen.js';
 
 const LOOKS = {

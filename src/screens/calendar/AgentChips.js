@@ -1,7 +1,7 @@
 import { Chip, ChipStrip } from '../../components/index.js';
 import { useWords } from '../../i18n/useWords.js';
 import { useMe } from '../../queries/session.js';
-import { useTeam } from './useTeam.js';
+import { useTeam } from '../../queries/team.js';
 
 /** Whether a record's agent is among those chosen. None chosen means the whole team. */
 export const isAmong =

@@ -2,16 +2,23 @@ import { APPOINTMENT_KINDS, appointmentInput } from '@linteau/core/agenda/appoin
 import { nextSlot } from '@linteau/core/agenda/periods.js';
 import { later } from '@linteau/core/dates.js';
 import { Card, toast } from '../../components/index.js';
-import { FormScreen, MomentField, RecordToEdit, SegmentedField, TextField, useRecordForm } from '../../forms/index.js';
+import {
+  FormScreen,
+  MemberField,
+  MomentField,
+  RecordToEdit,
+  SegmentedField,
+  TextField,
+  useRecordForm,
+} from '../../forms/index.js';
 import { useWords } from '../../i18n/useWords.js';
 import { useDevice } from '../../lib/device.js';
 import { APPOINTMENT } from '../../queries/appointments.js';
 import { useMe } from '../../queries/session.js';
+import { useTeam } from '../../queries/team.js';
 import ContactField from '../contacts/ContactField.js';
 import PropertyField from '../properties/PropertyField.js';
 import ClashWarning from './ClashWarning.js';
-import MemberField from './MemberField.js';
-import { useTeam } from './useTeam.js';
 
 function AppointmentForm({ appointment, defaults }) {
   const { t, options, moment } = useWords();

@@ -3,8 +3,8 @@ import {
   Body,
   Card,
   Divider,
+  EditButton,
   Facts,
-  IconButton,
   IconTile,
   Pill,
   RecordScreen,
@@ -17,11 +17,11 @@ import {
 import { useWords } from '../../i18n/useWords.js';
 import { useAppointment } from '../../queries/appointments.js';
 import { useMe, useWorkspace } from '../../queries/session.js';
+import { useTeam } from '../../queries/team.js';
 import LinkRows from '../tasks/LinkRows.js';
 import { OutcomeButtons, SlipButton } from './AppointmentActions.js';
 import { AppointmentPills } from './AppointmentRow.js';
 import NextRows from './NextRows.js';
-import { useTeam } from './useTeam.js';
 
 const ICONS = {
   viewing: 'key-outline',
@@ -80,15 +80,7 @@ function AppointmentPage({ appointment, navigation }) {
     <Screen
       title={kind === 'other' ? t('calendar.one') : label('appointmentKind', kind)}
       subtitle={day(start, 'long')}
-      actions={
-        editable ? (
-          <IconButton
-            icon="create-outline"
-            label={t('common.edit')}
-            onPress={() => navigation.navigate('AppointmentForm', { id })}
-          />
-        ) : null
-      }
+      actions={editable ? <EditButton onPress={() => navigation.navigate('AppointmentForm', { id })} /> : null}
       footer={editable ? <OutcomeButtons appointment={appointment} /> : null}
     >
       <Body onRefresh={refresh}>

@@ -2,9 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import { Card, InlineList, QuickAction } from '../../components/index.js';
 import { useWords } from '../../i18n/useWords.js';
 import { useAppointmentsOf } from '../../queries/appointments.js';
+import { useTeam } from '../../queries/team.js';
 import AppointmentRow from './AppointmentRow.js';
 import { CALENDAR_LOOK } from './TodaysAppointments.js';
-import { useTeam } from './useTeam.js';
 
 export const bookingOf = (defaults) => ['AppointmentForm', { defaults }];
 

@@ -1,6 +1,6 @@
 import { addUnits, daysOf, periodAround } from '@linteau/core/agenda/periods.js';
 import { instantAt } from '@linteau/core/dates.js';
-import { Body, Button, Card, IconButton, Loaded, PeriodStepper, Screen } from '../../components/index.js';
+import { AddButton, Body, Card, IconButton, Loaded, PeriodStepper, Screen } from '../../components/index.js';
 import { useWords } from '../../i18n/useWords.js';
 import { useMe, useTodayDate, useWorkspace } from '../../queries/session.js';
 import SyncSwitch from '../phoneSync/SyncSwitch.js';
@@ -41,7 +41,7 @@ export default function CalendarScreen({ navigation, route }) {
       actions={
         <>
           <SyncButton />
-          <Button small icon="add" title={t('common.add')} label={t('calendar.new')} onPress={book} />
+          <AddButton label={t('calendar.new')} onPress={book} />
         </>
       }
       tools={

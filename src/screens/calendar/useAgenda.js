@@ -2,8 +2,8 @@ import { fallsIn, isCancelled } from '@linteau/core/agenda/appointments.js';
 import { periodAround, spanOf } from '@linteau/core/agenda/periods.js';
 import { useBusyDays, useWeeks } from '../../queries/appointments.js';
 import { useMe } from '../../queries/session.js';
+import { useTeam } from '../../queries/team.js';
 import { isAmong } from './AgentChips.js';
-import { useTeam } from './useTeam.js';
 
 /** What the calendar shows around a date: its week in full and, for a month, the other days' counts. */
 export function useAgenda({ date, view, agents }) {

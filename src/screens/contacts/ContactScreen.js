@@ -5,8 +5,8 @@ import {
   Body,
   Card,
   Divider,
+  EditButton,
   Facts,
-  IconButton,
   QuickActions,
   RecordScreen,
   Row,
@@ -16,7 +16,7 @@ import {
   Text,
 } from '../../components/index.js';
 import { useWords } from '../../i18n/useWords.js';
-import { useOffered } from '../../navigation/offered.js';
+import { useOfferedParts } from '../../navigation/offered.js';
 import OfferedTabs from '../../navigation/OfferedTabs.js';
 import { useContact } from '../../queries/contacts.js';
 import { useMe, useWorkspace } from '../../queries/session.js';
@@ -24,27 +24,19 @@ import ConsentRow from './ConsentRow.js';
 import { ContactPills } from './ContactCard.js';
 
 function ContactPage({ contact, navigation }) {
-  const { t, field, day } = useWords();
+  const { field, day } = useWords();
   const { refresh } = useWorkspace();
   const editable = canEdit(useMe().member, contact);
-  const actions = useOffered('contactActions', contact);
-  const rows = useOffered('contactRows', contact);
-  const sections = useOffered('contactSections', contact);
   const shared = { contact, editable };
+  const actions = useOfferedParts('contactActions', { contact }, contact);
+  const rows = useOfferedParts('contactRows', shared, contact);
+  const sections = useOfferedParts('contactSections', shared, contact);
 
   return (
     <Screen
       title={field('contactId')}
       subtitle={contact.name}
-      actions={
-        editable ? (
-          <IconButton
-            icon="create-outline"
-            label={t('common.edit')}
-            onPress={() => navigation.navigate('ContactForm', { id: contact.id })}
-          />
-        ) : null
-      }
+      actions={editable ? <EditButton onPress={() => navigation.navigate('ContactForm', { id: contact.id })} /> : null}
     >
       <Body onRefresh={refresh}>
         <Stack>
@@ -58,11 +50,7 @@ function ContactPage({ contact, navigation }) {
                 <ContactPills contact={contact} />
               </Stack>
             </Row>
-            <QuickActions>
-              {actions.map(({ order, Action }) => (
-                <Action key={order} contact={contact} />
-              ))}
-            </QuickActions>
+            <QuickActions>{actions}</QuickActions>
             <Divider />
             <Facts
               facts={[
@@ -82,14 +70,10 @@ function ContactPage({ contact, navigation }) {
           </Card>
           <RowGroup>
             <ConsentRow contact={contact} />
-            {rows.map(({ order, Row: OfferedRow }) => (
-              <OfferedRow key={order} {...shared} />
-            ))}
+            {rows}
           </RowGroup>
         </Stack>
-        {sections.map(({ order, Section }) => (
-          <Section key={order} {...shared} />
-        ))}
+        {sections}
         <OfferedTabs of="contactTabs" record={contact} paneProps={shared} />
       </Body>
     </Screen>

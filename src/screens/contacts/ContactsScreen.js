@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { Button, Chip, ChipChoices, ChipStrip, RecordList, Screen, SearchBox } from '../../components/index.js';
+import { AddButton, Chip, ChipChoices, ChipStrip, RecordList, Screen, SearchBox } from '../../components/index.js';
 import { useWords } from '../../i18n/useWords.js';
 import { useContacts } from '../../queries/contacts.js';
 import SyncButton from '../sync/SyncButton.js';
@@ -22,7 +22,7 @@ export default function ContactsScreen({ navigation, route }) {
       actions={
         <>
           <SyncButton />
-          <Button small icon="add" title={t('common.add')} label={t('contacts.new')} onPress={add} />
+          <AddButton label={t('contacts.new')} onPress={add} />
         </>
       }
       tools={

@@ -20,7 +20,7 @@ import {
 import { useWords } from '../../i18n/useWords.js';
 import { useDeal } from '../../queries/deals.js';
 import { useMe } from '../../queries/session.js';
-import { useTeam } from '../calendar/useTeam.js';
+import { useTeam } from '../../queries/team.js';
 import LinkRows from '../tasks/LinkRows.js';
 import { CompletionSheet, FailureSheet, MoneySheet, ScheduleSheet } from './DealSheets.js';
 import { DEAL_TONES } from './looks.js';
@@ -31,7 +31,7 @@ function FeeCard({ deal }) {
   const { memberOf } = useTeam();
   const { fee, listingShare, sellingShare, partnerShare } = splitFee(deal);
   const basis = deal.transaction === 'rent' ? 'rent' : deal.feePayer;
-  const nameOf = (id) => ({ name: memberOf(id)?.displayName ?? '' });
+  const nameOf = (id) => ({ name: memberOf(id).displayName ?? '' });
   return (
     <Card>
       <Stack gap="hair">

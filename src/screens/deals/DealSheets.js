@@ -4,6 +4,7 @@ import {
   DateField,
   FieldRow,
   FormSheet,
+  MemberField,
   NumberField,
   SwitchField,
   TextField,
@@ -14,7 +15,6 @@ import { useWords } from '../../i18n/useWords.js';
 import { DEAL } from '../../queries/deals.js';
 import { useTodayDate } from '../../queries/session.js';
 import { useAllies } from '../../queries/sharing.js';
-import MemberField from '../calendar/MemberField.js';
 
 function useDealForm(deal, schema, defaults) {
   const save = useSave(DEAL);

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { Button, InlineList, QuickAction, RecordList, Screen } from '../../components/index.js';
+import { AddButton, InlineList, QuickAction, RecordList, Screen } from '../../components/index.js';
 import { useWords } from '../../i18n/useWords.js';
 import { useOffers } from '../../queries/deals.js';
 import { useProperty } from '../../queries/properties.js';
@@ -49,9 +49,7 @@ export default function OffersScreen({ route }) {
     <Screen
       title={t('offers.title')}
       subtitle={property ? `${priceOf(property)} · ${titleOf(property)}` : null}
-      actions={
-        <Button small icon="add" title={t('common.add')} label={empty.action.title} onPress={empty.action.onPress} />
-      }
+      actions={<AddButton label={empty.action.title} onPress={empty.action.onPress} />}
     >
       <RecordList
         query={useOffers(of)}

@@ -3,9 +3,9 @@ import { BarChart, Card, Loaded, Row, Stack, Text } from '../../components/index
 import { useDuration } from '../../i18n/useDuration.js';
 import { useWords } from '../../i18n/useWords.js';
 import { useSales } from '../../queries/deals.js';
+import { useTeam } from '../../queries/team.js';
 import { CountedRecordsLink } from '../activity/CountedRecordsScreen.js';
 import { isAmong } from '../calendar/AgentChips.js';
-import { useTeam } from '../calendar/useTeam.js';
 
 const total = (rows, field) => rows.reduce((sum, row) => sum + row[field], 0);
 const describe = ({ label, value }) => `${label}, ${value}`;
@@ -32,7 +32,7 @@ function FeesCard({ fees, ...choice }) {
   const euros = (amount) => money(Math.round(amount));
   const bars = fees.map(({ memberId, earned, expected }) => ({
     key: memberId,
-    label: memberOf(memberId)?.displayName,
+    label: memberOf(memberId).displayName,
     value: earned,
     compared: expected,
   }));

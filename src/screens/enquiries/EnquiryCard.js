@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
 import { needsSorting } from '@linteau/core/enquiries/enquiries.js';
 import { Card, Pill, Press, Row, Stack, SyncPill, Text } from '../../components/index.js';
 import { useDuration } from '../../i18n/useDuration.js';
 import { useWords } from '../../i18n/useWords.js';
+import { useNow } from '../../lib/useNow.js';
 import EnquiryActions from './EnquiryActions.js';
 
 const MINUTE_MS = 60_000;
@@ -13,11 +13,7 @@ const LATE_MINUTES = 60;
 export function WaitPill({ enquiry: { state, createdAt } }) {
   const { label } = useWords();
   const duration = useDuration();
-  const [now, setNow] = useState(Date.now);
-  useEffect(() => {
-    const timer = setInterval(() => setNow(Date.now()), MINUTE_MS);
-    return () => clearInterval(timer);
-  }, []);
+  const now = Date.parse(useNow(MINUTE_MS));
 
   if (state !== 'new')
     return <Pill tone={state === 'answered' ? 'green' : 'grey'} text={label('enquiryState', state)} />;

@@ -1,9 +1,8 @@
 import { enquiryInput, SOURCES_BY_HAND } from '@linteau/core/enquiries/enquiries.js';
 import { Card } from '../../components/index.js';
-import { ChoiceField, FormScreen, RecordToEdit, TextField, useRecordForm } from '../../forms/index.js';
+import { ChoiceField, FormScreen, MemberField, RecordToEdit, TextField, useRecordForm } from '../../forms/index.js';
 import { useWords } from '../../i18n/useWords.js';
 import { ENQUIRY } from '../../queries/enquiries.js';
-import MemberField from '../calendar/MemberField.js';
 import ContactField from '../contacts/ContactField.js';
 import PropertyField from '../properties/PropertyField.js';
 

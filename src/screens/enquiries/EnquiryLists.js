@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { ENQUIRY_STATES } from '@linteau/core/enquiries/enquiries.js';
-import { Button, Chip, ChipStrip, InlineList, RecordList, Screen, Section } from '../../components/index.js';
+import { AddButton, Button, Chip, ChipStrip, InlineList, RecordList, Screen, Section } from '../../components/index.js';
 import { useWords } from '../../i18n/useWords.js';
 import { useEnquiries, useTodaysEnquiries } from '../../queries/enquiries.js';
 import EnquiryCard from './EnquiryCard.js';
@@ -52,9 +52,7 @@ export function EnquiriesScreen({ route }) {
   return (
     <Screen
       title={t('enquiries.title')}
-      actions={
-        <Button small icon="add" title={t('common.add')} label={empty.action.title} onPress={empty.action.onPress} />
-      }
+      actions={<AddButton label={empty.action.title} onPress={empty.action.onPress} />}
       tabs={{
         options: ENQUIRY_STATES.map((value) => ({ value, label: t(`enquiries.states.${value}`) })),
         value: state,

@@ -4,8 +4,8 @@ import {
   Button,
   Card,
   Divider,
+  EditButton,
   Facts,
-  IconButton,
   RecordScreen,
   Row,
   Screen,
@@ -16,7 +16,7 @@ import {
 import { useSave } from '../../forms/index.js';
 import { useWords } from '../../i18n/useWords.js';
 import { ENQUIRY, useEnquiry } from '../../queries/enquiries.js';
-import { useTeam } from '../calendar/useTeam.js';
+import { useTeam } from '../../queries/team.js';
 import LinkRows from '../tasks/LinkRows.js';
 import EnquiryActions from './EnquiryActions.js';
 import { WaitPill } from './EnquiryCard.js';
@@ -25,29 +25,29 @@ function EnquiryPage({ enquiry, navigation }) {
   const { t, field, label, moment } = useWords();
   const { memberOf } = useTeam();
   const save = useSave(ENQUIRY);
-  const [setState] = useAction((state) => save.edit(enquiry, { state }));
+  const [setState, busy] = useAction((state) => save.edit(enquiry, { state }));
   const { id, state, source, sourceName, name, phone, email, message, assigneeId, createdAt, answeredAt } = enquiry;
 
   return (
     <Screen
       title={t('enquiries.one')}
       subtitle={sourceName ?? label('enquirySource', source)}
-      actions={
-        <IconButton
-          icon="create-outline"
-          label={t('common.edit')}
-          onPress={() => navigation.navigate('EnquiryForm', { id })}
-        />
-      }
+      actions={<EditButton onPress={() => navigation.navigate('EnquiryForm', { id })} />}
       footer={
         <Row>
           {state === 'closed' ? null : (
-            <Button grow kind="outline" title={t('enquiries.close')} onPress={() => setState('closed')} />
+            <Button
+              grow
+              kind="outline"
+              title={t('enquiries.close')}
+              disabled={busy}
+              onPress={() => setState('closed')}
+            />
           )}
           {state === 'new' ? (
-            <Button grow title={t('enquiries.markAnswered')} onPress={() => setState('answered')} />
+            <Button grow title={t('enquiries.markAnswered')} disabled={busy} onPress={() => setState('answered')} />
           ) : (
-            <Button grow kind="outline" title={t('enquiries.reopen')} onPress={() => setState('new')} />
+            <Button grow kind="outline" title={t('enquiries.reopen')} disabled={busy} onPress={() => setState('new')} />
           )}
         </Row>
       }
@@ -69,7 +69,7 @@ function EnquiryPage({ enquiry, navigation }) {
               [field('name'), name],
               [field('phone'), phone && formatPhone(phone)],
               [field('email'), email],
-              [field('assigneeId'), assigneeId && memberOf(assigneeId)?.displayName],
+              [field('assigneeId'), assigneeId && memberOf(assigneeId).displayName],
               [t('enquiries.answeredAt'), answeredAt && moment(answeredAt)],
             ]}
           />

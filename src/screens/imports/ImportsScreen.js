@@ -1,5 +1,5 @@
 import { awaitsRelease, isCommitted } from '@linteau/core/imports.js';
-import { Button, Card, ListRow, Pill, RecordList, Row, Screen, Text } from '../../components/index.js';
+import { AddButton, Card, ListRow, Pill, RecordList, Row, Screen, Text } from '../../components/index.js';
 import { useWords } from '../../i18n/useWords.js';
 import { useImports } from '../../queries/imports.js';
 import { IMPORT_LOOK, LIST_ICONS } from './looks.js';
@@ -38,10 +38,7 @@ export default function ImportsScreen({ navigation }) {
   const { t } = useWords();
   const start = () => navigation.navigate('NewImport');
   return (
-    <Screen
-      title={t('imports.title')}
-      actions={<Button small icon="add" title={t('common.add')} label={t('imports.new')} onPress={start} />}
-    >
+    <Screen title={t('imports.title')} actions={<AddButton label={t('imports.new')} onPress={start} />}>
       <RecordList
         query={useImports()}
         empty={{

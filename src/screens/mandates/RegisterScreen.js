@@ -1,5 +1,5 @@
 import { MANDATE_STATUSES } from '@linteau/core/mandates.js';
-import { Button, RecordList, Screen } from '../../components/index.js';
+import { AddButton, RecordList, Screen } from '../../components/index.js';
 import { useWords } from '../../i18n/useWords.js';
 import { useMandates, useRegister } from '../../queries/mandates.js';
 import ExportButton from './ExportButton.js';
@@ -18,7 +18,7 @@ export default function RegisterScreen({ navigation, route }) {
       actions={
         <>
           <ExportButton />
-          <Button small icon="add" title={t('common.add')} label={t('mandates.new')} onPress={add} />
+          <AddButton label={t('mandates.new')} onPress={add} />
         </>
       }
       tabs={{

@@ -1,7 +1,8 @@
 import ChannelFormScreen from './channels/ChannelFormScreen.js';
 import ChannelsScreen from './channels/ChannelsScreen.js';
 import ComposeScreen from './ComposeScreen.js';
-import { ContactMessages, LogReplyAction, WriteAction } from './ContactParts.js';
+import { ContactMessages, WriteAction } from './ContactParts.js';
+import { LogReplyAction } from './LogReplyAction.js';
 import MessageScreen from './MessageScreen.js';
 import MessagesScreen from './MessagesScreen.js';
 import TemplateFormScreen from './templates/TemplateFormScreen.js';

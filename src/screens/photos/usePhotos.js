@@ -1,6 +1,6 @@
 import { PHOTO_LIMITS, PHOTO_SIZES } from '@linteau/core/photos.js';
 import { Refusal } from '@linteau/core/refusal.js';
-import { useAction, useConfirm } from '../../components/index.js';
+import { useAction, useOfferSettings } from '../../components/index.js';
 import { useWords } from '../../i18n/useWords.js';
 import { useDevice } from '../../lib/device.js';
 import { Hindrance } from '../../lib/failures.js';
@@ -11,17 +11,11 @@ export const unreadable = (cause) => Promise.reject(Object.assign(new Refusal('n
 /** `[pick, busy]`, where `pick('camera' | 'library')` resizes up to `room` photos and hands each to `onPhoto(uri)`. */
 export function usePickPhotos({ room, onPhoto }) {
   const { t } = useWords();
-  const { photos, links } = useDevice();
-  const confirm = useConfirm();
+  const { photos } = useDevice();
+  const offerSettings = useOfferSettings();
 
   async function explainRefusal() {
-    const question = {
-      title: t('photos.cameraRefused'),
-      text: t('photos.cameraRefusedHint'),
-      confirm: t('common.openSettings'),
-      tone: 'navy',
-    };
-    if (await confirm(question)) await links.openSettings();
+    await offerSettings({ title: t('photos.cameraRefused'), text: t('photos.cameraRefusedHint') });
     return [];
   }
 

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { PROPERTY_STATUSES } from '@linteau/core/properties/schemas.js';
 import { distanceKm } from '@linteau/core/geo.js';
 import {
-  Button,
+  AddButton,
   ClusterMap,
   IconButton,
   Notice,
@@ -48,7 +48,7 @@ export default function PropertiesScreen({ navigation, route }) {
             label={t(wantsMap ? 'properties.showList' : 'properties.showMap')}
             onPress={() => setWantsMap(!wantsMap)}
           />
-          <Button small icon="add" title={t('common.add')} label={t('properties.new')} onPress={add} />
+          <AddButton label={t('properties.new')} onPress={add} />
         </>
       }
       tabs={{

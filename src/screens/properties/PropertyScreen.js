@@ -4,7 +4,7 @@ import {
   Button,
   Card,
   Divider,
-  IconButton,
+  EditButton,
   Pill,
   QuickActions,
   RecordScreen,
@@ -16,7 +16,7 @@ import {
   Text,
 } from '../../components/index.js';
 import { useWords } from '../../i18n/useWords.js';
-import { useOffered } from '../../navigation/offered.js';
+import { useOfferedParts } from '../../navigation/offered.js';
 import OfferedTabs from '../../navigation/OfferedTabs.js';
 import { useProperty } from '../../queries/properties.js';
 import { useMe, useWorkspace } from '../../queries/session.js';
@@ -30,7 +30,7 @@ import { useNextStep } from './useNextStep.js';
 
 function Summary({ property, editable }) {
   const { label } = useWords();
-  const actions = useOffered('propertyActions', property);
+  const actions = useOfferedParts('propertyActions', { property }, property);
   return (
     <Card>
       <PropertyHeadline property={property} />
@@ -45,11 +45,7 @@ function Summary({ property, editable }) {
       {actions.length > 0 ? (
         <>
           <Divider />
-          <QuickActions>
-            {actions.map(({ order, Action }) => (
-              <Action key={order} property={property} />
-            ))}
-          </QuickActions>
+          <QuickActions>{actions}</QuickActions>
         </>
       ) : null}
     </Card>
@@ -70,25 +66,19 @@ function NextStep({ hint, ...button }) {
 }
 
 function PropertyPage({ property, navigation }) {
-  const { t, label } = useWords();
+  const { label } = useWords();
   const { refresh } = useWorkspace();
   const editable = canEdit(useMe().member, property);
-  const rows = useOffered('propertyRows', property);
-  const nextStep = useNextStep(property);
   const shared = { property, editable };
+  const rows = useOfferedParts('propertyRows', shared, property);
+  const nextStep = useNextStep(property);
 
   return (
     <Screen
       title={label('propertyType', property.type)}
       subtitle={[property.reference, property.city].filter(Boolean).join(' · ')}
       actions={
-        editable ? (
-          <IconButton
-            icon="create-outline"
-            label={t('common.edit')}
-            onPress={() => navigation.navigate('PropertyForm', { id: property.id })}
-          />
-        ) : null
+        editable ? <EditButton onPress={() => navigation.navigate('PropertyForm', { id: property.id })} /> : null
       }
       footer={nextStep ? <NextStep {...nextStep} /> : null}
     >
@@ -99,9 +89,7 @@ function PropertyPage({ property, navigation }) {
           <RowGroup>
             <MandateRow {...shared} />
             <LocationRow {...shared} />
-            {rows.map(({ order, Row: OfferedRow }) => (
-              <OfferedRow key={order} {...shared} />
-            ))}
+            {rows}
           </RowGroup>
         </Stack>
         <OfferedTabs of="propertyTabs" record={property} paneProps={shared} />

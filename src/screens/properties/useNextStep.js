@@ -8,7 +8,7 @@ import { useWords } from '../../i18n/useWords.js';
 import { PROPERTY } from '../../queries/properties.js';
 import { useMe } from '../../queries/session.js';
 import { mandateFormOf } from '../mandates/mandateForm.js';
-import { useFixOf } from '../publishing/Checklist.js';
+import { useFixOf } from '../publishing/useFixOf.js';
 
 /** What takes a property towards its sale: a button's props and a `hint`, or null when it only waits for buyers. */
 export function useNextStep(property) {

@@ -1,7 +1,7 @@
 import { AD_CONSENTS } from '@linteau/core/prospecting/canvassing.js';
 import { Card, Section, Text, TimelineEntry } from '../../components/index.js';
 import { useWords } from '../../i18n/useWords.js';
-import { useTeam } from '../calendar/useTeam.js';
+import { useTeam } from '../../queries/team.js';
 import { useSourceName } from './AdRow.js';
 import { CHANNEL_LOOKS, STATE_LOOKS } from './looks.js';
 

@@ -4,8 +4,8 @@ import {
   Button,
   Card,
   Divider,
+  EditButton,
   Facts,
-  IconButton,
   RecordScreen,
   Screen,
   Stack,
@@ -16,7 +16,8 @@ import { useAd } from '../../queries/ads.js';
 import { useWorkspace } from '../../queries/session.js';
 import AdLog from './AdLog.js';
 import { AdPills, useSourceName } from './AdRow.js';
-import { InsightRows, ManageRows } from './AdRows.js';
+import { InsightRows } from './InsightRows.js';
+import { ManageRows } from './ManageRows.js';
 import { useOutcome } from './OutcomeSheet.js';
 import ReachCard from './ReachCard.js';
 
@@ -64,13 +65,7 @@ function AdPage({ ad, navigation }) {
   return (
     <Screen
       title={t('prospecting.one')}
-      actions={
-        <IconButton
-          icon="create-outline"
-          label={t('common.edit')}
-          onPress={() => navigation.navigate('PrivateAdForm', { id: ad.id })}
-        />
-      }
+      actions={<EditButton onPress={() => navigation.navigate('PrivateAdForm', { id: ad.id })} />}
       footer={
         isOpen ? <Button icon="clipboard-outline" title={t('prospecting.outcome')} onPress={recordOutcome} /> : null
       }

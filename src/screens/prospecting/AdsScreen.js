@@ -3,7 +3,7 @@ import { isManager } from '@linteau/core/permissions.js';
 import { PROPERTY_TYPES } from '@linteau/core/properties/schemas.js';
 import { AD_STATES } from '@linteau/core/prospecting/ads.js';
 import {
-  Button,
+  AddButton,
   Card,
   Chip,
   ChipStrip,
@@ -16,7 +16,7 @@ import {
 import { useWords } from '../../i18n/useWords.js';
 import { useAds } from '../../queries/ads.js';
 import { useMe } from '../../queries/session.js';
-import { useTeam } from '../calendar/useTeam.js';
+import { useTeam } from '../../queries/team.js';
 import AdRow from './AdRow.js';
 import { AD_LOOK, FEED_LOOK } from './looks.js';
 
@@ -74,7 +74,7 @@ export default function AdsScreen({ navigation, route }) {
               onPress={() => navigation.navigate('AdFeeds')}
             />
           ) : null}
-          <Button small icon="add" title={t('common.add')} label={t('prospecting.newLead')} onPress={add} />
+          <AddButton label={t('prospecting.newLead')} onPress={add} />
         </>
       }
       tabs={{ options: tabs, value: filters.state, onChange: (state) => navigation.setParams({ state }) }}

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { isManager } from '@linteau/core/permissions.js';
 import { objectionInput } from '@linteau/core/prospecting/objections.js';
 import {
-  Button,
+  AddButton,
   Card,
   IconButton,
   ListRow,
@@ -68,7 +68,7 @@ export default function ObjectionsScreen({ route }) {
     <Screen
       title={t('doNotContact.title')}
       subtitle={name}
-      actions={<Button small icon="add" title={t('common.add')} label={t('doNotContact.add')} onPress={add} />}
+      actions={<AddButton label={t('doNotContact.add')} onPress={add} />}
       tools={contactId ? null : <SearchBox placeholder={t('doNotContact.search')} onSearch={setQ} />}
     >
       <RecordList

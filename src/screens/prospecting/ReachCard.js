@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
 import { formatPhone } from '@linteau/core/format.js';
 import { ATTEMPT_CHANNELS } from '@linteau/core/prospecting/ads.js';
 import { attemptChanges, barOn } from '@linteau/core/prospecting/canvassing.js';
@@ -16,6 +15,7 @@ import {
 import { useSave } from '../../forms/index.js';
 import { useWords } from '../../i18n/useWords.js';
 import { useDevice } from '../../lib/device.js';
+import { useNow } from '../../lib/useNow.js';
 import { AD } from '../../queries/ads.js';
 import { useMe } from '../../queries/session.js';
 import { useSend } from '../../queries/useSend.js';
@@ -28,17 +28,6 @@ import { useOutcome } from './OutcomeSheet.js';
 
 const SCHEMES = { call: 'tel', sms: 'sms' };
 const TICK_MS = 20_000;
-const clock = () => new Date().toISOString();
-
-/** The buttons open and close with the lawful hours, even on a screen that stays open. */
-function useNow() {
-  const [now, setNow] = useState(clock);
-  useEffect(() => {
-    const timer = setInterval(() => setNow(clock()), TICK_MS);
-    return () => clearInterval(timer);
-  }, []);
-  return now;
-}
 
 /** The ways to reach a seller, and why any is shut. */
 export default function ReachCard({ ad }) {
@@ -47,7 +36,8 @@ export default function ReachCard({ ad }) {
   const { links } = useDevice();
   const { member, agency } = useMe();
   const [save, send, show, recordOutcome] = [useSave(AD), useSend(), useOverlay(), useOutcome(ad)];
-  const now = useNow();
+  // The buttons open and close with the lawful hours.
+  const now = useNow(TICK_MS);
 
   function barText(channel) {
     const bar = barOn(ad, channel, { now, timeZone: agency.timeZone });
@@ -58,7 +48,7 @@ export default function ReachCard({ ad }) {
   }
   // The attempt counts as soon as it is made, whether or not an outcome is recorded.
   const [reach] = useAction(async (channel) => {
-    const attempt = { channel, at: clock() };
+    const attempt = { channel, at: new Date().toISOString() };
     await links.open(`${SCHEMES[channel]}:${ad.phone}`);
     await save.act(ad, 'attempts', attempt, attemptChanges(ad, attempt, { member, now: attempt.at }));
     recordOutcome();

@@ -2,8 +2,8 @@ import {
   Body,
   Button,
   Card,
+  EditButton,
   Facts,
-  IconButton,
   ListRow,
   Notice,
   RecordScreen,
@@ -85,16 +85,7 @@ function Account({ account, navigation, onRefresh }) {
   const [test, testing] = useConnectionTest(`${path}/test`);
 
   return (
-    <Screen
-      title={name}
-      actions={
-        <IconButton
-          icon="create-outline"
-          label={t('common.edit')}
-          onPress={() => navigation.navigate('PortalForm', { id })}
-        />
-      }
-    >
+    <Screen title={name} actions={<EditButton onPress={() => navigation.navigate('PortalForm', { id })} />}>
       <Body onRefresh={onRefresh}>
         {account.error ? <Failure account={account} path={path} /> : null}
         <RowGroup>

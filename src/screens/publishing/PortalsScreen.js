@@ -1,4 +1,4 @@
-import { Avatar, Button, Card, ListRow, RecordList, Screen, useOverlay } from '../../components/index.js';
+import { AddButton, Avatar, Card, ListRow, RecordList, Screen, useOverlay } from '../../components/index.js';
 import { useWords } from '../../i18n/useWords.js';
 import { usePortalAccounts } from '../../queries/publishing.js';
 import AccountState from './AccountState.js';
@@ -13,10 +13,7 @@ export default function PortalsScreen({ navigation }) {
     if (choice) navigation.navigate('PortalForm', choice);
   }
   return (
-    <Screen
-      title={t('portals.title')}
-      actions={<Button small icon="add" title={t('common.add')} label={t('portals.add')} onPress={add} />}
-    >
+    <Screen title={t('portals.title')} actions={<AddButton label={t('portals.add')} onPress={add} />}>
       <RecordList
         query={usePortalAccounts()}
         empty={{

@@ -9,9 +9,9 @@ import { useWords } from '../../i18n/useWords.js';
 import { useMe } from '../../queries/session.js';
 import { useSend } from '../../queries/useSend.js';
 import { usePrintSheet } from '../printing/PrintSheet.js';
-import { useFixOf } from './Checklist.js';
 import { STATE_TONES } from './looks.js';
 import SiteStates from './SiteStates.js';
+import { useFixOf } from './useFixOf.js';
 
 const styles = StyleSheet.create({
   row: { paddingVertical: space.md, paddingLeft: space.lg, paddingRight: space.sm },

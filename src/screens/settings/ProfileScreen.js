@@ -1,4 +1,6 @@
+import { useState } from 'react';
 import { profileEdit } from '@linteau/core/accounts.js';
+import { changedFields } from '@linteau/core/edits.js';
 import { Card } from '../../components/index.js';
 import { FormScreen, TextField, useAppForm } from '../../forms/index.js';
 import { useWords } from '../../i18n/useWords.js';
@@ -7,12 +9,12 @@ import { useMe } from '../../queries/session.js';
 
 export default function ProfileScreen() {
   const { t } = useWords();
-  const { member } = useMe();
+  const [member] = useState(useMe().member);
   const send = useSendAboutMe();
   const form = useAppForm({
     schema: profileEdit,
     defaults: member,
-    onSubmit: (values) => send('PATCH', '/me', values),
+    onSubmit: (values) => send('PATCH', '/me', changedFields(member, values)),
   });
   return (
     <FormScreen form={form} title={t('profile.title')} subtitle={member.email}>

@@ -1,19 +1,9 @@
 import { formatPhone } from '@linteau/core/format.js';
-import {
-  Avatar,
-  IconButton,
-  ListRow,
-  ProgressBar,
-  Row,
-  RowGroup,
-  Section,
-  Stack,
-  Text,
-  useAction,
-} from '../../components/index.js';
+import { Avatar, IconButton, ListRow, RowGroup, Section, useAction } from '../../components/index.js';
 import { useWords } from '../../i18n/useWords.js';
 import { useDevice } from '../../lib/device.js';
-import { ALLY_LOOKS, SHARING_LOOK } from './looks.js';
+import { FeeSplit } from './FeeSplit.js';
+import { ALLY_LOOKS } from './looks.js';
 
 /** Calls someone at another agency, which is no client's call to log. */
 function DialButton({ name, phone }) {
@@ -34,31 +24,6 @@ export function ColleagueRow({ colleague: { displayName, phone } }) {
       detail={phone ? formatPhone(phone) : null}
       action={phone ? <DialButton name={name} phone={phone} /> : null}
     />
-  );
-}
-
-export function FeeSplit({ feeSharePct, transaction }) {
-  const { t, percent } = useWords();
-  const clientsSide = t('sharing.buyersSide', { context: transaction });
-  const side = (share, text, align, ink) => (
-    <Stack gap="none" grow>
-      <Text as="title" ink={ink} align={align}>
-        {percent(share)}
-      </Text>
-      <Text as="caption" align={align}>
-        {text}
-      </Text>
-    </Stack>
-  );
-  return (
-    <Stack gap="sm" pad="lg">
-      <Text as="eyebrow">{t('sharing.feeSplit')}</Text>
-      <Row align="flex-start">
-        {side(feeSharePct, clientsSide, 'left', SHARING_LOOK.tone)}
-        {side(100 - feeSharePct, t('sharing.holdersSide'), 'right', 'brand')}
-      </Row>
-      <ProgressBar share={feeSharePct / 100} tone={SHARING_LOOK.tone} label={clientsSide} />
-    </Stack>
   );
 }
 

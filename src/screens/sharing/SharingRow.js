@@ -1,35 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import { ADVERTISED_STATUSES } from '@linteau/core/listing/ads.js';
 import { isManager } from '@linteau/core/permissions.js';
-import { SHARED_SCOPES } from '@linteau/core/properties/schemas.js';
-import { ListRow, Text, useAction, useChoose, useConfirm } from '../../components/index.js';
+import { ListRow, Text, useConfirm } from '../../components/index.js';
 import { useSave } from '../../forms/index.js';
 import { useWords } from '../../i18n/useWords.js';
 import { PROPERTY } from '../../queries/properties.js';
 import { useMe } from '../../queries/session.js';
 import { useIsAlone } from '../../queries/sharing.js';
-import { ALLY_LOOKS, SHARING_LOOK } from './looks.js';
-
-const SCOPE_LOOKS = {
-  none: { icon: 'lock-closed-outline', tone: 'grey' },
-  partners: ALLY_LOOKS.partner,
-  grouping: ALLY_LOOKS.grouping,
-};
-
-/** Opens the choice of a scope, and hands the chosen one to `onChoose`. */
-export function useChooseScope({ title, value, onChoose }) {
-  const { t, options } = useWords();
-  const choose = useChoose();
-  const scopes = options('sharedScope', SHARED_SCOPES).map((option) => ({
-    ...option,
-    ...SCOPE_LOOKS[option.value],
-    detail: t(`sharing.scopes.${option.value}`),
-  }));
-  return useAction(async () => {
-    const chosen = await choose({ title, options: scopes, value });
-    if (chosen) await onChoose(chosen.value);
-  })[0];
-}
+import { SHARING_LOOK } from './looks.js';
+import { SCOPE_LOOKS, useChooseScope } from './scopes.js';
 
 export default function SharingRow({ property }) {
   const { t, field, label } = useWords();

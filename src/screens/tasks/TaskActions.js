@@ -2,7 +2,7 @@ import { Button, QuickAction, QuickActions, useAction, useChoose, useOverlay } f
 import { useSave } from '../../forms/index.js';
 import { useWords } from '../../i18n/useWords.js';
 import { TASK } from '../../queries/tasks.js';
-import { useTeam } from '../calendar/useTeam.js';
+import { useTeam } from '../../queries/team.js';
 import { useFinish } from './FinishSheet.js';
 import PostponeSheet from './PostponeSheet.js';
 

@@ -1,11 +1,10 @@
 import { nextSlot } from '@linteau/core/agenda/periods.js';
 import { taskInput } from '@linteau/core/agenda/tasks.js';
 import { Card } from '../../components/index.js';
-import { FormScreen, MomentField, RecordToEdit, TextField, useRecordForm } from '../../forms/index.js';
+import { FormScreen, MemberField, MomentField, RecordToEdit, TextField, useRecordForm } from '../../forms/index.js';
 import { useWords } from '../../i18n/useWords.js';
 import { useMe } from '../../queries/session.js';
 import { TASK } from '../../queries/tasks.js';
-import MemberField from '../calendar/MemberField.js';
 import ContactField from '../contacts/ContactField.js';
 import PropertyField from '../properties/PropertyField.js';
 

@@ -3,8 +3,8 @@ import {
   Body,
   Card,
   Divider,
+  EditButton,
   Facts,
-  IconButton,
   ListRow,
   RecordScreen,
   Screen,
@@ -15,7 +15,7 @@ import { useWords } from '../../i18n/useWords.js';
 import { useOffered, useOpenRecord } from '../../navigation/offered.js';
 import { useMe, useWorkspace } from '../../queries/session.js';
 import { useTask } from '../../queries/tasks.js';
-import { useTeam } from '../calendar/useTeam.js';
+import { useTeam } from '../../queries/team.js';
 import LinkRows from './LinkRows.js';
 import { MainTaskButton, OpenTaskActions } from './TaskActions.js';
 import TaskHistory from './TaskHistory.js';
@@ -48,15 +48,7 @@ function TaskPage({ task, navigation }) {
   return (
     <Screen
       title={t('tasks.one')}
-      actions={
-        editable ? (
-          <IconButton
-            icon="create-outline"
-            label={t('common.edit')}
-            onPress={() => navigation.navigate('TaskForm', { id: task.id })}
-          />
-        ) : null
-      }
+      actions={editable ? <EditButton onPress={() => navigation.navigate('TaskForm', { id: task.id })} /> : null}
       footer={editable ? <MainTaskButton task={task} /> : null}
     >
       <Body onRefresh={refresh}>

@@ -1,8 +1,8 @@
 import { DUE_FILTERS, TASK_STATES } from '@linteau/core/agenda/tasks.js';
-import { Button, Card, Chip, ChipStrip, RecordList, Screen, useChoose } from '../../components/index.js';
+import { AddButton, Card, Chip, ChipStrip, RecordList, Screen, useChoose } from '../../components/index.js';
 import { useWords } from '../../i18n/useWords.js';
 import { useTasks } from '../../queries/tasks.js';
-import { useTeam } from '../calendar/useTeam.js';
+import { useTeam } from '../../queries/team.js';
 import TaskRow from './TaskRow.js';
 import { TASK_LOOK } from './TodaysTasks.js';
 
@@ -21,7 +21,7 @@ export default function TasksScreen({ navigation, route }) {
   return (
     <Screen
       title={t('tasks.title')}
-      actions={<Button small icon="add" title={t('common.add')} label={t('tasks.new')} onPress={add} />}
+      actions={<AddButton label={t('tasks.new')} onPress={add} />}
       tabs={{
         options: TASK_STATES.map((value) => ({ value, label: t(`tasks.states.${value}`) })),
         value: state,

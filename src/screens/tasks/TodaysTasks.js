@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { Button, Card, EmptyState, RowGroup, Section, Stack, Text } from '../../components/index.js';
+import { AddButton, Button, Card, EmptyState, RowGroup, Section, Stack, Text } from '../../components/index.js';
 import { useWords } from '../../i18n/useWords.js';
 import { useTodaysTasks } from '../../queries/tasks.js';
 import TaskRow from './TaskRow.js';
@@ -19,11 +19,9 @@ export function TodaysTasks({ today }) {
     <Section
       title={t('tasks.title')}
       action={
-        <Button
-          small
+        <AddButton
           kind="plain"
-          icon="add"
-          title={t('common.add')}
+
           label={t('tasks.new')}
           onPress={() => navigation.navigate('TaskForm')}
         />

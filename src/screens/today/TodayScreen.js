@@ -16,7 +16,7 @@ import {
 } from '../../components/index.js';
 import { size, space } from '../../constants/theme.js';
 import { useWords } from '../../i18n/useWords.js';
-import { useOffered } from '../../navigation/offered.js';
+import { useOffered, useOfferedParts } from '../../navigation/offered.js';
 import { useMe, useTodayDate } from '../../queries/session.js';
 import { useToday } from '../../queries/today.js';
 import SyncButton from '../sync/SyncButton.js';
@@ -31,7 +31,7 @@ export default function TodayScreen({ navigation }) {
   const query = useToday();
   const figures = useOffered('todayFigures');
   const actions = useOffered('quickActions');
-  const sections = useOffered('todaySections');
+  const sections = useOfferedParts('todaySections', { today: query.data });
 
   return (
     <Screen>
@@ -74,9 +74,7 @@ export default function TodayScreen({ navigation }) {
                   ))}
                 </QuickActions>
               </Card>
-              {sections.map(({ order, Section }) => (
-                <Section key={order} today={today} />
-              ))}
+              {sections}
             </>
           )}
         </Loaded>

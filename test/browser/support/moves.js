@@ -48,7 +48,7 @@ export async function bookAt(phone, date, time) {
 export async function recordOutcome(phone, interest, feedback) {
   await phone.tap('Record the outcome');
   await phone.tap(interest, 'radio');
-  await phone.fill({ 'Feedback for the seller': feedback });
+  await phone.input(/^Feedback for the/).fill(feedback);
   await phone.tap('Save');
   await seesButton(phone, 'Change the outcome');
 }

@@ -2,8 +2,8 @@ import { useState } from 'react';
 import { LANGUAGES } from '@linteau/core/language.js';
 import { isAutomatic } from '@linteau/core/messaging/builtInTemplates.js';
 import {
+  AddButton,
   Body,
-  Button,
   EmptyState,
   ListRow,
   Loaded,
@@ -54,7 +54,7 @@ export default function TemplatesScreen({ navigation }) {
   return (
     <Screen
       title={t('templates.title')}
-      actions={<Button small icon="add" title={t('common.add')} label={t('templates.new')} onPress={add} />}
+      actions={<AddButton label={t('templates.new')} onPress={add} />}
       tabs={{
         options: options('language', [...new Set([agency.language, ...LANGUAGES])]),
         value: language,

@@ -1,5 +1,6 @@
 import { isFailing } from '@linteau/core/prospecting/feeds.js';
 import {
+  AddButton,
   Button,
   Card,
   IconButton,
@@ -74,10 +75,7 @@ export default function FeedsScreen({ navigation }) {
   const { t } = useWords();
   const openForm = (feed) => navigation.navigate('AdFeedForm', { feed });
   return (
-    <Screen
-      title={t('adFeeds.title')}
-      actions={<Button small icon="add" title={t('common.add')} label={t('adFeeds.new')} onPress={openForm} />}
-    >
+    <Screen title={t('adFeeds.title')} actions={<AddButton label={t('adFeeds.new')} onPress={openForm} />}>
       <RecordList
         query={useAdFeeds()}
         empty={{

@@ -16,7 +16,7 @@ import { useWords } from '../../../i18n/useWords.js';
 import { useDevice } from '../../../lib/device.js';
 import { useMe } from '../../../queries/session.js';
 import { useSend } from '../../../queries/useSend.js';
-import { FeeSplit } from '../Holder.js';
+import { FeeSplit } from '../FeeSplit.js';
 import { ALLY_LOOKS } from '../looks.js';
 
 /** Closes with true when the code is to be withdrawn. */

@@ -2,8 +2,8 @@ import {
   Body,
   Button,
   Card,
+  EditButton,
   Facts,
-  IconButton,
   ListRow,
   Notice,
   Pill,
@@ -18,7 +18,7 @@ import {
 import { useWords } from '../../../i18n/useWords.js';
 import { useSharingPart } from '../../../queries/sharing.js';
 import { useSend } from '../../../queries/useSend.js';
-import { FeeSplit } from '../Holder.js';
+import { FeeSplit } from '../FeeSplit.js';
 import { FeedSheet } from './TermsSheets.js';
 import { useEnding } from './useEnding.js';
 
@@ -66,7 +66,7 @@ export default function FeedScreen({ navigation, route }) {
         <Screen
           title={feed.name}
           subtitle={kind}
-          actions={<IconButton icon="create-outline" label={t('common.edit')} onPress={edit} />}
+          actions={<EditButton onPress={edit} />}
           footer={
             <Button icon="refresh" title={t('outsideGroupings.pull')} busy={busy || feed.waiting} onPress={pull} />
           }

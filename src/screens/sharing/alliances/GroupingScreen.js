@@ -3,6 +3,7 @@ import {
   Body,
   Button,
   Card,
+  EditButton,
   IconButton,
   ListRow,
   RecordScreen,
@@ -15,7 +16,7 @@ import {
 import { useWords } from '../../../i18n/useWords.js';
 import { useSharingPart } from '../../../queries/sharing.js';
 import { useSend } from '../../../queries/useSend.js';
-import { FeeSplit } from '../Holder.js';
+import { FeeSplit } from '../FeeSplit.js';
 import { CodeRow, useShowCode } from './Codes.js';
 import { GroupingSheet } from './TermsSheets.js';
 import { useEnding } from './useEnding.js';
@@ -36,7 +37,7 @@ function GroupingPage({ grouping, invites, refetch, navigation }) {
     <Screen
       title={name}
       subtitle={label('allyKind', 'grouping')}
-      actions={runs ? <IconButton icon="create-outline" label={t('common.edit')} onPress={edit} /> : null}
+      actions={runs ? <EditButton onPress={edit} /> : null}
       footer={runs ? <Button icon="add" title={t('partners.invite')} onPress={invite} /> : null}
     >
       <Body onRefresh={refetch}>

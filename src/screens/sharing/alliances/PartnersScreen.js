@@ -13,7 +13,7 @@ import { SwitchRow } from '../../../forms/index.js';
 import { useWords } from '../../../i18n/useWords.js';
 import { useSharing } from '../../../queries/sharing.js';
 import { useSend } from '../../../queries/useSend.js';
-import { useChooseScope } from '../SharingRow.js';
+import { useChooseScope } from '../scopes.js';
 import { Groupings, OutsideGroupings, Partners } from './AllySections.js';
 import { EnterCodeRow } from './Codes.js';
 

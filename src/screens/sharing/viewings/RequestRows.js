@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { Card, ListRow, Pill, RecordList, Row, RowGroup, Section, Text } from '../../../components/index.js';
 import { useWords } from '../../../i18n/useWords.js';
-import { useViewingRequests } from '../../../queries/sharing.js';
+import { useRequestsOfListing, useViewingRequests } from '../../../queries/sharing.js';
 import { REQUEST_TONES, VIEWING_LOOK } from '../looks.js';
 
 export const sideOf = ({ received, otherAgencyName: name }, t) =>
@@ -56,7 +56,7 @@ export function RequestList() {
 
 export function RequestsOfListing({ propertyId }) {
   const { t } = useWords();
-  const { data: requests = [] } = useViewingRequests({ propertyId });
+  const { data: requests = [] } = useRequestsOfListing(propertyId);
   if (requests.length === 0) return null;
   return (
     <Section title={t('viewingRequests.yours')}>
