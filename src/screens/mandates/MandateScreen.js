@@ -61,7 +61,7 @@ function MandatePage({ mandate, navigation }) {
         {mandate.formerNumber ? (
           <Notice text={t('mandates.formerRegisterText')} />
         ) : (
-          <RegisterLines mandateId={mandate.id} />
+          <RegisterLines mandate={mandate} />
         )}
       </Body>
     </Screen>

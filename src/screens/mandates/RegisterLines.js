@@ -11,14 +11,14 @@ const LOOKS = {
   cancellation: { icon: 'close', tone: 'red' },
 };
 
-const changesBetween = (before = {}, after) =>
-  Object.entries(describeChanges(before, changedFields(before, after))).filter(([field]) =>
-    AMENDABLE_TERMS.includes(field),
-  );
+const changesBetween = (before = {}, after, terms) =>
+  Object.entries(describeChanges(before, changedFields(before, after))).filter(([field]) => terms.includes(field));
 
-export default function RegisterLines({ mandateId }) {
+export default function RegisterLines({ mandate: { id, transaction } }) {
   const { t, label, moment } = useWords();
-  const query = useRegisterLines(mandateId);
+  const query = useRegisterLines(id);
+  // A letting mandate's fee is always the landlord's.
+  const terms = AMENDABLE_TERMS.filter((term) => transaction === 'sale' || term !== 'feePayer');
 
   function renderLine(line) {
     const previous = query.data[query.data.indexOf(line) - 1];
@@ -34,7 +34,7 @@ export default function RegisterLines({ mandateId }) {
             {line.note}
           </Text>
         ) : null}
-        <ChangeList resource="mandates" changes={changesBetween(previous?.terms, line.terms)} />
+        <ChangeList resource="mandates" changes={changesBetween(previous?.terms, line.terms, terms)} />
       </TimelineEntry>
     );
   }
