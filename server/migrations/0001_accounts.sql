@@ -42,6 +42,7 @@ create table account_mails (
   attempts integer not null default 0,
   due_at timestamptz not null
 );
+create table account_texts (like account_mails including all);
 
 create table agencies (
   id uuid primary key default gen_random_uuid(),
@@ -60,7 +61,8 @@ create table agencies (
   guarantor text,
   logo_key text,
   website_feed_token text not null unique,
-  created_at timestamptz not null
+  created_at timestamptz not null,
+  mail_approved boolean not null default false
 );
 
 create table members (
@@ -81,10 +83,12 @@ create unique index on members (user_id) where active;
 create table invites (
   id uuid primary key default gen_random_uuid(),
   agency_id uuid not null references agencies,
-  email text not null,
+  email text,
   role text not null,
   code_hash bytea not null unique,
   expires_at timestamptz not null,
   created_at timestamptz not null,
-  unique (agency_id, email)
+  phone text,
+  unique (agency_id, email),
+  unique (agency_id, phone)
 );

@@ -82,7 +82,3 @@ create table objections (
   unique (agency_id, fingerprint)
 );
 create index on objections (agency_id, created_at, id);
-
-alter table contacts add column do_not_contact boolean not null default false;
-create index on contacts (agency_id) where do_not_contact;
-create index on contacts (agency_id, fax) where fax is not null;

@@ -76,15 +76,11 @@ create table import_photos (
 create index on import_photos (agency_id, due_at);
 create index on import_photos (import_id);
 
-alter table contacts add column import_id uuid;
-alter table properties add column import_id uuid, add column former_reference text;
-create index on properties (agency_id, former_reference) where former_reference is not null;
-alter table matches add column imported boolean not null default false;
-
--- An imported mandate stands in the former register, under that register's number.
-alter table mandates
-  alter column number drop not null,
-  add column former_number text,
-  add check ((number is null) <> (former_number is null));
-create index on mandates (agency_id, coalesce(number, 0), id);
-alter table listing_versions drop column mandate_number;
+create table export_links (
+  token_hash bytea primary key,
+  agency_id uuid not null,
+  member_id uuid not null,
+  language text not null,
+  expires_at timestamptz not null,
+  foreign key (agency_id, member_id) references members (agency_id, id)
+);

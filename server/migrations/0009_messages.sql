@@ -1,6 +1,3 @@
-alter table agencies add column mail_approved boolean not null default false;
-update agencies set mail_approved = true where id = (select id from agencies order by created_at limit 1);
-
 -- What left through the network's mail server. `holder` is an approved agency's id, or 'unapproved'.
 create table mail_quotas (
   holder text primary key,
@@ -31,18 +28,39 @@ create table templates (
   unique (agency_id, built_in, channel, language)
 );
 
-alter table messages
-  alter column contact_id drop not null,
+create table messages (
+  id uuid primary key default gen_random_uuid(),
+  agency_id uuid not null,
+  contact_id uuid,
+  property_id uuid,
+  channel text not null,
+  purpose text not null,
+  status text not null default 'queued',
+  hold_reason text,
+  address text,
+  subject text,
+  body text,
+  attempts integer not null default 0,
+  provider_id text,
+  error text,
+  -- When a sender may next take it. Null once it is settled, and while it is held with no end in sight.
+  due_at timestamptz,
+  sent_at timestamptz,
+  created_at timestamptz not null,
   -- Only for a letter to someone who is no contact.
-  add column addressee_name text,
-  add column member_id uuid,
-  add column template_id uuid,
-  add column source_ref text,
-  add column error_detail text,
-  add foreign key (agency_id, member_id) references members (agency_id, id),
-  add foreign key (agency_id, template_id) references templates (agency_id, id) on delete set null (template_id);
-
-drop index messages_due_at_idx;
+  addressee_name text,
+  member_id uuid,
+  template_id uuid,
+  source_ref text,
+  error_detail text,
+  unique (agency_id, id),
+  foreign key (agency_id, contact_id) references contacts (agency_id, id),
+  foreign key (agency_id, property_id) references properties (agency_id, id),
+  foreign key (agency_id, member_id) references members (agency_id, id),
+  foreign key (agency_id, template_id) references templates (agency_id, id) on delete set null (template_id)
+);
+create index on messages (contact_id, created_at, id);
+create index on messages (agency_id, created_at, id);
 create index on messages (agency_id, due_at) where due_at is not null;
 create unique index on messages (agency_id, source_ref) where source_ref is not null;
 create index on messages (agency_id, status, created_at, id) where status <> 'sent';
@@ -51,6 +69,5 @@ create index on messages (agency_id, purpose, created_at, id) where purpose <> '
 create index on messages (agency_id, hold_reason, created_at, id) where hold_reason is not null;
 create index on messages (property_id, created_at, id) where property_id is not null;
 create index on messages (template_id) where template_id is not null;
-
-alter table invites alter column email drop not null, add column phone text, add unique (agency_id, phone);
-create table account_texts (like account_mails including all);
+-- Two merged contacts may each have had the same alert. The second is told apart by a source_ref.
+create unique index one_alert_per_match on messages (property_id, contact_id, coalesce(source_ref, '')) where purpose = 'alert';

@@ -119,27 +119,6 @@ create index on shared_listings using gist (box(point(lng, lat)));
 create index on shared_listings using gin (search_text gin_trgm_ops) with (gin_pending_list_limit = 256);
 create index on shared_listings using gin (photo_keys) with (gin_pending_list_limit = 256);
 
--- A box in degrees around all of a search's places, a little too large. Null for a search that names none.
-create function reach_of(polygons polygon[], centres point[], radius_km float8) returns box
-language plpgsql immutable as $$
-declare
-  reach box;
-  part box;
-begin
-  for part in
-    select box(area) / point(1e6, 0) from unnest(polygons) area
-    union all
-    select box(centre - span, centre + span) from unnest(centres) centre,
-      point(radius_km / 111 / greatest(0.01, cos(radians(abs(centre[1]) + radius_km / 111))), radius_km / 111) span
-  loop
-    reach := bound_box(coalesce(reach, part), part);
-  end loop;
-  return box(reach[0] + point(1e-5, 1e-5), reach[1] - point(1e-5, 1e-5));
-end
-$$;
-alter table criteria add reach box generated always as (reach_of(polygons, radius_centres, radius_km)) stored;
-create index on criteria using gist (reach);
-
 -- Apart from matches, so that no query which joins those to properties can reach another agency's record.
 create table shared_matches (
   id uuid primary key default gen_random_uuid(),
@@ -179,5 +158,3 @@ create index on viewing_requests (agency_id, created_at, id);
 create index on viewing_requests (holder_id, created_at, id);
 create index on viewing_requests (property_id);
 create index on viewing_requests (contact_id) where contact_id is not null;
-
-alter table portal_accounts add for_grouping boolean not null default false;

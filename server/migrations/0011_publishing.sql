@@ -3,7 +3,6 @@ create table listing_versions (
   id bigint generated always as identity primary key,
   agency_id uuid not null,
   property_id uuid not null,
-  mandate_number integer not null,
   transaction text not null,
   type text not null,
   content json not null,
@@ -65,6 +64,7 @@ create table portal_accounts (
   uploads_that_day integer not null default 0,
   delivered_at timestamptz,
   created_at timestamptz not null,
+  for_grouping boolean not null default false,
   unique (agency_id, id),
   check ((url is null) <> (feed_token is null))
 );

@@ -1,11 +1,3 @@
--- A contact that is merged or erased stays as a nameless shell, since frozen mandates and deals hold its id.
-alter table contacts
-  add retired_at timestamptz,
-  add merged_into uuid,
-  add foreign key (agency_id, merged_into) references contacts (agency_id, id);
-create index on contacts (merged_into) where merged_into is not null;
-create index on contacts (agency_id, last_activity_at, id) where retired_at is null;
-
 create table erasures (
   -- The contact's, which its rows in consent_log also hold.
   id uuid primary key,
@@ -17,10 +9,6 @@ create table erasures (
   created_at timestamptz not null
 );
 create index on erasures (agency_id, created_at, id);
-
--- Two merged contacts may each have had the same alert. The second is told apart by a source_ref.
-drop index one_alert_per_match;
-create unique index one_alert_per_match on messages (property_id, contact_id, coalesce(source_ref, '')) where purpose = 'alert';
 
 -- A phone that had no signal, or a frozen mandate, may still name a shell.
 create function follow_contact() returns trigger language plpgsql as $$

@@ -1,1 +1,0 @@
-alter table properties add column title_en text, add column description_en text;
