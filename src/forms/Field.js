@@ -69,7 +69,7 @@ export function PickerBox({ text, icon = 'chevron-down', problem }) {
   const { t } = useWords();
   return (
     <FieldBox problem={problem}>
-      <Text as="input" ink={text ? 'text' : 'muted'} lines={1} grow>
+      <Text as="input" ink={text ? 'text' : 'muted'} lines={2} grow>
         {text || t('common.choose')}
       </Text>
       <Icon name={icon} size={18} ink="muted" />
