@@ -29,7 +29,8 @@ create table mailed_codes (
 );
 create index on mailed_codes (email, purpose);
 
-create table attempts (
+-- Unlogged, so that counting waits for no disk. A crash of the database only resets the counts.
+create unlogged table attempts (
   key bytea primary key,
   count integer not null,
   expires_at timestamptz not null

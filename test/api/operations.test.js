@@ -149,3 +149,17 @@ test('a list of domains limits who may create an agency, and answers carry safe 
     [201, 'nosniff', 'no-referrer'],
   );
 });
+
+test('public pages are limited for each address that the proxy names, and only for a while', async () => {
+  const { agency } = await world.newManager();
+  const visitFrom = (address) =>
+    world.stranger.attempt.get(`/agencies/${agency.id}/listings`, undefined, { 'x-forwarded-for': address });
+  await world.db.run(sql`delete from attempts`);
+  await visitFrom('203.0.113.1');
+  await world.db.run(sql`update attempts set count = 5999`);
+  assert.equal((await visitFrom('203.0.113.1')).status, 200);
+  await assertRefused(visitFrom('203.0.113.1'), 429, 'too_many_attempts');
+  assert.equal((await visitFrom('203.0.113.2')).status, 200);
+  world.advance(1, 'minute');
+  assert.equal((await visitFrom('203.0.113.1')).status, 200);
+});

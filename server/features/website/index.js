@@ -13,6 +13,9 @@ import { queueCall, tryWebhook, webhookQueue } from './webhook.js';
 // The answer holds the feed's token and the webhook's secret.
 const forManagers = { access: 'manager', answer: websiteAnswer, secret: true, replay: readWebsite };
 const forAnyone = { method: 'GET', access: 'public' };
+// High, since a portal fetches all of a new stock's photos from one address.
+const VISITS = { name: 'page visited', by: ({ clientIp }) => clientIp(), max: 6000, minutes: 1 };
+const forVisitors = { ...forAnyone, limits: [VISITS] };
 
 export default {
   routes: [
@@ -66,7 +69,7 @@ export default {
       handler: serveKyeroFeed,
     },
     {
-      ...forAnyone,
+      ...forVisitors,
       url: '/agencies/:id/listings',
       summary: 'The public page of an agency’s ads',
       query: z
@@ -81,14 +84,14 @@ export default {
       handler: serveAgencyPage,
     },
     {
-      ...forAnyone,
+      ...forVisitors,
       url: '/agencies/:id/logo.jpg',
       summary: 'An agency’s logo',
       produces: 'image/jpeg',
       handler: serveLogo,
     },
     {
-      ...forAnyone,
+      ...forVisitors,
       url: '/listings/:id',
       summary: 'The public page of one ad',
       query: z.object({ embed: z.string().max(5).optional() }),
@@ -96,7 +99,7 @@ export default {
       handler: serveListingPage,
     },
     {
-      ...forAnyone,
+      ...forVisitors,
       url: '/listings/:id/photos/:file',
       summary: 'A photo of an ad, for as long as the ad is up',
       params: { file: z.string().regex(PHOTO_FILE) },
