@@ -7,7 +7,7 @@ const FinishContext = createContext(undefined);
 let shownSoFar = 0;
 
 /** Lets what is inside open one sheet or dialog, which can in turn open another. */
-export function OverlayProvider({ children }) {
+function OverlayProvider({ children }) {
   const [shown, setShown] = useState(null);
   const settleLast = useRef(null);
   const show = useCallback(

@@ -58,7 +58,7 @@ export function NoResults() {
   );
 }
 
-export function LoadFailure({ query, compact }) {
+function LoadFailure({ query, compact }) {
   const { t } = useWords();
   const action = { title: t('common.retry'), icon: 'refresh', onPress: query.refetch };
   return (

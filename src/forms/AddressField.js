@@ -31,7 +31,7 @@ export function PlaceSuggestions({ typed, keepTyped, onPick }) {
 }
 
 /** A town completes the street that was typed before it, and a street keeps the number. A house replaces the whole. */
-export function completeAddress(typed, place) {
+function completeAddress(typed, place) {
   if (place.precision === 'street')
     return [HOUSE_NUMBER.exec(typed.trim())?.[0], place.label].filter(Boolean).join(' ');
   if (!isApproximate(place)) return place.label;

@@ -91,7 +91,7 @@ function CreateButton({ create: { title, render }, searched, onCreated }) {
  * Closes with the record that was picked. `rowOf(record)` gives a ListRow's props, `atFirst` holds filters that a search
  * lifts, and `create` is `{title, render(close, searched)}`.
  */
-export function RecordPickerSheet({ title, resource, filters, atFirst, rowOf, empty, create, onClose }) {
+function RecordPickerSheet({ title, resource, filters, atFirst, rowOf, empty, create, onClose }) {
   const { t } = useWords();
   const [q, setQ] = useState();
   const query = useList(resource, { ...filters, ...(q ? { q } : atFirst) });
