@@ -10,8 +10,9 @@ import ConflictSheet from './ConflictSheet.js';
  * Saves through the durable queue. `kind` describes the record: `{resource, labelOf, create, check}`, where the last
  * two are core's rules, so that most refusals come before anything is queued. Each call resolves to the record as it
  * now shows. A refusal that comes at once is thrown, and leaves nothing queued.
+ * A kind's `remark` names a field that adds to the record's log, and so is sent even if it repeats the last one.
  */
-export function useSave({ resource, labelOf, create = (values) => values, check, createUrl, parent }) {
+export function useSave({ resource, labelOf, create = (values) => values, check, createUrl, parent, remark }) {
   const { edits } = useWorkspace();
   const { member } = useMe();
   const { newId } = useDevice();
@@ -44,7 +45,7 @@ export function useSave({ resource, labelOf, create = (values) => values, check,
     },
 
     async edit(record, values, { fixing } = {}) {
-      const changes = changedFields(record, values);
+      const changes = { ...changedFields(record, values), ...(values[remark] && { [remark]: values[remark] }) };
       if (Object.keys(changes).length === 0 && !fixing) return record;
       check?.(record, changes, context());
       return queue(edit, { ...record, ...changes }, { record, changes }, fixing);

@@ -3,7 +3,7 @@ import { overlayList } from '../offline/overlay.js';
 import { useList, useRead, useRecord } from './reads.js';
 import { useUnsent } from './sync.js';
 
-export const AD = { resource: 'ads', labelOf: ({ title }) => title, create: newLead, check: editAd };
+export const AD = { resource: 'ads', labelOf: ({ title }) => title, create: newLead, check: editAd, remark: 'note' };
 
 export const useAds = (filters) => useList('ads', filters);
 export const useAd = (id) => useRecord('ads', id);

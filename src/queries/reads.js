@@ -32,12 +32,12 @@ export function useStored(resource) {
 /** Any GET, as in `useRead('today')`. */
 export function useRead(path, params = {}, options = {}) {
   const { api } = useWorkspace();
-  const { data, error, refetch } = useQuery({
+  const { data, error, refetch, isFetchedAfterMount } = useQuery({
     queryKey: readKey(path, params),
     queryFn: ({ signal }) => api.request({ url: `/${path}`, params, signal }),
     ...useReadOptions(options),
   });
-  return { data, error, refetch };
+  return { data, error, refetch, isFetchedAfterMount };
 }
 
 /** Of records that share an id, the last, in the place of the first. */

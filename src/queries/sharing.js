@@ -1,3 +1,4 @@
+import { Refusal } from '@linteau/core/refusal.js';
 import { polling } from './polling.js';
 import { useList, useRead, useRecord, useWholeList } from './reads.js';
 
@@ -42,5 +43,7 @@ export const useSharing = () =>
 /** One of its `groupings` or `feeds` as `data`, and all of it as `whole`. */
 export function useSharingPart(list, id) {
   const query = useSharing();
-  return { ...query, whole: query.data, data: query.data?.[list].find((item) => item.id === id) };
+  const data = query.data?.[list].find((item) => item.id === id);
+  const isGone = !data && !query.error && query.isFetchedAfterMount;
+  return { ...query, whole: query.data, data, ...(isGone && { error: new Refusal('not_found') }) };
 }

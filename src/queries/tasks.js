@@ -6,7 +6,13 @@ import { useList, useRecord } from './reads.js';
 import { useMe, useTodayDate, useWorkspace } from './session.js';
 import { useUnsent } from './sync.js';
 
-export const TASK = { resource: 'tasks', labelOf: ({ title }) => title, create: newTask, check: editTask };
+export const TASK = {
+  resource: 'tasks',
+  labelOf: ({ title }) => title,
+  create: newTask,
+  check: editTask,
+  remark: 'comment',
+};
 
 /** Gives a function that filters tasks as the server will, once it has the queued changes. */
 function useSifter() {

@@ -2,7 +2,7 @@ import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-
 import App from '../../App.js';
 import TabNavigator from '../../src/navigation/TabNavigator.js';
 import { addBuyer, addSeller } from '../support/records.js';
-import { openApp, sees, tap } from './support/openApp.js';
+import { openApp, sees, tap, type } from './support/openApp.js';
 
 const navigation = () => screen.UNSAFE_getByType(TabNavigator).props.navigation;
 const openScreens = () =>
@@ -38,6 +38,26 @@ test('removing a record from its form does not ask about what was typed there', 
   await screen.findByRole('button', { name: 'Cancel' });
   await tap('Remove');
   await waitFor(() => expect(openScreens()).toEqual(['Tabs']));
+});
+
+test('the same note, written twice with no signal, is logged twice', async () => {
+  const {
+    device,
+    manager,
+    records: ad,
+  } = await openApp({ furnish: (client) => client.post('/ads', { title: 'Panneau' }) });
+  device.fault = ({ method }) => method === 'patch' && 'offline';
+  await goTo('PrivateAd', { id: ad.id });
+  for (const note of ['No answer', 'No answer']) {
+    await tap(/outcome/i);
+    await type('Note', note);
+    await tap('Save');
+    await waitFor(() => expect(screen.queryAllByLabelText('Note').length).toBe(0));
+  }
+  device.fault = null;
+  await goTo('Sync');
+  await sees('Everything is in sync');
+  expect((await manager.get(`/ads/${ad.id}`)).log.map(({ note }) => note)).toEqual(['No answer', 'No answer']);
 });
 
 test('records that only the phone holds name their contact, and show under no other, after a restart too', async () => {
