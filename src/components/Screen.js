@@ -8,6 +8,7 @@ import { useWords } from '../i18n/useWords.js';
 import { useKeyboardHeight } from '../lib/useKeyboardHeight.js';
 import { IconButton } from './Button.js';
 import { Row, Stack } from './Layout.js';
+import { SavedCopyBar } from './SavedCopyBar.js';
 import { Tabs } from './Tabs.js';
 import { Text } from './Text.js';
 
@@ -60,6 +61,7 @@ export function Screen({ title, subtitle, actions, tabs, tools, footer, children
         ) : null}
         {tools ? <View style={[styles.tools, tabs ? styles.toolsUnderTabs : null]}>{tools}</View> : null}
       </View>
+      <SavedCopyBar />
       <View style={styles.content}>{children}</View>
       {footer ? (
         <Stack gap="sm" style={[styles.footer, { paddingBottom: foot + space.md }]}>

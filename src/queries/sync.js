@@ -1,4 +1,5 @@
-import { useEffect, useMemo, useState, useSyncExternalStore } from 'react';
+import { notifyManager } from '@tanstack/react-query';
+import { useCallback, useEffect, useMemo, useState, useSyncExternalStore } from 'react';
 import { useDevice } from '../lib/device.js';
 import { useWorkspace } from './session.js';
 
@@ -8,6 +9,19 @@ export function useUnsent() {
   const editEntries = useSyncExternalStore(edits.subscribe, edits.entries);
   const photoEntries = useSyncExternalStore(photos.subscribe, photos.entries);
   return useMemo(() => [...editEntries, ...photoEntries], [editEntries, photoEntries]);
+}
+
+const showsSavedCopy = (query) =>
+  query.state.error?.isRefusal === false && query.state.data !== undefined && query.isActive();
+
+/** When the oldest thing on screen that could not be read again was last read, or undefined. */
+export function useSavedCopyTime() {
+  const cache = useWorkspace().queryClient.getQueryCache();
+  const subscribe = useCallback((listener) => cache.subscribe(notifyManager.batchCalls(listener)), [cache]);
+  return useSyncExternalStore(subscribe, () => {
+    const copies = cache.getAll().filter(showsSavedCopy);
+    return copies.length > 0 ? Math.min(...copies.map(({ state }) => state.dataUpdatedAt)) : undefined;
+  });
 }
 
 export const useQueuedPhotos = (propertyId) =>

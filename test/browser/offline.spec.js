@@ -29,6 +29,23 @@ test('10. Editing offline', async ({ phone, people, context }) => {
   expect((await manager.get(url)).phone).toBe('+33639980002');
 });
 
+test('a list that cannot be read again says that it is a saved copy, until it can', async ({ phone, people, page }) => {
+  const manager = await people.newManager();
+  await addSeller(manager);
+  await phone.signIn(manager);
+  await phone.openTab('Contacts');
+  await expect.poll(() => page.evaluate(() => Object.values(localStorage).join())).toContain('Marchand');
+  await phone.flip('airplane', 'on');
+  await page.reload();
+  await phone.openTab('Contacts');
+  await phone.sees('Hélène Marchand');
+  await phone.sees(/^Offline · saved on \d/);
+
+  await phone.flip('airplane', '');
+  await phone.openTab('Today');
+  await expect(phone.text(/^Offline/)).toHaveCount(0);
+});
+
 test('a conflict shows both values, and keeps the one chosen', async ({ phone, people, context }) => {
   const { manager, url } = await editPhoneOffline(phone, people);
   await manager.patch(url, { phone: '06 39 98 00 03', notes: 'From the office' });

@@ -4,6 +4,7 @@ export default {
     hint: ['Changes waiting to be sent', 'Modifications en attente d’envoi'],
     pending: ['Pending sync', 'Synchro en attente'],
     refused: ['Not saved', 'Non enregistré'],
+    savedCopy: ['Offline · saved on {{day}} at {{time}}', 'Hors connexion · copie du {{day}} à {{time}}'],
     count_one: ['{{count}} change not sent yet', '{{count}} modification à envoyer'],
     count_other: ['{{count}} changes not sent yet', '{{count}} modifications à envoyer'],
     now: ['Sync now', 'Synchroniser'],
