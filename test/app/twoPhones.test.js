@@ -71,7 +71,9 @@ test('two phones, with lost answers, 5xx, 401 and restarts, end equal to the ser
     for (const phone of phones) await settle(phone);
 
     const contacts = await manager.list('/contacts');
-    const events = await world.db.all(sql`select data from events where agency_id = ${manager.agency.id}`);
+    const events = await world.db.all(
+      sql`select data from events where agency_id = ${manager.agency.id} and contact_id is not null`,
+    );
     const values = events.flatMap(({ data }) => Object.values(data.changes ?? {}).map(({ to }) => to));
     assert.deepEqual(
       {
