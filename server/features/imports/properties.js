@@ -4,7 +4,7 @@ import { pinOf, positionOf, referenceOf } from '@linteau/core/properties/rules.j
 import { propertySearchText } from '@linteau/core/search.js';
 import { fold } from '@linteau/core/text.js';
 import { insertAll } from '../../platform/bulk.js';
-import { nextNumber } from '../../platform/counters.js';
+import { nextNumbers } from '../../platform/counters.js';
 import { nudge } from '../../platform/queues.js';
 import { sql } from '../../platform/sql.js';
 import { locate } from '../places/geocoder.js';
@@ -61,12 +61,13 @@ async function writeProperties(ctx, job, rows) {
   for (const property of properties)
     Object.assign(property, positionOf({ place: await locate(ctx, property.address), pin: pinOf(property) }));
   await writePeople(ctx, job, rows.filter(hasSeller));
-  for (const { property, person } of rows) {
+  const firstNumber = await nextNumbers(ctx, 'property', rows.length);
+  for (const [index, { property, person }] of rows.entries()) {
     Object.assign(property, {
       id: randomUUID(),
       contactId: person?.id ?? null,
       importId: job.id,
-      reference: referenceOf(await nextNumber(ctx, 'property')),
+      reference: referenceOf(firstNumber + index),
     });
     property.searchText = propertySearchText(property);
   }

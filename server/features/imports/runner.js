@@ -40,6 +40,10 @@ async function settleBatch(ctx, { job: begun, member }, rows, memory) {
   return !isLast;
 }
 
+// Until its statistics have seen a new agency, PostgreSQL expects one row of it, and reads them all to find each one.
+const teachPlanner = ({ db }) =>
+  db.run(sql`analyze (skip_locked) contacts (agency_id), criteria (agency_id), properties (agency_id)`);
+
 // A check does what the import will do, less the writing, so it has to remember the rows that it has seen.
 async function workThrough(services, agencyId, id) {
   const ctx = await agencyContext(services, services.db, agencyId);
@@ -58,6 +62,7 @@ async function workThrough(services, agencyId, id) {
       ),
       readBatch(ctx, setting, batch.at(-1).rank),
     ]);
+    if (goesOn && !checked && batch[0].rank === 1) await teachPlanner(services);
   }
 }
 
