@@ -23,6 +23,8 @@ const IMPORT_ZONES = [
   })),
 ];
 
+const REACT_RULES = expo.flatMap(({ rules = {} }) => Object.keys(rules)).filter((name) => name.startsWith('react'));
+
 const SWALLOWED_ERRORS = [
   { selector: 'CatchClause[param=null]', message: 'Handle the error, or pass it on.' },
   {
@@ -96,6 +98,13 @@ export default defineConfig([
     rules: { 'expo/no-env-var-destructuring': 'off' },
   },
   { files: ['test/screens/**'], languageOptions: { globals: globals.jest } },
+  // Nothing imports these, and the rule would walk the whole product again for each.
+  { files: ['test/**/*.{test,spec,tour}.js', 'bench/parts/**'], rules: { 'import/no-cycle': 'off' } },
+  // React's rules compile each file that they read.
+  {
+    files: ['core/**', 'server/**', 'bench/**', 'test/!(screens)/**'],
+    rules: Object.fromEntries(REACT_RULES.map((name) => [name, 'off'])),
+  },
   {
     files: ['App.js', 'src/**'],
     ignores: ['src/constants/theme.js'],
