@@ -1,7 +1,6 @@
 import { missingFields, rowsSeen } from '@linteau/core/imports.js';
 import { invalid, Refusal } from '@linteau/core/refusal.js';
 import { agencyContext, inAgency, takeTurn } from '../../platform/context.js';
-import { recordEvent } from '../../platform/events.js';
 import { sql } from '../../platform/sql.js';
 import { leaseInTurns } from '../../platform/turns.js';
 import { IMPORTERS, readBatch, reportBatch, settingOf } from './batches.js';
@@ -36,7 +35,6 @@ async function settleBatch(ctx, { job: begun, member }, rows, memory) {
     attempts: 0,
     ...(isLast && { state: NEXT_STATES[job.state], dueAt: null }),
   });
-  if (isLast && job.state === 'importing' && job.kind === 'contacts') await recordEvent(ctx, 'sharedStock.changed', {});
   return !isLast;
 }
 

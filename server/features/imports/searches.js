@@ -3,6 +3,7 @@ import { criteriaInput, SEARCH_LIMITS } from '@linteau/core/criteria.js';
 import { insertAll } from '../../platform/bulk.js';
 import { columnsOf, sql } from '../../platform/sql.js';
 import { placeColumns } from '../contacts/criteria.js';
+import { recomputeSharedMatches } from '../matching/sharedStock.js';
 import { matchQuietly } from './quietMatches.js';
 
 const SEARCH = criteriaInput.omit({ id: true });
@@ -32,10 +33,9 @@ export async function writeSearches(ctx, rows) {
       added.push({ agencyId: ctx.agency.id, ...placeColumns(search), ...search, contactId: row.person.id });
     }
   }
+  if (added.length === 0) return;
   await insertAll(ctx, 'criteria', added);
-  await matchQuietly(
-    ctx,
-    'contact',
-    added.map(({ contactId }) => contactId),
-  );
+  const contactIds = added.map(({ contactId }) => contactId);
+  await matchQuietly(ctx, 'contact', contactIds);
+  await recomputeSharedMatches(ctx, { contactIds });
 }

@@ -1,15 +1,19 @@
 import { recordEvent } from '../../platform/events.js';
-import { filtersOf, sql, when } from '../../platform/sql.js';
+import { filtersOf, raw, sql, when } from '../../platform/sql.js';
 import { isSharedWith, sourcesOf } from '../sharing/sources.js';
 import { reconcileMatches } from './scoring.js';
 
-/** Matches one shared listing, one contact, or all that one agency or feed shares, inside the places that searches name. */
-export const recomputeSharedMatches = (ctx, { sourceId, ...scope }) =>
+const isAmong = (column, ids) => when(ids, sql`and ${raw(column)} = any (${ids})`);
+
+/** Matches some shared listings, some contacts, or all that one agency or feed shares, inside the places that searches name. */
+export const recomputeSharedMatches = (ctx, { sourceId, propertyIds, contactIds, ...scope }) =>
   reconcileMatches(ctx, scope, {
     table: sql`shared_matches`,
     stock: sql`shared_listings`,
-    admits: sql`box(point(p.lng, p.lat)) && s.reach and v.location and ${isSharedWith(ctx, sql`p`)} ${filtersOf('p', { sourceId })}`,
-    among: when(sourceId, sql`and m.property_id in (select id from shared_listings where source_id = ${sourceId})`),
+    admits: sql`exists (select from ${sourcesOf(ctx)}) and box(point(p.lng, p.lat)) && s.reach and v.location
+      and ${isSharedWith(ctx, sql`p`)} ${filtersOf('p', { sourceId })} ${isAmong('p.id', propertyIds)} ${isAmong('s.contact_id', contactIds)}`,
+    among: sql`${when(sourceId, sql`and m.property_id in (select id from shared_listings where source_id = ${sourceId})`)}
+      ${isAmong('m.property_id', propertyIds)} ${isAmong('m.contact_id', contactIds)}`,
   });
 
 // Each agency matches in a job of its own, so that the holder's work never touches another's buyers.

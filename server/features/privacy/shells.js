@@ -8,7 +8,7 @@ const NAMELESS = ['Erased contact', 'Contact effacé'];
 export async function holdContacts(ctx, ids) {
   const { db, agency } = ctx;
   await db.run(sql`select from pending_reactions where agency_id = ${agency.id}
-    and event_id in (select id from events where contact_id = any (${ids})) order by id for update`);
+    and (select contact_id from events where id = event_id) = any (${ids}) order by id for update`);
   await takeTurn(ctx, 'matches');
   await db.run(sql`select from contacts where agency_id = ${agency.id}
     and id in (select coalesce(merged_into, id) from contacts where id = any (${ids})) order by id for update`);

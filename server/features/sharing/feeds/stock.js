@@ -77,11 +77,12 @@ export async function replaceStock(ctx, feed, rows) {
   );
   for (const some of inBatches(rows, BATCH)) {
     const batch = `[${some.map(({ json }) => json)}]`;
-    await db.run(sql`
+    const changed = await db.all(sql`
       insert into shared_listings as l (id, agency_id, feed_id, shared_at, ${columnsIn('')})
       select id, ${agency.id}, ${feed.id}, ${now}, ${columnsIn('')} from json_populate_recordset(null::shared_listings, ${batch})
       on conflict (id) do update set (${columnsIn('')}) = (${columnsIn('excluded.')})
-      where l.content - 'updatedAt' <> excluded.content - 'updatedAt'`);
+      where l.content - 'updatedAt' <> excluded.content - 'updatedAt' returning id`);
+    if (changed.length > 0)
+      await recordEvent(ctx, 'sharedStock.changed', { data: { propertyIds: changed.map(({ id }) => id) } });
   }
-  await recordEvent(ctx, 'sharedStock.changed', { data: { sourceId: feed.id } });
 }
