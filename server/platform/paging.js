@@ -12,10 +12,18 @@ const ITEMS_A_READ = 500;
  * never null and together unique. For a union, `from` is a function of the clauses that its branches need: `onward`
  * puts the rows past the cursor in order, and `upTo` keeps one page.
  */
-export async function readPage(
-  { db, query },
-  { select, from, orderBy, descending = false, replan, usualSize = PAGE_SIZE.usual },
-) {
+export async function readPage({ db, query }, list) {
+  const { limit, statement } = pageAndOneMore(query, list);
+  const rows = await db.all(statement, { replan: list.replan });
+  const nextCursor = rows.length > limit ? cursorOf(rows[limit - 1].pageKey) : null;
+  const items = rows.slice(0, limit);
+  for (const item of items) item.pageKey = undefined;
+  return { items, nextCursor };
+}
+
+const cursorOf = (pageKey) => Buffer.from(pageKey).toString('base64url');
+
+function pageAndOneMore(query, { select, from, orderBy, descending = false, usualSize = PAGE_SIZE.usual }) {
   const { limit = usualSize, cursor } = query;
   const keys = raw(orderBy.join(', '));
   const after = cursor && Buffer.from(cursor, 'base64url').toString().split(SEPARATOR);
@@ -25,14 +33,10 @@ export async function readPage(
   const rest = after ? sql`and (${keys}) ${raw(descending ? '<' : '>')} (${join(after)})` : empty;
   const upTo = sql`${order} limit ${limit === usualSize ? raw(String(limit + 1)) : limit + 1}`;
   const source = typeof from === 'function' ? from({ onward: sql`${rest} ${order}`, upTo }) : from;
-  const rows = await db.all(
-    sql`select ${select}, concat_ws(chr(31), ${keys}) as page_key from ${source} ${rest} ${upTo}`,
-    { replan },
-  );
-  const nextCursor = rows.length > limit ? Buffer.from(rows[limit - 1].pageKey).toString('base64url') : null;
-  const items = rows.slice(0, limit);
-  for (const item of items) item.pageKey = undefined;
-  return { items, nextCursor };
+  return {
+    limit,
+    statement: sql`select ${select}, concat_ws(chr(31), ${keys}) as page_key from ${source} ${rest} ${upTo}`,
+  };
 }
 
 /** Every item of such a list, read a page at a time. */
@@ -46,11 +50,18 @@ export async function* everyItem({ db }, list) {
 }
 
 /** The same page as an answer that PostgreSQL has written, which is much quicker. `select` comes from `answerColumnsOf`. */
-export async function answerPage(ctx, { select, ...list }) {
-  const { items, nextCursor } = await readPage(ctx, {
+export async function answerPage({ db, query }, { select, replan, ...list }) {
+  const { limit, statement } = pageAndOneMore(query, {
     ...list,
     // `offset 0` makes this look costly, so that the planner writes the page's rows and not all that it sorts.
     select: sql`(select row_to_json(item)::text from (select ${select} offset 0) item) as json`,
   });
-  return jsonAnswer(`{"items":[${items.map(({ json }) => json)}],"nextCursor":${JSON.stringify(nextCursor)}}`);
+  const { items, lastKey, count } = await db.one(
+    sql`select string_agg(json, ',') filter (where rank <= ${limit}) as items, min(page_key) filter (where rank = ${limit}) as last_key, count(*)
+    from (select *, row_number() over () as rank from (${statement}) page) ranked`,
+    { replan },
+  );
+  return jsonAnswer(
+    `{"items":[${items ?? ''}],"nextCursor":${JSON.stringify(count > limit ? cursorOf(lastKey) : null)}}`,
+  );
 }
