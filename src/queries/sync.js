@@ -1,13 +1,30 @@
+import { useNavigation } from '@react-navigation/native';
 import { notifyManager } from '@tanstack/react-query';
 import { useCallback, useEffect, useMemo, useState, useSyncExternalStore } from 'react';
 import { useDevice } from '../lib/device.js';
 import { useWorkspace } from './session.js';
 
+// Screens behind the visible one catch up when they come back, or each save would draw them all twice.
+function useEntriesOf(queue) {
+  const navigation = useNavigation();
+  const subscribe = useCallback(
+    (listener) => {
+      const stops = [
+        queue.subscribe(() => navigation.isFocused() && listener()),
+        navigation.addListener('focus', listener),
+      ];
+      return () => stops.forEach((stop) => stop());
+    },
+    [queue, navigation],
+  );
+  return useSyncExternalStore(subscribe, queue.entries);
+}
+
 /** Every entry that waits or was refused: edits in order, then photos. */
 export function useUnsent() {
   const { edits, photos } = useWorkspace();
-  const editEntries = useSyncExternalStore(edits.subscribe, edits.entries);
-  const photoEntries = useSyncExternalStore(photos.subscribe, photos.entries);
+  const editEntries = useEntriesOf(edits);
+  const photoEntries = useEntriesOf(photos);
   return useMemo(() => [...editEntries, ...photoEntries], [editEntries, photoEntries]);
 }
 

@@ -38,6 +38,11 @@ test('a pulled file shows as shared in, and a broken one keeps the last good sto
     'holder_is_outside',
   );
 
+  world.advance(61, 'minute');
+  await feedNow();
+  const matchings = await world.db.all(sql`select data from events where data ? 'propertyIds'`);
+  assert.equal(matchings.length, 1, 'an unchanged file is not matched again');
+
   const stock = await seenBy(other);
   const breakages = [
     [file.slice(0, -200), /cut short at line/],

@@ -7,6 +7,7 @@ import { fileForm } from '../../dev/backend/client.js';
 import { picturesOf } from '../../dev/sample/pictures.js';
 import { sql } from '../../server/platform/sql.js';
 import { assertHas, assertInvalid, assertRefused, seeded } from '../support/assertions.js';
+import { importFile } from '../support/imports.js';
 import { addAvailableFlat, addBuyer, addFlat, addMandate, GRASLIN } from '../support/records.js';
 import { addSharedFlat, askForViewing, makeGrouping, makePartners, VIEWING_TIME } from '../support/sharing.js';
 import { BLURRED, openSharingWorld, seenBy } from '../support/sharingWorld.js';
@@ -190,6 +191,16 @@ describe('matches', () => {
     for (const changes of [{ sharedScope: 'none' }, { sharedScope: 'partners' }, { price: 320000 }])
       await change(flat, changes).then(world.settle);
     assertHas((await matchesOf(buyer))[1], { id: shared.id, state: 'rejected', score: 80 });
+  });
+
+  test('an imported buyer is matched with the shared stock, and the others’ matches stay', async () => {
+    const [flat, buyer] = [await addSharedFlat(holder), await addBuyer(other)];
+    await makePartners(holder, other);
+    const before = await matchesOf(buyer);
+    await importFile(world, other, 'contacts', 'Nom;Budget;Secteur\nMaud Kerbrat;400 000 €;Nantes');
+    const [imported] = await other.list('/contacts?q=kerbrat');
+    assertHas((await matchesOf(imported))[0], { propertyId: flat.id, shared: true, alert: 'none' });
+    assert.deepEqual([before.length, await matchesOf(buyer)], [1, before]);
   });
 
   test('a listing that is shared later, or moves away, is matched afresh', async () => {

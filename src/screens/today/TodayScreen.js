@@ -1,3 +1,5 @@
+import { useIsFocused } from '@react-navigation/native';
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import {
   Avatar,
@@ -24,6 +26,14 @@ import Figure from './Figure.js';
 
 const styles = StyleSheet.create({ greeting: { paddingTop: space.xs } });
 
+// These may hold a hundred rows, and leaving Today would draw them all again before the next screen shows.
+const Sections = memo(
+  function Sections({ today }) {
+    return useOfferedParts('todaySections', { today });
+  },
+  (_, { isFocused }) => !isFocused,
+);
+
 export default function TodayScreen({ navigation }) {
   const { t, date } = useWords();
   const { member } = useMe();
@@ -31,7 +41,7 @@ export default function TodayScreen({ navigation }) {
   const query = useToday();
   const figures = useOffered('todayFigures');
   const actions = useOffered('quickActions');
-  const sections = useOfferedParts('todaySections', { today: query.data });
+  const isFocused = useIsFocused();
 
   return (
     <Screen>
@@ -74,7 +84,7 @@ export default function TodayScreen({ navigation }) {
                   ))}
                 </QuickActions>
               </Card>
-              {sections}
+              <Sections today={today} isFocused={isFocused} />
             </>
           )}
         </Loaded>
