@@ -7,6 +7,7 @@ import { registerFaults } from '../../server/features/portfolio/register/verify.
 import { HOLDINGS } from '../../server/features/privacy/holdings.js';
 import { raw, sql } from '../../server/platform/sql.js';
 import { assertHas, assertInvalid, assertRefused } from '../support/assertions.js';
+import { FEE_SCHEDULE, LAWFUL } from '../support/publishing.js';
 import { addAvailableFlat, addBuyer, addFlat, addMandate, addSeller, SEARCH } from '../support/records.js';
 import {
   addUnsortedMail,
@@ -122,6 +123,27 @@ test('after an erasure the database holds the person’s markers only in the reg
   assert.equal((await manager.list('/enquiries')).length, 2);
   assertHas((await manager.list(`/seller-reports?propertyId=${propertyId}`))[0], { viewings: 1 });
   assert.equal((await addSeller(manager, { phone: zoe.phone })).doNotContact, true);
+});
+
+test('an erasure takes the person out of a published ad, its past versions and its alerts', async () => {
+  const manager = await newManager();
+  const MARKERS = /quillévéré|39.?98.?77.?64/i;
+  const zoe = await addSeller(manager, { name: 'Zoé Quillévéré', phone: '0639987764' });
+  await addBuyer(manager);
+  await manager.patch('/agency', FEE_SCHEDULE);
+  const flat = await addAvailableFlat(manager, {
+    ...LAWFUL,
+    title: 'Chez Zoé Quillévéré',
+    description: 'Clés au 06 39 98 77 64.',
+  });
+  await world.settle();
+  const holders = await tablesHolding(MARKERS);
+  for (const table of ['properties', 'listing_versions', 'messages']) assert.ok(holders.includes(table), table);
+
+  await erase(manager, zoe);
+  await world.settle();
+  assert.deepEqual(await tablesHolding(MARKERS), []);
+  assert.match(String(await world.stranger.get(`/listings/${flat.id}`)), /Clés au \[effacé\]\./);
 });
 
 test('an erasure needs its confirmation, and waits for a mandate or a deal to end', async () => {

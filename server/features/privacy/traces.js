@@ -1,26 +1,36 @@
 import { isDeepStrictEqual } from 'node:util';
+import { changedFields } from '@linteau/core/edits.js';
 import { say } from '@linteau/core/language.js';
 import { mentionsOf } from '@linteau/core/privacy/mentions.js';
 import { ERASED_ANSWER } from '../../platform/http/write.js';
 import { assignmentsOf, raw, sql } from '../../platform/sql.js';
+import { getProperty } from '../portfolio/properties/queries.js';
+import { changeProperty } from '../portfolio/properties/service.js';
 
 // What is left of a person in records that are not theirs.
 
 const MARK = ['[erased]', '[effacé]'];
 
-/** Where people write freely: a table, its columns, and the rows worth reading. */
-const FREE_TEXT = [
-  ['contacts', 'notes', 'notes is not null'],
+const AD_TEXTS = ['properties', 'title, description, title_en, description_en'];
+
+/** Where people write freely: a table, its columns, and the rows worth reading. An alert quotes only its property. */
+const freeTextsOf = (propertyIds) => [
+  ['contacts', 'notes', sql`notes is not null`],
   ['tasks', 'title, note, history, source_values'],
   ['appointments', 'title, place, note, feedback'],
-  ['messages', 'addressee_name, subject, body', "purpose not in ('alert', 'followUp')"],
+  [
+    'messages',
+    'addressee_name, subject, body',
+    sql`(purpose not in ('alert', 'followUp') or property_id = any (${propertyIds}))`,
+  ],
+  ['listing_versions', 'content'],
   ['seller_reports', 'feedback'],
   ['viewing_requests', 'note, reply'],
   ['enquiries', 'message'],
   ['offers', 'note'],
   ['deals', 'cancel_reason'],
   ['ads', 'description, log, feed_values'],
-  ['events', 'data', "data <> '{}'"],
+  ['events', 'data', sql`data <> '{}'`],
 ];
 
 /** What they said after a viewing was copied into the seller's reports, and into the messages that carried them. */
@@ -52,15 +62,22 @@ export const eraseAnswers = ({ db }, { agencyIds, recordIds }) =>
     { replan: true },
   );
 
-export async function eraseMentions({ db, agency }, { details }) {
+export async function eraseMentions(ctx, { details }) {
+  const { db, agency } = ctx;
   const mentions = mentionsOf(details);
   if (!mentions) return;
   const redact = (value) => mentions.redact(value, say(MARK, agency.language));
+  const rowsMentioning = (table, columns, worthReading = sql`true`) =>
+    db.all(sql`select id, ${raw(columns)} from ${raw(table)}
+      where agency_id = ${agency.id} and ${worthReading} and concat_ws(' ', ${raw(columns)}) ~* ${mentions.roughly} for no key update`);
 
-  for (const [table, columns, worthReading = 'true'] of FREE_TEXT) {
-    const rows = await db.all(sql`select id, ${raw(columns)} from ${raw(table)}
-      where agency_id = ${agency.id} and ${raw(worthReading)} and concat_ws(' ', ${raw(columns)}) ~* ${mentions.roughly} for no key update`);
-    for (const { id, ...texts } of rows) {
+  // As an edit, so that portals and partners get it too. Its line in History is then redacted with the rest.
+  const properties = await rowsMentioning(...AD_TEXTS);
+  for (const { id, ...texts } of properties)
+    await changeProperty(ctx, await getProperty(ctx, id), changedFields(texts, redact(texts)));
+
+  for (const [table, ...where] of freeTextsOf(properties.map(({ id }) => id))) {
+    for (const { id, ...texts } of await rowsMentioning(table, ...where)) {
       const changes = Object.entries(redact(texts))
         .filter(([field, value]) => !isDeepStrictEqual(value, texts[field]))
         .map(([field, value]) => [field, typeof value === 'string' ? value : JSON.stringify(value)]);
