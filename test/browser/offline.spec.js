@@ -77,6 +77,7 @@ test('a contact, a property and ten photos made with no signal survive a restart
   await phone.tap('Save');
   await phone.sees('Pending sync');
   await phone.back();
+  await expect(phone.button('1 change not sent yet')).toBeVisible();
   await phone.tap('New property');
   await phone.fill({ Price: '410000', Surface: '120', Rooms: '5', Address: '3 rue des Caves, Vertou' });
   await phone.pickFiles('Library', pictures.map(asFile));
