@@ -25,7 +25,8 @@ async function migratedTemplate(client) {
   const files = await Promise.all(
     (await readdir(MIGRATIONS_DIR)).map(async (file) => file + (await readFile(join(MIGRATIONS_DIR, file)))),
   );
-  const name = `linteau_template_${hash('sha1', files.join()).slice(0, 10)}`;
+  // Only its owner may copy a database, so each user has a template.
+  const name = `linteau_template_${hash('sha1', [client.user, ...files].join()).slice(0, 10)}`;
   await client.query('select pg_advisory_lock(hashtext($1))', [name]);
   if (await databaseExists(client, name)) return name;
   await buildDatabase(client, name, async (databaseUrl) => {
