@@ -146,6 +146,19 @@ test('an erasure takes the person out of a published ad, its past versions and i
   assert.match(String(await world.stranger.get(`/listings/${flat.id}`)), /Clés au \[effacé\]\./);
 });
 
+test('an erasure reaches an alert that quoted a title which has changed since', async () => {
+  const manager = await newManager();
+  const zoe = await addSeller(manager, { name: 'Zoé Quillévéré' });
+  await addBuyer(manager);
+  const flat = await addAvailableFlat(manager, { title: 'Chez Zoé Quillévéré' });
+  await world.settle();
+  await manager.patch(`/properties/${flat.id}`, { title: 'Trois pièces' });
+  assert.ok((await tablesHolding(/quillévéré/i)).includes('messages'));
+
+  await erase(manager, zoe);
+  assert.deepEqual(await tablesHolding(/quillévéré/i), []);
+});
+
 test('an erasure needs its confirmation, and waits for a mandate or a deal to end', async () => {
   const manager = await newManager();
   const [seller, buyer] = [await addSeller(manager), await addBuyer(manager)];

@@ -13,16 +13,12 @@ const MARK = ['[erased]', '[effacé]'];
 
 const AD_TEXTS = ['properties', 'title, description, title_en, description_en'];
 
-/** Where people write freely: a table, its columns, and the rows worth reading. An alert quotes only its property. */
-const freeTextsOf = (propertyIds) => [
+/** Where people write freely: a table, its columns, and the rows worth reading. */
+const FREE_TEXT = [
   ['contacts', 'notes', sql`notes is not null`],
   ['tasks', 'title, note, history, source_values'],
   ['appointments', 'title, place, note, feedback'],
-  [
-    'messages',
-    'addressee_name, subject, body',
-    sql`(purpose not in ('alert', 'followUp') or property_id = any (${propertyIds}))`,
-  ],
+  ['messages', 'addressee_name, subject, body', sql`purpose <> 'followUp'`],
   ['listing_versions', 'content'],
   ['seller_reports', 'feedback'],
   ['viewing_requests', 'note, reply'],
@@ -72,11 +68,10 @@ export async function eraseMentions(ctx, { details }) {
       where agency_id = ${agency.id} and ${worthReading} and concat_ws(' ', ${raw(columns)}) ~* ${mentions.roughly} for no key update`);
 
   // As an edit, so that portals and partners get it too. Its line in History is then redacted with the rest.
-  const properties = await rowsMentioning(...AD_TEXTS);
-  for (const { id, ...texts } of properties)
+  for (const { id, ...texts } of await rowsMentioning(...AD_TEXTS))
     await changeProperty(ctx, await getProperty(ctx, id), changedFields(texts, redact(texts)));
 
-  for (const [table, ...where] of freeTextsOf(properties.map(({ id }) => id))) {
+  for (const [table, ...where] of FREE_TEXT) {
     for (const { id, ...texts } of await rowsMentioning(table, ...where)) {
       const changes = Object.entries(redact(texts))
         .filter(([field, value]) => !isDeepStrictEqual(value, texts[field]))
